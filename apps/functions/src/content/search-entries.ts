@@ -1,0 +1,66 @@
+import type { ItemRef } from "@dawnwatch/shared/models/common";
+import type { ItemType } from "@dawnwatch/shared/vocabulary";
+import { splitWords } from "@dawnwatch/shared/words";
+import type { WriteBatch } from "firebase-admin/firestore";
+import { collection, type Collection } from "../platform/collections";
+import type { Context } from "../platform/context";
+
+/** Firestore indexes each key of a map, so these answer "has every word" with no other index. */
+export interface SearchEntry {
+  /** Whole words. */
+  w: Record<string, true>;
+  /** Each word's beginnings, up to the whole word. */
+  p: Record<string, true>;
+  isBlog: boolean;
+}
+
+export const searchEntries: Record<ItemType, Collection<SearchEntry>> = {
+  article: collection("articleSearch"),
+  cve: collection("cveSearch"),
+};
+
+export const MIN_PREFIX_LENGTH = 2;
+const MAX_WORD_LENGTH = 40;
+const MAX_WORDS = 300;
+const END_OF_TIME_MS = 9_999_999_999_999;
+
+/** The distinct words of a text as the index holds them. */
+export function searchWords(text: string): string[] {
+  return [...new Set(splitWords(text).map((word) => [...word].slice(0, MAX_WORD_LENGTH).join("")))];
+}
+
+/** Entry ids start with this, so that their natural order is newest first. */
+export function newestFirstKey(moment: Date | string): string {
+  return String(END_OF_TIME_MS - Math.max(0, new Date(moment).getTime())).padStart(13, "0");
+}
+
+interface DatedItem extends ItemRef {
+  publishedAt: string;
+}
+
+function entryId(item: DatedItem): string {
+  return `${newestFirstKey(item.publishedAt)}_${item.itemId}`;
+}
+
+/** Give `texts` most telling first: only so many words are kept. */
+export function putSearchEntry(
+  ctx: Context,
+  batch: WriteBatch,
+  item: DatedItem & { texts: string[]; isBlog?: boolean },
+): void {
+  const entry: SearchEntry = { w: {}, p: {}, isBlog: item.isBlog ?? false };
+  for (const word of searchWords(item.texts.join("\n")).slice(0, MAX_WORDS)) {
+    entry.w[word] = true;
+    let prefix = "";
+    for (const letter of word) {
+      prefix += letter;
+      if (prefix.length >= MIN_PREFIX_LENGTH) entry.p[prefix] = true;
+    }
+  }
+  batch.set(searchEntries[item.itemType](ctx).doc(entryId(item)), entry);
+}
+
+/** Also needed when an item's date changes, since the date is part of the entry's id. */
+export function removeSearchEntry(ctx: Context, batch: WriteBatch, item: DatedItem): void {
+  batch.delete(searchEntries[item.itemType](ctx).doc(entryId(item)));
+}

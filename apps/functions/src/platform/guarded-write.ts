@@ -1,0 +1,51 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import {
+  FieldValue,
+  GrpcStatus,
+  type DocumentData,
+  type DocumentReference,
+  type WriteBatch,
+} from "firebase-admin/firestore";
+
+const MAX_ATTEMPTS = 40;
+const LOST_RACE = new Set<unknown>([
+  GrpcStatus.FAILED_PRECONDITION,
+  GrpcStatus.ALREADY_EXISTS,
+  GrpcStatus.NOT_FOUND,
+  GrpcStatus.ABORTED,
+]);
+
+/**
+ * Replaces a document with what `change` makes of it, and starts over if another writer came
+ * between. Whatever `change` adds to the batch commits with it; returning undefined writes nothing.
+ * Unlike a transaction it takes no lock, so racers settle in milliseconds.
+ */
+export async function guardedWrite<Stored extends object, Next extends Stored | undefined>(
+  ref: DocumentReference<Stored>,
+  change: (current: Stored | undefined, batch: WriteBatch) => Next | Promise<Next>,
+): Promise<Next> {
+  for (let attempt = 1; ; attempt++) {
+    const snapshot = await ref.get();
+    const batch = ref.firestore.batch();
+    const current = snapshot.data();
+    const next = await change(current, batch);
+    if (next === undefined) return next;
+    if (current)
+      batch.update(ref, replacing(current, next), { lastUpdateTime: snapshot.updateTime });
+    else batch.create(ref, next as Stored);
+    try {
+      await batch.commit();
+      return next;
+    } catch (error) {
+      if (attempt === MAX_ATTEMPTS || !LOST_RACE.has((error as { code?: unknown }).code))
+        throw error;
+      await sleep(Math.random() * 10 * attempt);
+    }
+  }
+}
+
+/** Only `update` takes a precondition, and it keeps the fields that it is not told to delete. */
+function replacing(current: object, next: DocumentData): DocumentData {
+  const gone = Object.keys(current).filter((field) => next[field] === undefined);
+  return { ...next, ...Object.fromEntries(gone.map((field) => [field, FieldValue.delete()])) };
+}
