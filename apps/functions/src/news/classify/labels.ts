@@ -1,4 +1,5 @@
 import type { Category, Sector } from "@dawnwatch/shared/vocabulary";
+import type { Theme } from "./themes";
 
 /** An article as the classifier reads it: plain text, with feed boilerplate already removed. */
 export interface NewsText {
@@ -27,6 +28,5 @@ export interface Labels {
   sectors: Sector[];
   /** Named gangs and state groups, by their usual names. */
   actors: string[];
-  /** Themes for display, such as "Phishing" or "Supply chain". */
-  tags: string[];
+  tags: Theme[];
 }

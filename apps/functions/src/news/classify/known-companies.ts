@@ -1,0 +1,3 @@
+export function knownCompanyNames(): string[] {
+  return ["Cisco", "Fortinet", "Google", "Microsoft"];
+}
