@@ -1,9 +1,13 @@
+import type { ArticleRow } from "@dawnwatch/shared/models/article-row";
 import type { ItemRef } from "@dawnwatch/shared/models/common";
+import type { CveRow } from "@dawnwatch/shared/models/cve-row";
 import type { ItemType } from "@dawnwatch/shared/vocabulary";
 import { splitWords } from "@dawnwatch/shared/words";
 import type { WriteBatch } from "firebase-admin/firestore";
 import { collection, type Collection } from "../platform/collections";
 import type { Context } from "../platform/context";
+
+export type SearchRow = ArticleRow | CveRow;
 
 /** Firestore indexes each key of a map, so these answer "has every word" with no other index. */
 export interface SearchEntry {
@@ -12,6 +16,8 @@ export interface SearchEntry {
   /** Each word's beginnings, up to the whole word. */
   p: Record<string, true>;
   isBlog: boolean;
+  /** The item as lists carry it, so that a result costs one read and not two. */
+  row?: SearchRow;
 }
 
 export const searchEntries: Record<ItemType, Collection<SearchEntry>> = {
@@ -19,14 +25,21 @@ export const searchEntries: Record<ItemType, Collection<SearchEntry>> = {
   cve: collection("cveSearch"),
 };
 
-export const MIN_PREFIX_LENGTH = 2;
 const MAX_WORD_LENGTH = 40;
 const MAX_WORDS = 300;
 const END_OF_TIME_MS = 9_999_999_999_999;
 
+/** With repeats, for when it matters which word is last. */
+export function searchWordsInOrder(text: string): string[] {
+  // A few letters fold to nothing, and Firestore refuses an empty key.
+  return splitWords(text)
+    .filter(Boolean)
+    .map((word) => [...word].slice(0, MAX_WORD_LENGTH).join(""));
+}
+
 /** The distinct words of a text as the index holds them. */
 export function searchWords(text: string): string[] {
-  return [...new Set(splitWords(text).map((word) => [...word].slice(0, MAX_WORD_LENGTH).join("")))];
+  return [...new Set(searchWordsInOrder(text))];
 }
 
 /** Entry ids start with this, so that their natural order is newest first. */
@@ -46,18 +59,26 @@ function entryId(item: DatedItem): string {
 export function putSearchEntry(
   ctx: Context,
   batch: WriteBatch,
-  item: DatedItem & { texts: string[]; isBlog?: boolean },
+  item: DatedItem & { texts: string[]; isBlog?: boolean; row?: SearchRow },
 ): void {
-  const entry: SearchEntry = { w: {}, p: {}, isBlog: item.isBlog ?? false };
+  const entry: SearchEntry = { w: {}, p: {}, isBlog: item.isBlog ?? false, row: item.row };
   for (const word of searchWords(item.texts.join("\n")).slice(0, MAX_WORDS)) {
     entry.w[word] = true;
     let prefix = "";
-    for (const letter of word) {
-      prefix += letter;
-      if (prefix.length >= MIN_PREFIX_LENGTH) entry.p[prefix] = true;
-    }
+    for (const letter of word) entry.p[(prefix += letter)] = true;
   }
   batch.set(searchEntries[item.itemType](ctx).doc(entryId(item)), entry);
+}
+
+/** For any change to a listed item that leaves its words and its date as they were. */
+export function putSearchRow(
+  ctx: Context,
+  batch: WriteBatch,
+  itemType: ItemType,
+  row: SearchRow,
+): void {
+  const id = entryId({ itemType, itemId: row.id, publishedAt: row.publishedAt });
+  batch.set(searchEntries[itemType](ctx).doc(id), { row }, { mergeFields: ["row"] });
 }
 
 /** Also needed when an item's date changes, since the date is part of the entry's id. */
