@@ -1,3 +1,11 @@
-import type { Subject } from "../platform/subject";
+import { job, type Subject } from "../platform/subject";
 
-export const billing = { calls: {} } satisfies Subject;
+export const billing = {
+  calls: {},
+  jobs: [
+    job(
+      { name: "plans", everyMinutes: 1, timeoutSeconds: 540 },
+      async () => (await import("./review-plans")).reviewPlans,
+    ),
+  ],
+} satisfies Subject;
