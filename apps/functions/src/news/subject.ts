@@ -1,3 +1,5 @@
 import type { Subject } from "../platform/subject";
 
-export const news = { calls: {} } satisfies Subject;
+export const news = {
+  calls: { listArticles: async () => (await import("./list-articles")).listArticles },
+} satisfies Subject;

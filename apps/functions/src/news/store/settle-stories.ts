@@ -1,0 +1,79 @@
+import { chunk, groupBy, sortBy, uniq } from "es-toolkit";
+import type { Query, WriteBatch } from "firebase-admin/firestore";
+import { foldText } from "@dawnwatch/shared/words";
+import { readAll } from "../../platform/collections";
+import type { Context } from "../../platform/context";
+import { articles, type StoredArticle } from "../stored-article";
+import { alters, type ArticleChange } from "./article-change";
+
+const MEMBER_FIELDS = ["id", "storyId", "lead", "visible", "sourceName", "publishedAt"] as const;
+type Member = Pick<StoredArticle, (typeof MEMBER_FIELDS)[number]>;
+type Standing = Pick<StoredArticle, "lead" | "otherSourceCount">;
+
+const VALUES_PER_QUERY = 30;
+
+/**
+ * Gives each story that the changes touch one lead and a true count of outlets. Its other articles
+ * are updated too, since each of them lists the story's coverage.
+ */
+export async function settleStories(
+  ctx: Context,
+  batch: WriteBatch,
+  changes: ArticleChange[],
+): Promise<ArticleChange[]> {
+  const storyIds = uniq(
+    changes
+      .filter(altersCoverage)
+      .flatMap(({ before, after }) => [after.storyId, before?.storyId ?? after.storyId]),
+  );
+  const others = await readOtherMembers(ctx, storyIds, changes);
+  const changed = changes
+    .filter(({ after }) => storyIds.includes(after.storyId))
+    // Having led one story gives no claim to another.
+    .map(({ before, after }) => ({
+      ...after,
+      lead: after.lead && before?.storyId === after.storyId,
+    }));
+
+  const stories = Object.values(groupBy([...others, ...changed], (member) => member.storyId));
+  const standings = new Map(stories.flatMap(standingsIn));
+  const updatedAt = ctx.contentNow().toISOString();
+  for (const { id } of others)
+    batch.update(articles(ctx).doc(id), { ...standings.get(id), updatedAt });
+  return changes.map(({ before, after }) => ({
+    before,
+    after: { ...after, ...standings.get(after.id) },
+  }));
+}
+
+function altersCoverage(change: ArticleChange): boolean {
+  return alters(change, [...MEMBER_FIELDS, "title", "sourceUrl", "isBlog"]);
+}
+
+/** The lead keeps its place while it is visible; after it comes the earliest report. */
+function standingsIn(story: Member[]): [string, Standing][] {
+  const shown = story.filter((member) => member.visible);
+  const lead = shown.find((member) => member.lead) ?? sortBy(shown, ["publishedAt", "id"])[0];
+  const outlets = new Set(shown.map((member) => foldText(member.sourceName)));
+  return story.map((member) => [
+    member.id,
+    { lead: member === lead, otherSourceCount: member.visible ? outlets.size - 1 : 0 },
+  ]);
+}
+
+async function readOtherMembers(
+  ctx: Context,
+  storyIds: string[],
+  changes: ArticleChange[],
+): Promise<Member[]> {
+  const changeOf = new Map(changes.map((change) => [change.after.id, change]));
+  // A story is named after its first article, so one named after a new article has nothing stored.
+  const storedIds = storyIds.filter((id) => !changeOf.has(id) || changeOf.get(id)?.before);
+  const shown = articles(ctx)
+    .where("visible", "==", true)
+    .select(...MEMBER_FIELDS) as Query<Member>;
+  const members = await Promise.all(
+    chunk(storedIds, VALUES_PER_QUERY).map((ids) => readAll(shown.where("storyId", "in", ids))),
+  );
+  return members.flat().filter((member) => !changeOf.has(member.id));
+}
