@@ -3,9 +3,10 @@ import type { ItemRef } from "@dawnwatch/shared/models/common";
 import type { CveRow } from "@dawnwatch/shared/models/cve-row";
 import type { ItemType } from "@dawnwatch/shared/vocabulary";
 import { splitWords } from "@dawnwatch/shared/words";
-import type { WriteBatch } from "firebase-admin/firestore";
+import type { DocumentReference, WriteBatch } from "firebase-admin/firestore";
 import { collection, type Collection } from "../platform/collections";
 import type { Context } from "../platform/context";
+import { countCommit } from "./commit-counts";
 
 export type SearchRow = ArticleRow | CveRow;
 
@@ -51,8 +52,14 @@ interface DatedItem extends ItemRef {
   publishedAt: string;
 }
 
-function entryId(item: DatedItem): string {
-  return `${newestFirstKey(item.publishedAt)}_${item.itemId}`;
+/** Every change to a listed item changes its entry, so this is where such commits are counted. */
+function entryToChange(
+  ctx: Context,
+  batch: WriteBatch,
+  { itemType, itemId, publishedAt }: DatedItem,
+): DocumentReference<SearchEntry> {
+  countCommit(ctx, batch, itemType);
+  return searchEntries[itemType](ctx).doc(`${newestFirstKey(publishedAt)}_${itemId}`);
 }
 
 /** Give `texts` most telling first: only so many words are kept. */
@@ -67,7 +74,7 @@ export function putSearchEntry(
     let prefix = "";
     for (const letter of word) entry.p[(prefix += letter)] = true;
   }
-  batch.set(searchEntries[item.itemType](ctx).doc(entryId(item)), entry);
+  batch.set(entryToChange(ctx, batch, item), entry);
 }
 
 /** For any change to a listed item that leaves its words and its date as they were. */
@@ -77,11 +84,11 @@ export function putSearchRow(
   itemType: ItemType,
   row: SearchRow,
 ): void {
-  const id = entryId({ itemType, itemId: row.id, publishedAt: row.publishedAt });
-  batch.set(searchEntries[itemType](ctx).doc(id), { row }, { mergeFields: ["row"] });
+  const item = { itemType, itemId: row.id, publishedAt: row.publishedAt };
+  batch.set(entryToChange(ctx, batch, item), { row }, { mergeFields: ["row"] });
 }
 
 /** Also needed when an item's date changes, since the date is part of the entry's id. */
 export function removeSearchEntry(ctx: Context, batch: WriteBatch, item: DatedItem): void {
-  batch.delete(searchEntries[item.itemType](ctx).doc(entryId(item)));
+  batch.delete(entryToChange(ctx, batch, item));
 }

@@ -1,6 +1,11 @@
 import type { ItemType } from "@dawnwatch/shared/vocabulary";
 import { FieldPath, type Query } from "firebase-admin/firestore";
-import { newestFirstKey, searchEntries, type SearchEntry } from "../content/search-entries";
+import {
+  newestFirstKey,
+  searchEntries,
+  type SearchEntry,
+  type SearchRow,
+} from "../content/search-entries";
 import type { Context } from "../platform/context";
 
 export interface WordQuery {
@@ -20,6 +25,7 @@ export interface WordQuery {
 export interface Hit {
   key: string;
   itemId: string;
+  row: SearchRow;
 }
 
 /** Newest first, at one read a hit. */
@@ -34,6 +40,10 @@ export async function findItemIds(
   // "~" sorts after the "_" that follows the time in every key.
   query = query.orderBy(FieldPath.documentId()).endBefore(`${newestFirstKey(since)}~`);
   if (after) query = query.startAfter(after);
-  const { docs } = await query.select().limit(limit).get();
-  return docs.map(({ id }) => ({ key: id, itemId: id.slice(id.indexOf("_") + 1) }));
+  const { docs } = await query.select("row").limit(limit).get();
+  return docs.map((doc) => ({
+    key: doc.id,
+    itemId: doc.id.slice(doc.id.indexOf("_") + 1),
+    row: doc.get("row"),
+  }));
 }

@@ -1,3 +1,5 @@
 import type { Subject } from "../platform/subject";
 
-export const search = { calls: {} } satisfies Subject;
+export const search = {
+  calls: { search: async () => (await import("./search")).search },
+} satisfies Subject;
