@@ -10,10 +10,9 @@ export async function addEdition({ ctx }, { date, items = range(6).map(() => ({}
     readMinutes: 3,
     status: "published",
     rewritten: false,
-    statusByOperator: false,
     draftedAt: ctx.contentNow().toISOString(),
-    candidateCount: items.length,
-    told: [],
+    cutoff: ctx.contentNow().toISOString(),
+    articleCount: items.length,
     ...fields,
     items: items.map((item, index) => ({
       order: index + 1,

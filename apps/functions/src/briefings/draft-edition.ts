@@ -1,45 +1,49 @@
-import { articles } from "../news/stored-article";
-import { readAll } from "../platform/collections";
+import { isEqual } from "es-toolkit";
 import type { Context } from "../platform/context";
+import { guardedWrite } from "../platform/guarded-write";
 import { readSettings } from "../platform/settings";
-import { editions, type Edition } from "./edition";
-import { draftingTimeOf } from "./edition-day";
+import { composeEdition } from "./compose/compose-edition";
+import { editions, statusOfNewEdition, type Edition } from "./edition";
+import { draftingTimeOf, editionDateAt } from "./edition-day";
+import { readMaterial } from "./material";
+import { readMinutesOf } from "./reading-time";
 
-/** Drafts the edition of `date` from what was out by its drafting time. */
-export async function draftEdition(ctx: Context, date: string): Promise<Edition | undefined> {
+interface DraftOptions {
+  /** By default now or, for a past edition, its drafting time. */
+  cutoff?: string;
+  discardRewrite?: boolean;
+}
+
+/**
+ * Drafts the edition of `date` by rule. A new one is published if the settings say so, and an
+ * existing one keeps its status. Gives undefined when there was nothing to write or to change.
+ */
+export async function draftEdition(
+  ctx: Context,
+  date: string,
+  options: DraftOptions = {},
+): Promise<Edition | undefined> {
   const settings = await readSettings(ctx);
-  const leads = await readAll(
-    articles(ctx)
-      .where("lead", "==", true)
-      .where("publishedAt", "<=", draftingTimeOf(date, settings).toISOString())
-      .orderBy("publishedAt", "desc")
-      .limit(6),
-  );
-  if (leads.length === 0) return undefined;
-  const edition: Edition = {
-    id: date,
-    date,
-    title: leads[0]?.title ?? "",
-    readMinutes: 2,
-    status: settings.autoPublishBriefings ? "published" : "draft",
-    items: leads.map((lead, index) => ({
-      order: index + 1,
-      headline: lead.title,
-      text: lead.summary,
-      takeaway: null,
-      articleId: lead.id,
-      cveId: null,
-      isBlog: lead.isBlog,
-      category: lead.category,
-      severity: lead.severity,
-      sector: lead.sectors[0] ?? null,
-      kev: false,
-      zeroDay: false,
-      sourceName: lead.sourceName,
-      sourceUrl: lead.sourceUrl,
-      sourceCount: lead.otherSourceCount + 1,
-    })),
-  };
-  await editions(ctx).doc(date).set(edition);
-  return edition;
+  const now = ctx.contentNow();
+  const dueAt = draftingTimeOf(date, settings);
+  const isPast = date < editionDateAt(now, settings);
+  const cutoff = options.cutoff ?? (isPast ? dueAt : now).toISOString();
+  const material = await readMaterial(ctx, { date, dueAt, cutoff });
+  const text = composeEdition(material);
+  if (text.items.length === 0) return undefined;
+
+  return guardedWrite(editions(ctx).doc(date), (current): Edition | undefined => {
+    if (current?.rewritten && !options.discardRewrite) return undefined;
+    const drafted = { ...text, rewritten: false, articleCount: material.articles.length };
+    if (current && isEqual({ ...current, ...drafted }, current)) return undefined;
+    return {
+      ...drafted,
+      id: date,
+      date,
+      readMinutes: readMinutesOf(text.title, text.items),
+      status: current?.status ?? statusOfNewEdition(settings),
+      draftedAt: current?.draftedAt ?? now.toISOString(),
+      cutoff,
+    };
+  });
 }

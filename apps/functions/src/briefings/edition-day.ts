@@ -1,7 +1,7 @@
 import { addMs, HOUR_MS, MINUTE_MS, utcDay } from "@dawnwatch/shared/time";
 import type { Settings } from "../platform/settings";
 
-const DRAFTING_LEAD_MS = 15 * MINUTE_MS;
+export const DRAFTING_LEAD_MS = 15 * MINUTE_MS;
 
 type Schedule = Pick<Settings, "publishHourUtc">;
 

@@ -1,11 +1,40 @@
-import type { BriefingItem, BriefingRow } from "@dawnwatch/shared/models/briefing";
+import { BriefingItem, BriefingRow } from "@dawnwatch/shared/models/briefing";
+import { Moment } from "@dawnwatch/shared/models/common";
+import type { Query } from "firebase-admin/firestore";
+import { z } from "zod";
 import { collection } from "../platform/collections";
+import type { Context } from "../platform/context";
+import { refusal } from "../platform/refusals";
+import type { Settings } from "../platform/settings";
+
+export const EDITION_ITEMS = { min: 5, max: 8 } as const;
 
 /** One day's briefing, whole. Its id is its date. */
-export interface Edition extends BriefingRow {
-  items: BriefingItem[];
+export const Edition = BriefingRow.extend({
+  items: z.array(BriefingItem),
   /** Readers see a published edition from the start of its day. */
-  status: "draft" | "published" | "withdrawn";
-}
+  status: z.enum(["draft", "published", "withdrawn"]),
+  /** The text is an operator's. */
+  rewritten: z.boolean(),
+  /** When it was first drafted. */
+  draftedAt: Moment,
+  /** It knows of nothing published later. */
+  cutoff: Moment,
+  /** How many articles it was chosen from. */
+  articleCount: z.int(),
+});
+export type Edition = z.infer<typeof Edition>;
 
 export const editions = collection<Edition>("briefings");
+
+export function visibleEditions(ctx: Context, today: string): Query<Edition> {
+  return editions(ctx).where("status", "==", "published").where("date", "<=", today);
+}
+
+export function statusOfNewEdition(settings: Settings): Edition["status"] {
+  return settings.autoPublishBriefings ? "published" : "draft";
+}
+
+export function noEdition(date: string): Error {
+  return refusal("not-found", `There is no briefing for ${date}`);
+}

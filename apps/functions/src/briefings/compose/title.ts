@@ -1,0 +1,5 @@
+import type { Candidate } from "./candidates";
+
+export function titleOf(top: Candidate[], _names: Map<string, string>): string {
+  return top[0]?.wording.headline ?? "";
+}

@@ -1,0 +1,104 @@
+import { BriefingItem } from "@dawnwatch/shared/models/briefing";
+import { CveId, DocumentId } from "@dawnwatch/shared/models/common";
+import { z } from "zod";
+import { articles } from "../news/stored-article";
+import type { Context } from "../platform/context";
+import { guardedWrite } from "../platform/guarded-write";
+import { refusal } from "../platform/refusals";
+import { readSettings } from "../platform/settings";
+import { cves } from "../vulnerabilities/stored-cve";
+import { badgesOf, creditOfArticle, creditOfRecord } from "./compose/wording";
+import { EDITION_ITEMS, editions, noEdition, statusOfNewEdition, type Edition } from "./edition";
+import { readMinutesOf } from "./reading-time";
+import { storyOf, storyOfFlaw } from "./stories/story";
+
+const text = (max: number): z.ZodString => z.string().trim().min(1).max(max);
+
+/** Other fields are ignored, so that an edition can be read, edited and sent back. */
+const ItemRewrite = z.object({
+  headline: text(300),
+  text: text(2000),
+  takeaway: text(600).nullish(),
+  articleId: DocumentId.nullish(),
+  cveId: CveId.nullish(),
+  ...BriefingItem.pick({ category: true, severity: true, sector: true, zeroDay: true }).partial()
+    .shape,
+});
+
+export const Rewrite = z.object({
+  title: text(200),
+  /** In reading order. Without them, only the title changes. */
+  items: z.array(ItemRewrite).min(1).max(EDITION_ITEMS.max).optional(),
+});
+
+/** Puts an operator's text in place of the edition's, or starts an edition with it. */
+export async function rewriteEdition(
+  ctx: Context,
+  date: string,
+  { title, items: given }: z.infer<typeof Rewrite>,
+): Promise<Edition> {
+  const settings = await readSettings(ctx);
+  const written =
+    given && (await Promise.all(given.map((item, index) => toItem(ctx, item, index))));
+  const now = ctx.contentNow().toISOString();
+  const blank = {
+    id: date,
+    date,
+    status: statusOfNewEdition(settings),
+    draftedAt: now,
+    cutoff: now,
+    articleCount: 0,
+  };
+  return guardedWrite(editions(ctx).doc(date), (current) => {
+    const items = written ?? current?.items;
+    if (!items)
+      throw refusal("invalid-argument", "items: A new edition needs items", { field: "items" });
+    return {
+      ...blank,
+      ...current,
+      title,
+      items,
+      readMinutes: readMinutesOf(title, items),
+      rewritten: true,
+    };
+  });
+}
+
+/** The credit, and the badges that the operator leaves out, come from what the item links to. */
+async function toItem(
+  ctx: Context,
+  { articleId, cveId = null, takeaway = null, ...given }: z.infer<typeof ItemRewrite>,
+  index: number,
+): Promise<BriefingItem> {
+  const refuse = (name: string, cause: string): Error =>
+    refusal("invalid-argument", `items.${index}.${name}: ${cause}`, {
+      field: `items.${index}.${name}`,
+    });
+  const cve = cveId ? (await cves(ctx).doc(cveId).get()).data() : undefined;
+  const own = { ...given, order: index + 1, cveId, takeaway, kev: cve?.kev ?? false };
+  if (!articleId) {
+    if (!cveId) throw refuse("articleId", "Link the item to an article or a CVE");
+    if (!cve) throw refuse("cveId", `There is no record of ${cveId}`);
+    return { ...creditOfRecord(cve), ...badgesOf(storyOfFlaw(cve)), ...own };
+  }
+  const article = (await articles(ctx).doc(articleId).get()).data();
+  if (!article?.visible) throw refuse("articleId", "Readers cannot open an article with this id");
+  const story = storyOf([article], new Map(cve && [[cve.id, cve]]));
+  return {
+    ...creditOfArticle(article),
+    ...badgesOf(story),
+    sourceCount: article.otherSourceCount + 1,
+    ...own,
+  };
+}
+
+export async function setEditionStatus(
+  ctx: Context,
+  date: string,
+  status: Edition["status"],
+): Promise<Edition> {
+  return guardedWrite(editions(ctx).doc(date), (current) => {
+    if (!current) throw noEdition(date);
+    return { ...current, status };
+  });
+}
