@@ -1,6 +1,6 @@
 import type { RouteConfig } from "@hono/zod-openapi";
 import type { z } from "zod";
-import { Failure } from "./failures";
+import { Failure } from "../platform/failures";
 import type { AdminRoute } from "./route";
 
 const json = (schema: z.ZodType) => ({ "application/json": { schema } });

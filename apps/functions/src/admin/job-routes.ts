@@ -52,7 +52,7 @@ export function jobRoutes(jobs: Job[]): AdminRoute[] {
 }
 
 /** A scheduled run in progress began too early to count as "now", so this one goes after it. */
-async function runNow(ctx: Context, job: Job): Promise<Counts> {
+export async function runNow(ctx: Context, job: Pick<Job, "name" | "run">): Promise<Counts> {
   for (let tried = 0; tried < BUSY_WAIT.tries; tried++) {
     const outcome = await job.run(ctx);
     if (outcome.status === "done") return outcome.counts;

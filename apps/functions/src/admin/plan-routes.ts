@@ -1,6 +1,5 @@
 import { User } from "@dawnwatch/shared/models/account";
 import { Day, Email } from "@dawnwatch/shared/models/common";
-import { addDays } from "@dawnwatch/shared/time";
 import { z } from "zod";
 import { ensureUser } from "../accounts/ensure-user";
 import { route, type AdminRoute } from "./route";
@@ -9,7 +8,7 @@ const Expiry = z
   .union([Day, z.iso.datetime({ offset: true })], {
     error: "Write YYYY-MM-DD, a time with its zone such as 2027-12-31T23:00:00Z, or null",
   })
-  .transform((text) => new Date(text.includes("T") ? text : addDays(text, 1)).toISOString())
+  .transform((text) => new Date(text.includes("T") ? text : `${text}T23:59:59.999Z`).toISOString())
   .describe("A day lasts to its end in UTC. Without an expiry the grant has no end.");
 
 export const planRoutes: AdminRoute[] = [
