@@ -1,0 +1,58 @@
+import { compact } from "es-toolkit";
+import { endsSentence } from "../../news/sentences";
+import { coverageCaveat, type ReportFigures, type Tally, type Trend } from "../report-figures";
+import { MOST_ITEMS, type Flaw, type KeyEvent } from "../report-text";
+import { changeInWords, counted, listInWords } from "../wording";
+
+const PRODUCTS_NAMED = 2;
+
+/** Always the three counts, after as many of the leading events as there is room for. */
+export function writeHighlights(
+  figures: ReportFigures,
+  keyEvents: KeyEvent[],
+  flaws: Flaw[],
+): string[] {
+  const { ransomware, breaches, exploited } = figures;
+  const products = flaws.slice(0, PRODUCTS_NAMED).map(({ name }) => name);
+  const counts = [
+    [
+      `Authorities confirmed attacks on ${amount(exploited, "more software flaw")}${change(exploited)}.`,
+      products.length > 0 && `Fix ${listInWords(products)} first.`,
+    ],
+    [
+      `${reported(ransomware, "ransomware incident")} or claimed${change(ransomware)}.`,
+      mostHit(figures.ransomwareBySector),
+    ],
+    [
+      `${reported(breaches, "data breach", "data breaches")}${change(breaches)}.`,
+      mostHit(figures.breachesBySector),
+    ],
+  ].map((sentences) => compact(sentences).join(" "));
+  const rest = compact([...counts, coverageCaveat(figures)]);
+  const events = keyEvents
+    .slice(0, MOST_ITEMS - rest.length)
+    .map(
+      ({ title }, index) =>
+        `${index === 0 ? "Leading event" : "Also of note"}: ${title}${endsSentence(title) ? "" : "."}`,
+    );
+  return [...events, ...rest];
+}
+
+function amount({ count }: Trend, one: string): string {
+  return counted(count, one).replace(/^0/, "no");
+}
+
+function reported({ count }: Trend, one: string, many?: string): string {
+  return `${counted(count, one, many).replace(/^0/, "No")} ${count === 1 ? "was" : "were"} reported`;
+}
+
+function change({ count, previous }: Trend): string {
+  return previous === null ? "" : `, ${changeInWords(count, previous)} the month before`;
+}
+
+/** Only a clear lead is worth a sentence. */
+function mostHit(sectors: Tally[]): string | null {
+  const [first, second] = sectors.filter(({ remainder }) => !remainder);
+  if (!first || first.count <= (second?.count ?? 1)) return null;
+  return `${first.label} was the sector hit most, with ${first.count}.`;
+}

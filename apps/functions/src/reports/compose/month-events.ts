@@ -1,0 +1,73 @@
+import { orderBy } from "es-toolkit";
+import { productName } from "../../briefings/compose/wording";
+import { importanceOf } from "../../briefings/stories/importance";
+import { sameEventAmong } from "../../briefings/stories/same-event";
+import { gatherStories, storyOfFlaw, type Story } from "../../briefings/stories/story";
+import { classifyArticle } from "../../news/classify/classify-article";
+import { THEMES, type Theme } from "../../news/classify/themes";
+import type { MonthMaterial } from "../read-month";
+import { topicsOf, type Topic } from "./topics";
+
+/** Only so many stories are searched for follow-ups, which keeps the work linear. */
+const CONTENDERS = 40;
+
+export interface MonthEvent {
+  story: Story;
+  themes: Theme[];
+  topics: Topic[];
+  weight: number;
+}
+
+export interface MonthEvents {
+  /** The stories, weightiest first. */
+  news: MonthEvent[];
+  /** The newly exploited flaws, weightiest first. */
+  flaws: MonthEvent[];
+  /** The first `count` of `events` that repeat neither each other nor one of `told`. */
+  distinct<Event extends MonthEvent>(events: Event[], count: number, told?: MonthEvent[]): Event[];
+}
+
+export function findEvents({ articles, cited, exploited }: MonthMaterial): MonthEvents {
+  const stories = orderBy(gatherStories(articles, cited), [importanceOf], ["desc"]);
+  const sameEvent = sameEventAmong(stories);
+  const news = stories.map((story, rank) => {
+    // An event that stays in the news for weeks becomes several stories.
+    const tellings =
+      rank < CONTENDERS ? stories.filter((other) => sameEvent(story, other)) : [story];
+    return eventOf(story, importanceOf(story) + Math.log2(tellings.length));
+  });
+  const flaws = exploited.map(storyOfFlaw).map((story) => eventOf(story, importanceOf(story)));
+  return {
+    news: weightiestFirst(news),
+    flaws: weightiestFirst(flaws),
+    distinct(events, count, told = []) {
+      const chosen: typeof events = [];
+      for (const event of events) {
+        if (chosen.length === count) break;
+        if (![...told, ...chosen].some(({ story }) => sameEvent(story, event.story)))
+          chosen.push(event);
+      }
+      return chosen;
+    },
+  };
+}
+
+export function weightiestFirst<Item extends { weight: number }>(items: Item[]): Item[] {
+  return orderBy(items, ["weight"], ["desc"]);
+}
+
+function eventOf(story: Story, weight: number): MonthEvent {
+  const themes = themesOf(story);
+  return { story, themes, topics: topicsOf(story, themes), weight };
+}
+
+/** Those that half of a story's articles have. A bare flaw's record is read as an article would be. */
+function themesOf({ articles, cves: [cve] }: Story): Theme[] {
+  if (articles.length === 0 && cve) {
+    const title = `${productName(cve) ?? cve.id} vulnerability`;
+    return classifyArticle({ title, summary: cve.description, sourceName: "", sourceUrl: "" }).tags;
+  }
+  return THEMES.filter(
+    (theme) => articles.filter(({ tags }) => tags.includes(theme)).length >= articles.length / 2,
+  );
+}

@@ -1,0 +1,72 @@
+import { FRAMEWORKS } from "@dawnwatch/shared/vocabulary";
+import { compact, sortBy, sumBy } from "es-toolkit";
+import { wordingOf } from "../../briefings/compose/wording";
+import { MOST_HEADLINES, MOST_ITEMS, type Advice } from "../report-text";
+import { counted, listInWords } from "../wording";
+import type { ChosenEvent } from "./key-events";
+import { weightiestFirst, type MonthEvent, type MonthEvents } from "./month-events";
+import { PLAYBOOK } from "./playbook";
+import { TOPICS, type Topic } from "./topics";
+
+/** Worth a weighty event, so that what the board has just been shown tends to get its action. */
+const KEY_EVENT_POINTS = 8;
+
+interface Case {
+  topic: Topic;
+  storyCount: number;
+  flawCount: number;
+  chief: MonthEvent[];
+  weight: number;
+}
+
+/**
+ * The actions with the strongest cases, most urgent first. A case rests on its few weightiest
+ * events: by volume alone, phishing and ransomware would win every month.
+ */
+export function recommend(events: MonthEvents, keyEvents: ChosenEvent[]): Advice[] {
+  const cases = TOPICS.map((topic): Case => {
+    const fits = ({ topics }: MonthEvent): boolean => topics.includes(topic);
+    const [news, flaws] = [events.news.filter(fits), events.flaws.filter(fits)];
+    const shown = keyEvents.filter((event) => event.topic === topic);
+    // An event that is mainly of another kind makes its case there.
+    const own = weightiestFirst([...news, ...flaws]).filter(({ topics }) => topics[0] === topic);
+    const chief = events.distinct([...shown, ...own], MOST_HEADLINES);
+    const weight =
+      sumBy(chief, (event) => event.weight) + (shown.length > 0 ? KEY_EVENT_POINTS : 0);
+    return { topic, storyCount: news.length, flawCount: flaws.length, chief, weight };
+  });
+  const strongest = weightiestFirst(cases.filter(({ chief }) => chief.length > 0)).slice(
+    0,
+    MOST_ITEMS,
+  );
+  return sortBy(strongest, [({ topic }) => PLAYBOOK[topic].days]).map(toAdvice);
+}
+
+function toAdvice({ topic, storyCount, flawCount, chief }: Case): Advice {
+  const { action, owner, days, question, clauses } = PLAYBOOK[topic];
+  const grounds = compact([
+    storyCount > 0 && counted(storyCount, "story", "stories"),
+    flawCount > 0 && counted(flawCount, "newly exploited flaw"),
+  ]);
+  return {
+    text: action,
+    rationale: `Prompted by ${listInWords(grounds)} this month.`,
+    owner,
+    timeFrame: `Within ${days} days`,
+    question,
+    events: chief.map(toCitation),
+    clauses: FRAMEWORKS.flatMap((framework) =>
+      clauses[framework].map((clause) => ({ framework, clause })),
+    ),
+  };
+}
+
+function toCitation({ story }: MonthEvent): Advice["events"][number] {
+  const wording = wordingOf(story);
+  const [first] = story.articles;
+  return {
+    title: wording?.headline ?? first?.title ?? "",
+    articleId: wording?.articleId ?? first?.id ?? null,
+    cveId: story.cves[0]?.id ?? null,
+  };
+}

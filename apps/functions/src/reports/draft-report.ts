@@ -1,0 +1,19 @@
+import type { Context } from "../platform/context";
+import { guardedWrite } from "../platform/guarded-write";
+import { readSettings } from "../platform/settings";
+import { composeReport } from "./compose/compose-report";
+import { readMonth } from "./read-month";
+import { storedReports, type StoredReport } from "./stored-report";
+
+/**
+ * Drafts a month's report (YYYY-MM), and publishes it unless the operator does that by hand.
+ * A month that has one keeps it, whatever its state; the result is then undefined.
+ */
+export async function draftReport(ctx: Context, month: string): Promise<StoredReport | undefined> {
+  const { autoPublishReports } = await readSettings(ctx);
+  return guardedWrite(storedReports(ctx).doc(month), async (current) => {
+    if (current) return undefined;
+    const content = composeReport(await readMonth(ctx, month));
+    return { ...content, status: autoPublishReports ? "published" : "draft", rewritten: false };
+  });
+}

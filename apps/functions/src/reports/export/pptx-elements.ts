@@ -1,0 +1,117 @@
+import { mapValues, sumBy } from "es-toolkit";
+import type PptxGenJS from "pptxgenjs";
+import type {
+  BarChart,
+  Element,
+  Frame,
+  Paragraph,
+  Shape,
+  Table,
+  TextStyle,
+} from "../deck/elements";
+import { CELL_PADDING, COLORS, LINE_HEIGHT, TYPE } from "../deck/theme";
+
+/** On every computer that a deck is likely to be opened on. */
+export const FONT = "Arial";
+const SINGLE_SPACING = 1.2;
+
+const inches = (points: number): number => points / 72;
+
+export function placed(frame: Frame): Frame {
+  return mapValues(frame, inches);
+}
+
+export function textFrame(frame: Frame): Frame & { margin: 0; valign: "top"; align: "left" } {
+  return { ...placed(frame), margin: 0, valign: "top", align: "left" };
+}
+
+export function styled({ size, color, bold }: TextStyle): PptxGenJS.TextBaseProps {
+  return { fontSize: size, color, bold, lang: "en-GB" };
+}
+
+export function runs(paragraphs: Paragraph[]): PptxGenJS.TextProps[] {
+  return paragraphs.map(({ text, link, ...style }) => ({
+    text,
+    options: {
+      ...styled(style),
+      breakLine: true,
+      paraSpaceBefore: style.gap,
+      lineSpacingMultiple: LINE_HEIGHT / SINGLE_SPACING,
+      ...(link && { hyperlink: { url: link } }),
+    },
+  }));
+}
+
+export function shaped({
+  frame,
+  color,
+  radius,
+}: Shape): PptxGenJS.ShapeProps & { shape: PptxGenJS.SHAPE_NAME } {
+  const shape = radius > 0 ? "roundRect" : "rect";
+  return { ...placed(frame), shape, fill: { color }, rectRadius: inches(radius) };
+}
+
+function addTable(page: PptxGenJS.Slide, { frame, widths, rows }: Table): void {
+  const { vertical, right } = mapValues(CELL_PADDING, inches);
+  const none = { type: "none" } as const;
+  const cell = (paragraphs: Paragraph[]): PptxGenJS.TableCell => ({
+    text: runs(paragraphs),
+    options: {
+      // What is typed into an empty cell takes this size.
+      fontSize: paragraphs.at(-1)?.size,
+      valign: "top",
+      margin: [vertical, right, vertical, 0],
+      border: [none, none, { pt: 0.75, color: COLORS.line }, none],
+    },
+  });
+  page.addTable(
+    rows.map(({ cells }) => cells.map(cell)),
+    {
+      ...placed({ ...frame, h: sumBy(rows, ({ height }) => height) }),
+      colW: widths.map(inches),
+      rowH: rows.map(({ height }) => inches(height)),
+    },
+  );
+}
+
+function addChart(page: PptxGenJS.Slide, { frame, name, bars }: BarChart): void {
+  const labels = bars.map(({ label }) => label);
+  const values = bars.map(({ count }) => count);
+  page.addChart("bar", [{ name, labels, values }], {
+    ...placed(frame),
+    altText: `${name}: ${bars.map(({ label, count }) => `${label} ${count}`).join(", ")}`,
+    barDir: "bar",
+    barGapWidthPct: 60,
+    chartColors: bars.map(({ color }) => color.slice(1)),
+    catAxisOrientation: "maxMin" as "minMax",
+    catAxisLineShow: false,
+    catAxisLabelFontFace: FONT,
+    catAxisLabelFontSize: TYPE.chart.size,
+    catAxisLabelFrequency: "1",
+    valAxisHidden: true,
+    valAxisMinVal: 0,
+    valGridLine: { style: "none" },
+    showValue: true,
+    dataLabelPosition: "outEnd",
+    dataLabelFontFace: FONT,
+    dataLabelFontSize: TYPE.chart.size,
+    dataLabelFontBold: true,
+  });
+}
+
+export function addElement(page: PptxGenJS.Slide, element: Element): void {
+  switch (element.kind) {
+    case "text":
+      page.addText(runs(element.paragraphs), { ...textFrame(element.frame), isTextBox: true });
+      return;
+    case "shape": {
+      const { shape, ...options } = shaped(element);
+      page.addShape(shape, options);
+      return;
+    }
+    case "table":
+      return addTable(page, element);
+    case "chart":
+      return addChart(page, element);
+  }
+}

@@ -1,0 +1,46 @@
+import type { Recommendation, Report } from "@dawnwatch/shared/models/report";
+import { pick, uniq } from "es-toolkit";
+import type { CallHandler } from "../platform/calls";
+import type { Context } from "../platform/context";
+import { readPage } from "../platform/paging";
+import { clauseName, clauseSubject } from "./clauses";
+import { fileUrl } from "./file-addresses";
+import { headlineNumbers } from "./report-figures";
+import type { Advice } from "./report-text";
+import { readPublishedReport, storedReports, type StoredReport } from "./stored-report";
+
+/** A year to a page, since each row is a whole report. */
+const REPORTS_PER_PAGE = 12;
+
+export const listReports: CallHandler<"listReports"> = async (ctx, { cursor }) => {
+  const published = storedReports(ctx).where("status", "==", "published");
+  const page = await readPage(published, "month", cursor, REPORTS_PER_PAGE);
+  return { ...page, items: page.items.map((report) => toReport(ctx, report)) };
+};
+
+export const getReport: CallHandler<"getReport"> = async (ctx, { month }) =>
+  toReport(ctx, await readPublishedReport(ctx, month));
+
+function toReport(ctx: Context, report: StoredReport): Report {
+  return {
+    id: report.month,
+    ...pick(report, ["month", "title", "highlights"]),
+    numbers: headlineNumbers(report.figures),
+    keyEvents: report.keyEvents.map((event) =>
+      pick(event, ["title", "text", "articleId", "sourceName", "sourceUrl", "publishedAt"]),
+    ),
+    flawsToFix: report.flawsToFix.map((flaw) => pick(flaw, ["cveId", "name", "evidence"])),
+    recommendations: report.recommendations.map(toRecommendation),
+    pdfUrl: fileUrl(ctx, report.month, "pdf"),
+    pptxUrl: fileUrl(ctx, report.month, "pptx"),
+  };
+}
+
+function toRecommendation({ clauses, ...advice }: Advice): Recommendation {
+  return {
+    ...pick(advice, ["text", "rationale", "owner", "timeFrame", "events"]),
+    clauses: clauses.map((ref) => ({ ...ref, subject: clauseSubject(ref) })),
+    frameworks: uniq(clauses.map(({ framework }) => framework)),
+    clause: clauses.map(clauseName).join("; "),
+  };
+}
