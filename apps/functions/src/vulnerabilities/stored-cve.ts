@@ -1,5 +1,10 @@
 import type { Cve } from "@dawnwatch/shared/models/cve";
+import { CveRow } from "@dawnwatch/shared/models/cve-row";
+import { pick } from "es-toolkit";
+import type { Query } from "firebase-admin/firestore";
+import { shorten } from "../content/shorten";
 import { collection } from "../platform/collections";
+import type { CveFacts } from "./facts";
 
 /** `description` is whole here; `toCveRow` cuts it for lists. */
 export interface StoredCve extends Omit<Cve, "relatedArticles"> {
@@ -7,6 +12,28 @@ export interface StoredCve extends Omit<Cve, "relatedArticles"> {
   names: string[];
   /** When it first had a score of 9.0 or more, if it was news then: not in a backfill, not old. */
   criticalSince: string | null;
+  /** When it entered its first catalog, if that was news: not in the catalog's first load. */
+  exploitedNewsAt: string | null;
+  /** What the other fields derive from, but for the EPSS score. */
+  facts: CveFacts;
 }
 
 export const cves = collection<StoredCve>("cves");
+
+/** For `select` and field masks: all that `toCveRow` needs. */
+export const CVE_ROW_FIELDS = CveRow.keyof().options;
+
+/** Leaves the other fields, some of them large, in the database. */
+export function selectFields<Field extends keyof StoredCve>(
+  query: Query<StoredCve>,
+  fields: Field[],
+): Query<Pick<StoredCve, Field>> {
+  return query.select(...fields) as Query<Pick<StoredCve, Field>>;
+}
+
+const ROW_DESCRIPTION_LENGTH = 160;
+
+export function toCveRow(cve: CveRow): CveRow {
+  const description = shorten(cve.description.replace(/\s+/g, " "), ROW_DESCRIPTION_LENGTH);
+  return { ...pick(cve, CVE_ROW_FIELDS), description };
+}

@@ -1,0 +1,83 @@
+import { severityOfScore } from "@dawnwatch/shared/severity";
+import { utcDay } from "@dawnwatch/shared/time";
+import { splitWords } from "@dawnwatch/shared/words";
+import { compact, intersection } from "es-toolkit";
+import { isLikelyExploited } from "./epss/epss-rules";
+import type { EpssScore } from "./epss/epss-table";
+import type { CveFacts, NvdFacts } from "./facts";
+import { distinctNames, productKey, type ProductName } from "./names/product-names";
+import type { StoredCve } from "./stored-cve";
+
+/** A CVE without the fields that tell when things happened to it here. */
+export type DerivedCve = Omit<StoredCve, "updatedAt" | "criticalSince" | "exploitedNewsAt">;
+
+/** The one place where the sources are combined. Null if no provider knows the CVE. */
+export function deriveCve(
+  id: string,
+  facts: CveFacts,
+  score: EpssScore,
+  epssThreshold: number,
+): DerivedCve | null {
+  const { nvd, kev, euvd, exploitedOn } = facts;
+  const exploitedSince = earliest(kev?.dateAdded, euvd?.dateAdded);
+  const firstExploited = earliest(exploitedSince, exploitedOn);
+  const published = nvd?.publishedAt ?? exploitedSince;
+  if (!published) return null;
+  const rejected = nvd?.rejected ?? false;
+  const name = {
+    vendor: kev?.vendor ?? nvd?.vendor ?? null,
+    product: kev?.product ?? nvd?.product ?? null,
+  };
+  return {
+    id,
+    facts,
+    record: nvd ? "published" : "catalog",
+    rejected,
+    description: (nvd ?? kev)?.description ?? "ENISA lists this flaw as exploited.",
+    publishedAt: new Date(published).toISOString(),
+    references: (nvd ?? kev)?.references ?? [],
+
+    cvssScore: nvd?.cvssScore ?? null,
+    cvssVector: nvd?.cvssVector ?? null,
+    cvssVersion: nvd?.cvssVersion ?? null,
+    scoredBy: nvd?.scoredBy ?? null,
+    severity: severityOfScore(nvd?.cvssScore ?? null),
+
+    ...name,
+    names: distinctNames([kev?.vendor, kev?.product, ...(nvd?.names ?? [])]),
+    affected: nvd?.affected ?? [],
+    affectedCount: nvd?.affectedCount ?? 0,
+    fixedVersions: nvd ? fixedVersionsOf(name, nvd) : [],
+
+    kev: kev !== null,
+    kevDateAdded: kev?.dateAdded ?? null,
+    kevRansomware: kev?.ransomware ?? false,
+    kevName: kev?.name ?? null,
+    kevRequiredAction: kev?.requiredAction ?? null,
+    kevDueDate: kev?.dueDate ?? null,
+    enisaExploited: euvd !== null,
+    enisaId: euvd?.euvdId ?? null,
+    euCatalog: euvd?.euCatalog ?? false,
+    exploitedSince,
+    zeroDay: nvd !== null && firstExploited !== null && firstExploited <= utcDay(nvd.publishedAt),
+
+    ...score,
+    likelyExploited: isLikelyExploited({ ...score, exploitedSince, rejected }, epssThreshold),
+  };
+}
+
+function earliest(...days: (string | null | undefined)[]): string | null {
+  return compact(days).sort()[0] ?? null;
+}
+
+/** KEV has its own names for products, so a record's only product counts if it is at all alike. */
+function fixedVersionsOf(name: ProductName, { affected }: NvdFacts): string[] {
+  const wordsOf = ({ vendor, product }: ProductName): string[] =>
+    splitWords(compact([vendor, product]).join(" "));
+  const named = affected.find((row) =>
+    affected.length === 1
+      ? intersection(wordsOf(row), wordsOf(name)).length > 0
+      : productKey(row) === productKey(name),
+  );
+  return named?.fixedIn ?? [];
+}

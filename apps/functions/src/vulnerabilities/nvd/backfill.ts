@@ -1,0 +1,42 @@
+import { ENTITLEMENTS } from "@dawnwatch/shared/plans";
+import { addMs, DAY_MS } from "@dawnwatch/shared/time";
+import { clamp } from "es-toolkit";
+import type { Context } from "../../platform/context";
+import { jobRecords, runLeased, type JobWork } from "../../platform/jobs";
+import { NVD_RESOURCES, nvdBackfillQueue, type BackfillTask } from "../queues";
+import { ingestPage, MAX_WINDOW_DAYS, type Window } from "./windows";
+
+const JOB = { id: "nvdBackfill", timeoutSeconds: NVD_RESOURCES.timeoutSeconds };
+const HISTORY_MS = ENTITLEMENTS.professional.searchWindowDays * DAY_MS;
+
+type BackfillCursor = Window | "complete";
+
+/** Starts the backfill, or revives one whose task was lost. */
+export async function queueBackfill(ctx: Context, task: BackfillTask): Promise<void> {
+  const record = (await jobRecords(ctx).doc(JOB.id).get()).data();
+  if (record?.cursor !== "complete") await ctx.tasks.enqueue(nvdBackfillQueue, task);
+}
+
+/** Ingests one page, and queues the next. */
+export async function backfill(ctx: Context, task: BackfillTask): Promise<void> {
+  const onePage: JobWork<BackfillCursor> = async (
+    _,
+    { cursor = windowBefore(ctx, task.before), saveCursor },
+  ) => {
+    if (cursor === "complete") return {};
+    const { counts, rest } = await ingestPage(ctx, cursor);
+    await saveCursor(rest ?? windowBefore(ctx, cursor.start));
+    return counts;
+  };
+  const outcome = await runLeased(ctx, JOB, onePage);
+  if (outcome.status === "failed") throw new Error(outcome.error);
+  if (outcome.status === "done") await queueBackfill(ctx, task);
+}
+
+/** NVD serves a window oldest first, so windows start short and double: recent weeks come first. */
+function windowBefore(ctx: Context, end: string): BackfillCursor {
+  const ageMs = ctx.contentNow().getTime() - Date.parse(end);
+  if (ageMs >= HISTORY_MS) return "complete";
+  const start = addMs(end, -clamp(ageMs, DAY_MS, MAX_WINDOW_DAYS * DAY_MS));
+  return { by: "pub", start: start.toISOString(), end, index: 0 };
+}
