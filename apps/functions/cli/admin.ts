@@ -12,7 +12,8 @@ const USAGE = `Usage: npm run admin -- METHOD PATH [JSON | @FILE] [--email ADDRE
   npm run admin -- POST /articles @post.json
 
 It signs in by passcode when it has to, and keeps the session for an hour. --email signs in afresh.
-It talks to \`npm run dev\`, unless DAWNWATCH_PROJECT_ID and DAWNWATCH_API_KEY name a deployed project.`;
+It talks to \`npm run dev\`, unless DAWNWATCH_FIREBASE_PROJECT_ID and DAWNWATCH_FIREBASE_API_KEY
+name a deployed project.`;
 
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({

@@ -18,9 +18,12 @@ const LOCAL: Target = {
 };
 
 export function chooseTarget(variables: Record<string, string | undefined>): Target {
-  const { DAWNWATCH_PROJECT_ID: projectId, DAWNWATCH_API_KEY: apiKey } = variables;
+  const { DAWNWATCH_FIREBASE_PROJECT_ID: projectId, DAWNWATCH_FIREBASE_API_KEY: apiKey } =
+    variables;
   if (!projectId && !apiKey) return LOCAL;
   if (!projectId || !apiKey)
-    throw new Error("A deployed project needs both DAWNWATCH_PROJECT_ID and DAWNWATCH_API_KEY");
+    throw new Error(
+      "A deployed project needs both DAWNWATCH_FIREBASE_PROJECT_ID and DAWNWATCH_FIREBASE_API_KEY",
+    );
   return { projectId, apiKey, functionsUrl: deployedFunctionsUrl(projectId) };
 }

@@ -44,7 +44,7 @@ export const verifyPasscode: CallHandler<"verifyPasscode"> = async (
   const guesses = guessAllowances(email, address);
   await spendAllowances(ctx, guesses);
   const matches = timingSafeEqual(Buffer.from(codeHash), Buffer.from(keyedHash(ctx, ref.id, code)));
-  if (!matches || !(await useUp(ref))) throw invalid;
+  if (!matches || !(await redeem(ref))) throw invalid;
 
   const [user] = await Promise.all([
     findOrCreateUser(ctx, email, timezone ?? undefined),
@@ -54,7 +54,7 @@ export const verifyPasscode: CallHandler<"verifyPasscode"> = async (
 };
 
 /** True for one caller only, however many hold the right code. */
-async function useUp(ref: DocumentReference): Promise<boolean> {
+async function redeem(ref: DocumentReference): Promise<boolean> {
   try {
     await ref.delete({ exists: true });
     return true;

@@ -3,6 +3,8 @@ import { refusal } from "../platform/refusals";
 
 const USUAL_MAX_BYTES = 1_000_000;
 const MAX_DEPTH = 32;
+/** A schema looks at every item of a list before it looks at the length. */
+const MAX_LIST_LENGTH = 50_000;
 
 /** The request's JSON, whatever its Content-Type says. No body counts as `{}`. */
 export async function readJson(
@@ -14,8 +16,7 @@ export async function readJson(
   if (bytes.byteLength > maxBytes)
     throw new HTTPException(413, { message: `The body is larger than ${maxBytes / 1e6} MB` });
   const json = parse(bytes);
-  if (nestsTooDeep(json))
-    throw refusal("invalid-argument", `The body nests deeper than ${MAX_DEPTH} levels`);
+  requireModestShape(json, 1);
   return json;
 }
 
@@ -27,7 +28,11 @@ function parse(bytes: ArrayBuffer): unknown {
   }
 }
 
-function nestsTooDeep(value: unknown, depth = 1): boolean {
-  if (typeof value !== "object" || value === null) return false;
-  return depth > MAX_DEPTH || Object.values(value).some((inner) => nestsTooDeep(inner, depth + 1));
+function requireModestShape(value: unknown, depth: number): void {
+  if (typeof value !== "object" || value === null) return;
+  if (depth > MAX_DEPTH)
+    throw refusal("invalid-argument", `The body nests deeper than ${MAX_DEPTH} levels`);
+  if (Array.isArray(value) && value.length > MAX_LIST_LENGTH)
+    throw refusal("invalid-argument", `A list in the body has over ${MAX_LIST_LENGTH} items`);
+  for (const inner of Object.values(value)) requireModestShape(inner, depth + 1);
 }
