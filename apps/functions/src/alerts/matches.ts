@@ -1,10 +1,12 @@
 import type { ItemRef } from "@dawnwatch/shared/models/common";
 import { DAY_MS } from "@dawnwatch/shared/time";
+import { pick } from "es-toolkit";
 import type { Query } from "firebase-admin/firestore";
 import { collection } from "../platform/collections";
 import type { Context } from "../platform/context";
 import { stableId } from "../platform/hashes";
 import type { StoredAlert } from "./followers";
+import type { Item } from "./items";
 
 export interface StoredMatch extends ItemRef {
   userId: string;
@@ -33,4 +35,16 @@ export function matchIdOf(alert: StoredAlert, { itemId }: ItemRef): string {
 
 export function matchesOf(ctx: Context, alert: StoredAlert): Query<StoredMatch> {
   return matches(ctx).where("listId", "==", listIdOf(alert));
+}
+
+/** A match that is no news is dated by its item, so that a backlog swells no count. */
+export function quietMatch(alert: StoredAlert, item: Item, now: Date): StoredMatch {
+  return {
+    ...pick(item, ["itemType", "itemId", "exploited"]),
+    ...pick(alert, ["userId", "phrase"]),
+    listId: listIdOf(alert),
+    matchedAt: new Date(item.newsAt) < now ? item.newsAt : now.toISOString(),
+    settled: false,
+    notified: false,
+  };
 }

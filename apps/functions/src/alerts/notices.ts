@@ -1,11 +1,9 @@
+import type { BriefingRow } from "@dawnwatch/shared/models/briefing";
 import type { ItemRef } from "@dawnwatch/shared/models/common";
 import { addMs, DAY_MS } from "@dawnwatch/shared/time";
 import type { WriteBatch } from "firebase-admin/firestore";
 import { collection } from "../platform/collections";
 import type { Context } from "../platform/context";
-import type { PushMessage } from "../platform/services";
-
-export type PushText = Pick<PushMessage, "title" | "body" | "url">;
 
 /** One reason to push an item. */
 export interface Cause extends ItemRef {
@@ -13,8 +11,11 @@ export interface Cause extends ItemRef {
   alertId: string | null;
 }
 
-/** Waiting notices with causes become one push together; a daily text is a push of its own. */
-type NoticeContent = { causes: Cause[] } | { text: PushText };
+/** All the news that waits becomes one push; a daily notice is a push of its own. */
+type NoticeContent =
+  | { kind: "news"; causes: Cause[] }
+  | { kind: "briefing"; edition: BriefingRow }
+  | { kind: "criticalSummary"; cveIds: string[] };
 
 /** "To be pushed": written with its matches, and deleted once sent. Times are on the real clock. */
 export type Notice = NoticeContent & {

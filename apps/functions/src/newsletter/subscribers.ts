@@ -7,6 +7,8 @@ export type Subscriber = Pick<User, "email" | "timezone" | "briefingHour">;
 /** Confirmed readers who have no account, by address id. An account has `newsletterOptIn`. */
 export const subscribers = collection<Subscriber>("subscribers");
 
+export const CONFIRMATION_HOURS = 48;
+
 /** Waiting for a confirmation, by the keyed hash of the token that was mailed. */
 export const subscriptionRequests = collection<Subscriber & { expiresAt: string; purgeAt: Date }>(
   "subscriptionRequests",
