@@ -1,5 +1,6 @@
 import { BriefingItem } from "@dawnwatch/shared/models/briefing";
 import { CveId, DocumentId } from "@dawnwatch/shared/models/common";
+import { pick } from "es-toolkit";
 import { z } from "zod";
 import { articles } from "../news/stored-article";
 import type { Context } from "../platform/context";
@@ -8,25 +9,25 @@ import { refusal } from "../platform/refusals";
 import { readSettings } from "../platform/settings";
 import { cves } from "../vulnerabilities/stored-cve";
 import { badgesOf, creditOfArticle, creditOfRecord } from "./compose/wording";
-import { EDITION_ITEMS, editions, noEdition, statusOfNewEdition, type Edition } from "./edition";
+import { EDITION_ITEMS, editions, noEdition, statusOfNewEdition, Edition } from "./edition";
 import { readMinutesOf } from "./reading-time";
 import { storyOf, storyOfFlaw } from "./stories/story";
 
 const text = (max: number): z.ZodString => z.string().trim().min(1).max(max);
 
-/** Other fields are ignored, so that an edition can be read, edited and sent back. */
-const ItemRewrite = z.object({
+// Derived fields are accepted and ignored, so that an edition can be read, edited and sent back.
+const ItemRewrite = z.strictObject({
+  ...BriefingItem.partial().shape,
   headline: text(300),
   text: text(2000),
   takeaway: text(600).nullish(),
   articleId: DocumentId.nullish(),
   cveId: CveId.nullish(),
-  ...BriefingItem.pick({ category: true, severity: true, sector: true, zeroDay: true }).partial()
-    .shape,
 });
 
-export const Rewrite = z.object({
-  title: text(200),
+export const Rewrite = z.strictObject({
+  ...Edition.partial().shape,
+  title: text(300),
   /** In reading order. Without them, only the title changes. */
   items: z.array(ItemRewrite).min(1).max(EDITION_ITEMS.max).optional(),
 });
@@ -75,7 +76,13 @@ async function toItem(
       field: `items.${index}.${name}`,
     });
   const cve = cveId ? (await cves(ctx).doc(cveId).get()).data() : undefined;
-  const own = { ...given, order: index + 1, cveId, takeaway, kev: cve?.kev ?? false };
+  const own = {
+    ...pick(given, ["headline", "text", "category", "severity", "sector", "zeroDay"]),
+    order: index + 1,
+    cveId,
+    takeaway,
+    kev: cve?.kev ?? false,
+  };
   if (!articleId) {
     if (!cveId) throw refuse("articleId", "Link the item to an article or a CVE");
     if (!cve) throw refuse("cveId", `There is no record of ${cveId}`);

@@ -24,3 +24,27 @@ export function learnNames(articles: NewsItem[]): Map<string, string> {
   }
   return new Map([...spellings].filter(([word]) => (balance.get(word) ?? 0) > 0));
 }
+
+export interface Name {
+  text: string;
+  /** What follows it in the headline. */
+  rest: string;
+}
+
+/** Capitalised, but they name no product, gang or campaign. */
+const JARGON =
+  /^(?:cisa|fbi|kev|cve|cvss|rce|poc|dos|sqli?|xss|ssrf|mfa|apt|rat|ai|us|u\.s|system|new)$/;
+
+/** The runs of name words in a headline, such as "VMware vCenter". */
+export function namesIn(headline: string, names: Map<string, string>): Name[] {
+  const found: Name[] = [];
+  let lastEnd = -Infinity;
+  for (const { word, start, end } of findWords(headline)) {
+    const spelling = names.get(word);
+    if (!spelling || JARGON.test(word)) continue;
+    const before = start === lastEnd + 1 ? `${found.pop()?.text}${headline[lastEnd]}` : "";
+    found.push({ text: before + spelling, rest: headline.slice(end) });
+    lastEnd = end;
+  }
+  return found;
+}

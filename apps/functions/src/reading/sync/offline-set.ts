@@ -6,6 +6,7 @@ import { uniqBy } from "es-toolkit";
 import type { Query } from "firebase-admin/firestore";
 import { feedQuery } from "../../news/feed-query";
 import type { Context } from "../../platform/context";
+import { exploitedBetween } from "../../vulnerabilities/exploited-between";
 import { cves } from "../../vulnerabilities/stored-cve";
 
 const EXPLOITED_DAYS = 7;
@@ -34,10 +35,10 @@ export async function readOfflineSet(
   plan: Plan,
 ): Promise<OfflineSet> {
   if (itemType === "article") return readNewest(feedQuery(ctx, {}, plan), OFFLINE_ARTICLES);
-  const weekAgo = addDays(utcDay(ctx.contentNow()), -EXPLOITED_DAYS);
+  const today = utcDay(ctx.contentNow());
   const [{ members, floor }, exploited] = await Promise.all([
     readNewest(cves(ctx).where("rejected", "==", false), OFFLINE_CVES),
-    readMembers(cves(ctx).where("exploitedSince", ">=", weekAgo).limit(OFFLINE_CVES)),
+    readMembers(exploitedBetween(ctx, addDays(today, -EXPLOITED_DAYS), today).limit(OFFLINE_CVES)),
   ]);
   return { members: uniqBy([...members, ...exploited], (member) => member.itemId), floor };
 }
