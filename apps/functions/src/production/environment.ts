@@ -9,7 +9,10 @@ const HttpsUrl = z
   .pipe(z.url({ protocol: /^https$/, error: "Not an https address" }));
 
 const PasskeyOrigin = z.union(
-  [z.string().regex(ANDROID_ORIGIN), HttpsUrl.transform((url) => new URL(url).origin)],
+  [
+    z.string().regex(ANDROID_ORIGIN, { abort: true }),
+    HttpsUrl.transform((url) => new URL(url).origin),
+  ],
   { error: "Each is an https origin or android:apk-key-hash:…" },
 );
 
