@@ -2,10 +2,11 @@ import { CALL_NAMES, type CallName } from "@dawnwatch/shared/contract";
 import { FUNCTIONS_REGION } from "@dawnwatch/shared/region";
 import { initializeApp } from "firebase-admin/app";
 import type { Firestore } from "firebase-admin/firestore";
-import { onCall, onRequest, type HttpsFunction, type Request } from "firebase-functions/https";
+import { onCall, onRequest, type HttpsFunction } from "firebase-functions/https";
 import { setGlobalOptions, type GlobalOptions } from "firebase-functions/options";
 import { onSchedule, type ScheduleFunction } from "firebase-functions/scheduler";
 import { onTaskDispatched } from "firebase-functions/tasks";
+import { callerAddress } from "./platform/caller-address";
 import { answerCall } from "./platform/calls";
 import { createContext, type Context } from "./platform/context";
 import type { Services } from "./platform/services";
@@ -35,14 +36,9 @@ function callable<Name extends CallName>(name: Name, getContext: GetContext): Ht
     answerCall<Name>(getContext(), name, callHandlers[name], {
       data,
       uid: auth?.uid,
-      address: addressOf(rawRequest),
+      address: callerAddress(rawRequest.header("x-forwarded-for"), rawRequest.ip),
     }),
   );
-}
-
-/** Google's front end adds the last entry; a caller can write any before it. */
-function addressOf(request: Request): string {
-  return request.header("x-forwarded-for")?.split(",").at(-1)?.trim() ?? request.ip ?? "unknown";
 }
 
 function scheduled(
@@ -81,13 +77,12 @@ function served({ timeoutSeconds, memory, load }: Endpoint, getContext: GetConte
     ]);
     return getRequestListener(createApp(getContext()).fetch, { overrideGlobalObjects: false });
   };
-  let listener: ReturnType<typeof start> | undefined;
+  let listener: Awaited<ReturnType<typeof start>> | undefined;
   return onRequest(
     { timeoutSeconds, ...(memory && { memory }), maxInstances: 5 },
     async (request, response) => {
-      await (
-        await (listener ??= start())
-      )(request, response);
+      listener ??= await start();
+      await listener(request, response);
     },
   );
 }
