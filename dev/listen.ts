@@ -3,8 +3,7 @@ import { createServer, type RequestListener } from "node:http";
 import type { AddressInfo } from "node:net";
 import { getRequestListener } from "@hono/node-server";
 import type { Hono } from "hono";
-
-export const LOOPBACK = "127.0.0.1";
+import { LOOPBACK } from "./addresses";
 
 export interface LocalServer {
   /** Without a closing slash. */
