@@ -1,9 +1,11 @@
-import { addMs } from "@dawnwatch/shared/time";
+import { addMs, DAY_MS } from "@dawnwatch/shared/time";
 import ky, { HTTPError } from "ky";
 
 const USER_AGENT = "Dawnwatch/1.0 (security news reader)";
 /** A longer Retry-After ends the run, and is left to a later one. */
 const LONGEST_WAIT_MS = 10_000;
+/** One mistaken header must not silence a source for good. */
+const LONGEST_PAUSE_MS = DAY_MS;
 
 /** What a server needs to answer "not modified". */
 export interface Validators {
@@ -42,6 +44,8 @@ export class DownloadError extends Error {
 
 /** A bounded, conditional GET. Null means unchanged since `validators`. */
 export async function download(url: string, options: DownloadOptions): Promise<Download | null> {
+  // ky's own timeout stops at the headers.
+  const signal = AbortSignal.timeout(options.timeoutMs);
   try {
     const response = await ky.get(url, {
       headers: {
@@ -50,11 +54,16 @@ export async function download(url: string, options: DownloadOptions): Promise<D
         "if-modified-since": options.validators?.lastModified,
         ...options.headers,
       },
-      // ky's own timeout stops at the headers.
       timeout: false,
-      signal: AbortSignal.timeout(options.timeoutMs),
-      retry: { limit: options.retries, statusCodes: [408, 429, 500, 502, 503, 504, 524] },
-      hooks: { beforeRetry: [({ error }) => refuseLongWait(error)] },
+      signal,
+      // ky hands the signal on through weak links, which a garbage collection can break.
+      fetch: (request) => fetch(request, { signal }),
+      retry: {
+        limit: options.retries,
+        statusCodes: [408, 429, 500, 502, 503, 504, 524],
+        maxRetryAfter: LONGEST_WAIT_MS,
+        shouldRetry: ({ error }) => (asksForLongWait(error) ? false : undefined),
+      },
     });
     const { headers } = response;
     const validators = {
@@ -87,13 +96,13 @@ async function* readBounded(
 
 function retryAtOf({ headers }: Response): Date | undefined {
   const value = headers.get("retry-after")?.trim() ?? "";
-  const moment = /^\d+$/.test(value) ? addMs(new Date(), Number(value) * 1000) : new Date(value);
-  return Number.isNaN(moment.getTime()) ? undefined : moment;
+  const waitMs = /^\d+$/.test(value) ? Number(value) * 1000 : Date.parse(value) - Date.now();
+  return Number.isNaN(waitMs) ? undefined : addMs(new Date(), Math.min(waitMs, LONGEST_PAUSE_MS));
 }
 
-function refuseLongWait(error: Error): void {
+function asksForLongWait(error: Error): boolean {
   const retryAt = error instanceof HTTPError ? retryAtOf(error.response) : undefined;
-  if (retryAt && retryAt > addMs(new Date(), LONGEST_WAIT_MS)) throw error;
+  return retryAt !== undefined && retryAt > addMs(new Date(), LONGEST_WAIT_MS);
 }
 
 function explain(error: unknown, { timeoutMs }: DownloadOptions): unknown {
