@@ -1,11 +1,11 @@
 import { findCveIds } from "@dawnwatch/shared/cve-ids";
+import { shorten } from "../content/shorten";
 import { stableId } from "../platform/hashes";
 import type { NewsText } from "./classify/labels";
-import { shorten } from "./sentences";
 import type { FeedSource } from "./sources/source-list";
 import { pageKey } from "./text/links";
 import { readableHtml, readableLine, textBlocks } from "./text/readable-text";
-import { summarise } from "./text/summarise";
+import { MAX_SUMMARY_LENGTH, summarise } from "./text/summarise";
 
 export const MAX_TITLE_LENGTH = 300;
 export const MAX_CVE_IDS = 100;
@@ -30,7 +30,7 @@ export interface WrittenArticle {
 }
 
 /** What an article is known by when it comes again. */
-export interface ArticleKeys {
+interface ArticleKeys {
   link?: string;
   guid?: string;
   /** Its source, date and text, which outlive a corrected link. */
@@ -51,10 +51,9 @@ export interface ArticleDraft extends NewsText {
   vetted?: boolean;
 }
 
-export function draftArticle(
-  written: WrittenArticle,
-  source: Pick<FeedSource, "id" | "name" | "blog" | "fullText">,
-): ArticleDraft {
+export type DraftSource = Pick<FeedSource, "id" | "name" | "blog" | "fullText">;
+
+export function draftArticle(written: WrittenArticle, source: DraftSource): ArticleDraft {
   const { url, guid, content = "", baseUrl = url, publishedAt: statedAt = null } = written;
   const described = readableHtml(written.summary, baseUrl);
   const teaser = summarise(described);
@@ -63,7 +62,7 @@ export function draftArticle(
   const bodyHtml = source.fullText ? whole || described : summary.html;
   const headline = readableLine(written.title).replace(TITLE_STAMP, "") || summary.text;
   const title = shorten(headline, MAX_TITLE_LENGTH);
-  const lede = source.fullText ? "" : ledeOf(content || written.summary, baseUrl);
+  const lede = source.fullText ? "" : ledeOf(written);
   return {
     id: stableId(pageKey(url), guid ?? ""),
     keys: {
@@ -86,10 +85,11 @@ export function draftArticle(
   };
 }
 
-function ledeOf(written: string, baseUrl: string): string {
+function ledeOf({ content, summary, url }: WrittenArticle): string {
+  const unshown = content || (summary.length > MAX_SUMMARY_LENGTH ? summary : "");
   // Cut between words, since half of an id is another id.
-  const lede = shorten(written, LEDE_LENGTH);
-  return /CVE/i.test(lede) ? readableHtml(lede, baseUrl) : "";
+  const lede = shorten(unshown, LEDE_LENGTH);
+  return /CVE/i.test(lede) ? readableHtml(lede, url) : "";
 }
 
 export function citedCveIds(text: Pick<ArticleDraft, "title" | "summary" | "bodyHtml">): string[] {

@@ -1,11 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { isEqual } from "es-toolkit";
-import { matchQueue } from "../content/match-marks";
 import type { Context } from "../platform/context";
-import { stableId } from "../platform/hashes";
 import { refusal } from "../platform/refusals";
 import { citedCveIds } from "./article-draft";
-import { changeArticles, needsMatching } from "./store/change-articles";
+import { changeArticles } from "./store/change-articles";
 import { articles, type ArticleContent, type StoredArticle } from "./stored-article";
 import { readableHtml, textBlocks, toParagraphs } from "./text/readable-text";
 
@@ -24,19 +22,19 @@ export async function correctArticle(
   id: string,
   { storyId, ...correction }: Correction,
 ): Promise<void> {
-  const batchId = randomUUID();
-  const changes = await changeArticles(ctx, { batchId, silent: false }, async () => {
+  if (correction.publishedAt && new Date(correction.publishedAt) > ctx.contentNow())
+    throw refusal("invalid-argument", "publishedAt: Lies in the future", { field: "publishedAt" });
+  await changeArticles(ctx, [id], { silent: true }, async () => {
     const before = await requireArticle(ctx, id);
     if (storyId) await requireStory(ctx, storyId);
     const corrections = {
       ...before.corrections,
       ...correction,
       ...followingFrom(correction, before),
-      ...(storyId !== undefined && { storyId: storyId ?? stableId(id, batchId) }),
+      ...(storyId !== undefined && { storyId: storyId ?? randomUUID() }),
     };
     return [{ before, stated: { ...before, corrections } }];
   });
-  if (changes.some(needsMatching)) await ctx.tasks.enqueue(matchQueue, { batchId });
 }
 
 /** A body that only repeated the summary follows it, and the CVE ids follow the text. */

@@ -1,15 +1,10 @@
-import { randomUUID } from "node:crypto";
-import { chunk, pick, sortBy, uniqBy } from "es-toolkit";
-import { matchQueue } from "../content/match-marks";
+import { pick, sortBy, uniqBy } from "es-toolkit";
 import type { Context } from "../platform/context";
 import { hashDraft, publicationDate, type ArticleDraft } from "./article-draft";
 import { classifyArticle } from "./classify/classify-article";
-import { changeArticles, needsMatching } from "./store/change-articles";
+import { changeArticles } from "./store/change-articles";
 import type { ArticleEdit } from "./store/derive-fields";
 import { recogniseDrafts, rememberKeys, type RecognisedDraft } from "./store/recognise-drafts";
-
-/** Even with the longest bodies, this many stay under Firestore's 10 MiB a request. */
-export const ARTICLES_PER_BATCH = 20;
 
 /**
  * Stores what is new or changed among one source's drafts, and has it matched against alerts. A
@@ -18,26 +13,19 @@ export const ARTICLES_PER_BATCH = 20;
 export async function ingestArticles(
   ctx: Context,
   drafts: ArticleDraft[],
-  { silent }: { silent: boolean },
+  options: { silent: boolean },
 ): Promise<{ added: number; updated: number }> {
-  const batchId = randomUUID();
   const now = ctx.contentNow().toISOString();
-  const counts = { added: 0, updated: 0 };
-  let marked = false;
   // Oldest first, so that the first report of an event leads its story.
   const ordered = sortBy(drafts, [(draft) => publicationDate(draft, now)]);
-  for (const part of chunk(ordered, ARTICLES_PER_BATCH)) {
-    const changes = await changeArticles(ctx, { batchId, silent }, async (batch) => {
-      const recognised = uniqBy(await recogniseDrafts(ctx, part), ({ id }) => id);
-      const news = recognised.filter(isNewOrChanged);
-      for (const one of news) rememberKeys(ctx, batch, one);
-      return news.map((one) => toEdit(one, now));
-    });
-    for (const { before } of changes) counts[before ? "updated" : "added"]++;
-    marked ||= changes.some(needsMatching);
-  }
-  if (marked) await ctx.tasks.enqueue(matchQueue, { batchId });
-  return counts;
+  const changes = await changeArticles(ctx, ordered, options, async (part, batch) => {
+    const recognised = uniqBy(await recogniseDrafts(ctx, part), ({ id }) => id);
+    const news = recognised.filter(isNewOrChanged);
+    for (const one of news) rememberKeys(ctx, batch, one);
+    return news.map((one) => toEdit(one, now));
+  });
+  const updated = changes.filter((change) => change.before).length;
+  return { added: changes.length - updated, updated };
 }
 
 /** Two feeds that carry one page would otherwise overwrite each other at every poll. */

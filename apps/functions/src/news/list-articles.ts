@@ -1,11 +1,11 @@
 import type { CallHandler } from "../platform/calls";
 import { readPage } from "../platform/paging";
+import { selectFields } from "../platform/select-fields";
 import { feedQuery } from "./feed-query";
-import { ARTICLE_ROW_FIELDS, toArticleRow, type StoredArticle } from "./stored-article";
-import type { Query } from "firebase-admin/firestore";
+import { ARTICLE_ROW_FIELDS, toArticleRow } from "./stored-article";
 
 export const listArticles: CallHandler<"listArticles"> = async (ctx, input, { plan }) => {
-  const rows = feedQuery(ctx, input.filters ?? {}, plan).select(...ARTICLE_ROW_FIELDS);
-  const page = await readPage(rows as Query<StoredArticle>, "publishedAt", input.cursor);
+  const rows = selectFields(feedQuery(ctx, input.filters ?? {}, plan), ARTICLE_ROW_FIELDS);
+  const page = await readPage(rows, "publishedAt", input.cursor);
   return { ...page, items: page.items.map(toArticleRow) };
 };

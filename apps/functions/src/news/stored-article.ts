@@ -2,9 +2,9 @@ import type { ArticleLink } from "@dawnwatch/shared/models/article";
 import { ArticleRow } from "@dawnwatch/shared/models/article-row";
 import type { SectorOrUnknown } from "@dawnwatch/shared/vocabulary";
 import { pick } from "es-toolkit";
+import { shorten } from "../content/shorten";
 import { collection } from "../platform/collections";
 import type { Labels } from "./classify/labels";
-import { shorten } from "./sentences";
 import type { StorySignature } from "./stories/story-signature";
 
 /** All that the operator can overrule. `summary` is whole here; `toArticleRow` cuts it for lists. */

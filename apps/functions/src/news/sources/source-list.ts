@@ -1,7 +1,7 @@
+import type { DocumentReference } from "firebase-admin/firestore";
 import { collection } from "../../platform/collections";
 import type { Context } from "../../platform/context";
 import type { FeedAddress } from "../../platform/services";
-import type { DocumentReference } from "firebase-admin/firestore";
 
 export interface FeedSource extends Required<FeedAddress> {
   id: string;

@@ -1,13 +1,11 @@
-import { difference, uniq } from "es-toolkit";
+import { difference } from "es-toolkit";
 import type { WriteBatch } from "firebase-admin/firestore";
 import type { Context } from "../../platform/context";
+import { readFieldsByIds } from "../../platform/select-fields";
 import { articles, type StoredArticle } from "../stored-article";
 import { chooseStory } from "../stories/choose-story";
 import type { ArticleChange } from "./article-change";
 import { readStoryIndex } from "./story-index";
-
-const CANDIDATE_FIELDS = ["storyId", "signature", "visible"] as const;
-type Candidate = Pick<StoredArticle, (typeof CANDIDATE_FIELDS)[number]>;
 
 /** Puts each new or restored article in the story that it reports, in the order given. */
 export async function joinStories(
@@ -25,10 +23,14 @@ export async function joinStories(
   index.save(batch);
 
   const storedIds = difference(
-    uniq(searches.flatMap((search) => search.candidateIds)),
+    searches.flatMap((search) => search.candidateIds),
     arrivals.map((article) => article.id),
   );
-  const stored = await readCandidates(ctx, storedIds);
+  const stored = await readFieldsByIds(articles(ctx), storedIds, [
+    "storyId",
+    "signature",
+    "visible",
+  ]);
   const placed = new Map<string, StoredArticle>();
   for (const { article, candidateIds } of searches) {
     const candidates = candidateIds
@@ -45,14 +47,4 @@ function seeksStory({ before, after }: ArticleChange): boolean {
   return (
     after.signature.keys.length > 0 && !before?.signature.keys.length && !after.corrections.storyId
   );
-}
-
-async function readCandidates(
-  ctx: Context,
-  ids: string[],
-): Promise<Map<string, Candidate | undefined>> {
-  if (ids.length === 0) return new Map();
-  const refs = ids.map((id) => articles(ctx).doc(id));
-  const docs = await ctx.db.getAll(...refs, { fieldMask: [...CANDIDATE_FIELDS] });
-  return new Map(docs.map((doc) => [doc.id, doc.data() as Candidate | undefined]));
 }

@@ -1,12 +1,15 @@
-import { chunk, groupBy, sortBy, uniq } from "es-toolkit";
-import type { Query, WriteBatch } from "firebase-admin/firestore";
+import { ArticleLink } from "@dawnwatch/shared/models/article";
 import { foldText } from "@dawnwatch/shared/words";
+import { chunk, groupBy, sortBy, uniq } from "es-toolkit";
+import type { WriteBatch } from "firebase-admin/firestore";
+import { putSearchRow } from "../../content/search-entries";
 import { readAll } from "../../platform/collections";
 import type { Context } from "../../platform/context";
-import { articles, type StoredArticle } from "../stored-article";
+import { selectFields } from "../../platform/select-fields";
+import { ARTICLE_ROW_FIELDS, articles, toArticleRow, type StoredArticle } from "../stored-article";
 import { alters, type ArticleChange } from "./article-change";
 
-const MEMBER_FIELDS = ["id", "storyId", "lead", "visible", "sourceName", "publishedAt"] as const;
+const MEMBER_FIELDS = [...ARTICLE_ROW_FIELDS, "visible"] as const;
 type Member = Pick<StoredArticle, (typeof MEMBER_FIELDS)[number]>;
 type Standing = Pick<StoredArticle, "lead" | "otherSourceCount">;
 
@@ -38,8 +41,11 @@ export async function settleStories(
   const stories = Object.values(groupBy([...others, ...changed], (member) => member.storyId));
   const standings = new Map(stories.flatMap(standingsIn));
   const updatedAt = ctx.contentNow().toISOString();
-  for (const { id } of others)
-    batch.update(articles(ctx).doc(id), { ...standings.get(id), updatedAt });
+  for (const member of others) {
+    const update = { ...standings.get(member.id), updatedAt };
+    batch.update(articles(ctx).doc(member.id), update);
+    putSearchRow(ctx, batch, "article", toArticleRow({ ...member, ...update }));
+  }
   return changes.map(({ before, after }) => ({
     before,
     after: { ...after, ...standings.get(after.id) },
@@ -47,7 +53,7 @@ export async function settleStories(
 }
 
 function altersCoverage(change: ArticleChange): boolean {
-  return alters(change, [...MEMBER_FIELDS, "title", "sourceUrl", "isBlog"]);
+  return alters(change, [...ArticleLink.keyof().options, "storyId", "visible", "isBlog"]);
 }
 
 /** The lead keeps its place while it is visible; after it comes the earliest report. */
@@ -69,9 +75,7 @@ async function readOtherMembers(
   const changeOf = new Map(changes.map((change) => [change.after.id, change]));
   // A story is named after its first article, so one named after a new article has nothing stored.
   const storedIds = storyIds.filter((id) => !changeOf.has(id) || changeOf.get(id)?.before);
-  const shown = articles(ctx)
-    .where("visible", "==", true)
-    .select(...MEMBER_FIELDS) as Query<Member>;
+  const shown = selectFields(articles(ctx).where("visible", "==", true), MEMBER_FIELDS);
   const members = await Promise.all(
     chunk(storedIds, VALUES_PER_QUERY).map((ids) => readAll(shown.where("storyId", "in", ids))),
   );

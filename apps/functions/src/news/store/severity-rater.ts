@@ -1,22 +1,27 @@
 import type { Severity } from "@dawnwatch/shared/severity";
-import { readByIds } from "../../platform/collections";
 import type { Context } from "../../platform/context";
-import { cves } from "../../vulnerabilities/stored-cve";
+import { readFieldsByIds } from "../../platform/select-fields";
+import { CVE_ROW_FIELDS, cves } from "../../vulnerabilities/stored-cve";
 import { articleSeverity } from "../classify/article-severity";
-import type { Labels } from "../classify/labels";
 import type { StoredArticle } from "../stored-article";
 
-type Rated = Labels & Pick<StoredArticle, "cveIds" | "corrections">;
+export const RATED_FIELDS = [
+  "category",
+  "incident",
+  "exploitation",
+  "scale",
+  "cveIds",
+  "corrections",
+] as const;
+type Rated = Pick<StoredArticle, (typeof RATED_FIELDS)[number]>;
 
 /** Reads the CVEs of all these articles at once, and gives the function that rates each. */
 export async function severityRater(
   ctx: Context,
   rated: Rated[],
 ): Promise<(article: Rated) => Severity> {
-  const records = await readByIds(
-    cves(ctx),
-    rated.flatMap((article) => article.cveIds),
-  );
+  const ids = rated.flatMap((article) => article.cveIds);
+  const records = await readFieldsByIds(cves(ctx), ids, CVE_ROW_FIELDS);
   return (article) => {
     const cited = article.cveIds.flatMap((id) => records.get(id) ?? []);
     const standing = cited.filter((cve) => !cve.rejected);

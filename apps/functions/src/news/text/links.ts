@@ -5,7 +5,9 @@ const TRACKING_PARAMETER =
 /** The whole address of a link, or null unless it leads to a web page. */
 export function webUrl(link: string, base?: string): URL | null {
   const url = link.trim() ? URL.parse(link.trim(), base) : null;
-  return url && /^https?:$/.test(url.protocol) && url.href.length <= MAX_URL_LENGTH ? url : null;
+  // A user name can pass for the host, as in https://bank.example@evil.example.
+  if (!url || url.username || url.href.length > MAX_URL_LENGTH) return null;
+  return /^https?:$/.test(url.protocol) ? url : null;
 }
 
 /** An article's address without the parts that only track its readers. */

@@ -32,11 +32,15 @@ export function readableLine(written: string): string {
 export function textBlocks(safeHtml: string, limit = Infinity): string[] {
   const blocks: string[] = [];
   for (const html of safeHtml.split(BLOCK_EDGE)) {
-    const text = decodeHTMLStrict(html.replace(/<[^>]*>/g, "")).trim();
-    if (text) blocks.push(text.replace(/\s+/g, " ").normalize());
+    const text = plainLine(decodeHTMLStrict(html.replace(/<[^>]*>/g, "")));
+    if (text) blocks.push(text);
     if (blocks.length === limit) break;
   }
   return blocks;
+}
+
+export function plainLine(text: string): string {
+  return text.replace(UNPRINTABLE, "").replace(/\s+/g, " ").trim().normalize();
 }
 
 function toSafeHtml(written: string, baseUrl?: string): string {

@@ -27,6 +27,8 @@ export function sanitiseHtml(html: string, baseUrl?: string): string {
     nestingLimit: 30,
     transformTags: {
       h1: "h2",
+      th: withNumericAttributes,
+      td: withNumericAttributes,
       a(_, { href = "" }): sanitizeHtml.Tag {
         const url = webUrl(href, baseUrl);
         return { tagName: "a", attribs: url ? { href: url.href } : {} };
@@ -38,4 +40,10 @@ export function sanitiseHtml(html: string, baseUrl?: string): string {
         ? escapeText(decodeEntities(text))
         : text,
   });
+}
+
+/** Later steps edit the prose in this HTML, so none may hide in an attribute. */
+function withNumericAttributes(tagName: string, all: sanitizeHtml.Attributes): sanitizeHtml.Tag {
+  const numeric = Object.entries(all).filter(([, value]) => /^\d{1,3}$/.test(value));
+  return { tagName, attribs: Object.fromEntries(numeric) };
 }

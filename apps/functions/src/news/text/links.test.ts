@@ -1,0 +1,23 @@
+import { expect, test } from "vitest";
+import { canonicalUrl, pageKey } from "./links";
+
+test.each([
+  ["\n  HTTPS://News.Example.test:443/Acme  ", "https://news.example.test/Acme"],
+  ["/acme?utm_source=rss&amp;utm_medium=feed", "https://news.example.test/acme"],
+  [
+    "acme?pk_campaign=feed&#038;p=12&q=a%20b#xtor=RSS-1",
+    "https://news.example.test/rss/acme?p=12&q=a%20b",
+  ],
+  ["//cdn.example.test/bulletins#2027-01", "https://cdn.example.test/bulletins#2027-01"],
+  ["javascript:alert(1)", null],
+  ["mailto:desk@example.test", null],
+  [`/${"a".repeat(2000)}`, null],
+  [" ", null],
+])("canonical address %#", (link, address) => {
+  expect(canonicalUrl(link, "https://news.example.test/rss/all.xml")).toBe(address);
+});
+
+test("scheme, www and a closing slash do not make another page, but a query does", () => {
+  expect(pageKey("http://www.example.test/a/")).toBe(pageKey("https://example.test/a"));
+  expect(pageKey("https://example.test/?p=1")).not.toBe(pageKey("https://example.test/?p=2"));
+});
