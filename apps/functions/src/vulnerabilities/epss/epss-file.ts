@@ -1,7 +1,8 @@
-import { pipeline } from "node:stream/promises";
+import { pipeline } from "node:stream";
 import { constants, createGunzip, gunzipSync } from "node:zlib";
 import { Day } from "@dawnwatch/shared/models/common";
 import { parse } from "csv-parse";
+import { noop } from "es-toolkit";
 import { stableId } from "../../platform/hashes";
 import { formatError } from "../provider-rows";
 import type { EpssEdition } from "./epss-store";
@@ -28,9 +29,9 @@ export interface EpssFile extends Scores {
 export async function readEpssFile(gzipped: Buffer): Promise<EpssFile> {
   try {
     const date = scoreDate(gzipped);
-    const scores = await pipeline([gzipped], createGunzip(), parse(CSV), (lines) =>
-      readScores(lines as AsyncIterable<string[]>, date),
-    );
+    // A failure at any stage is thrown by the loop that reads the last.
+    const lines = pipeline([gzipped], createGunzip(), parse(CSV), noop);
+    const scores = await readScores(lines, date);
     return { ...scores, edition: { date, digest: stableId(gzipped.toString("base64")) } };
   } catch (error) {
     throw formatError((error as Error).message);
@@ -70,4 +71,8 @@ function columnsIn(header: string[]): number[] {
     if (!header.includes(name)) throw new Error(`no ${name} column`);
     return header.indexOf(name);
   });
+}
+
+function isProbability(text: string | undefined): boolean {
+  return !!text && Number(text) >= 0 && Number(text) <= 1;
 }
