@@ -38,6 +38,8 @@ const ACTOR_CUES: Partial<Record<Mention["kind"], Cue>> = {
 const PUBLICATION_HEAD_START = 1;
 /** With no victim or vendor, talk of breaches or flaws is mostly about attackers or trends. */
 const NOBODY_FACTOR = 0.7;
+/** An outage is told in many of the same words as an attack. */
+const NO_INCIDENT_FACTOR = 0.3;
 /** A flaw in a named product outranks the malware that comes through it. */
 const VENDOR_FACTOR = 1.2;
 
@@ -69,7 +71,13 @@ export function chooseCategory(reading: Reading): Category {
     (one) => incidentIn.has(one.part) || one.after === "harmed",
   );
   if (victims.length === 0) scores.breach *= NOBODY_FACTOR;
-  else scores.breach += Math.max(...victims.map(victimBonus));
+  // A victim strengthens the words for a breach, and never stands in for them.
+  else
+    scores.breach += Math.min(
+      scores.breach + scores.ransomware,
+      Math.max(...victims.map(victimBonus)),
+    );
+  if (incidentIn.size === 0) scores.breach *= NO_INCIDENT_FACTOR;
   scores.vulnerability *= flawedVendors(reading).length > 0 ? VENDOR_FACTOR : NOBODY_FACTOR;
   scores.publication += PUBLICATION_HEAD_START;
   const rivals = ["breach", "vulnerability", "threat", "publication"] as const;

@@ -4,9 +4,10 @@ import type { NewsText } from "./labels";
 import type { Reading } from "./reading";
 import { compileList, findPhrases, inTitle, phraseAt, type Phrases } from "./text/phrases";
 import { readTokens, startsClause, type Token } from "./text/tokens";
+import { giants } from "./vocabulary/other-names.json";
 import promoCues from "./vocabulary/promo-cues.json";
 
-const CUES = mapValues(promoCues, compileList);
+const CUES = mapValues({ ...promoCues, giants }, compileList);
 
 function count(tokens: Token[], phrases: Phrases<string>): number {
   return uniqBy(findPhrases(tokens, phrases), ({ value }) => value).length;

@@ -1,4 +1,4 @@
-import type { Mention } from "./names/mentions";
+import { isCorroborated, type Mention } from "./names/mentions";
 import type { Reading } from "./reading";
 import { inOpening, inTitle } from "./text/phrases";
 
@@ -29,7 +29,7 @@ export function flawedVendors({ mentions }: Reading): Mention[] {
     mentions.filter((mention) => inTitle(mention) && isKnown(mention) && mention.sure),
     sure.filter((mention) => inTitle(mention) && isFlawed(mention)).slice(0, 1),
     platforms.filter(inTitle),
-    sure.filter(inTitle).slice(0, 1),
+    sure.filter((mention) => inTitle(mention) && isCorroborated(mention, mentions)).slice(0, 1),
     known.filter(isFlawed),
     sure.filter(isFlawed).slice(0, 1),
     known.slice(0, 2),

@@ -1,4 +1,4 @@
-import type { Mention } from "./names/mentions";
+import { isCorroborated, type Mention } from "./names/mentions";
 import type { Reading } from "./reading";
 import { inOpening, inTitle } from "./text/phrases";
 
@@ -60,7 +60,7 @@ export function incidentVictims(reading: Reading): Mention[] {
   const unexplained = reading.mentions.filter(
     (one) =>
       isNamed(one) &&
-      one.sure &&
+      isCorroborated(one, reading.mentions) &&
       one.before !== "credited" &&
       !["attacks", "byline", "flaw"].includes(one.after ?? ""),
   );

@@ -54,6 +54,9 @@ function continues(run: Piece[], { token, type, sure, known }: Piece): boolean {
     const isProduct = type === "known" ? BRANDS.has(known?.kind) && token.gap === "space" : sure;
     return BRANDS.has(first.known?.kind) && first.sure && isProduct;
   }
+  // "Parks and Wildlife Department" is one name, and "Acme Health and Zorbex" are two.
+  if (token.word === "and") return last.sure && COMMON_WORDS.has(last.token.word);
+  if (last.token.word === "and") return sure && !known && COMMON_WORDS.has(token.word);
   if (token.word === "of" || token.word === "for") return NAME_WORDS.takeOf.has(last.token.word);
   return (
     type !== "known" &&
@@ -64,9 +67,14 @@ function continues(run: Piece[], { token, type, sure, known }: Piece): boolean {
 /** Drops the headline's own words from around a name: "Rock [Halden Health] Again". */
 function trim(run: Piece[]): Piece[] {
   const isLoose = ({ type, sure }: Piece): boolean => type === "word" && !sure;
+  const describes = ({ token, sure }: Piece): boolean =>
+    !sure && ["company", "group", "agency"].includes(token.word);
   const anchor = run.findIndex(({ type, sure }) => type === "word" && sure);
   const start = run.findLastIndex(
-    (piece, index) => index < anchor && isLoose(piece) && run[index + 1]?.token.gap === "space",
+    (piece, index) =>
+      index < anchor &&
+      (isLoose(piece) || describes(piece)) &&
+      run[index + 1]?.token.gap === "space",
   );
   const end = run.findIndex(
     (piece, index) =>

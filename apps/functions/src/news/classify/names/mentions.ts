@@ -103,3 +103,13 @@ export function findMentions(tokens: Token[]): Mention[] {
   }
   return mentions;
 }
+
+/** An unfamiliar word inside a headline may be just a rare word, unless the summary names it too. */
+export function isCorroborated(
+  { kind, name, part, start, sure }: Mention,
+  all: Mention[],
+): boolean {
+  if (kind !== "unknown" || part !== "title" || start === 0) return sure;
+  const [firstWord = name] = name.split(" ");
+  return sure && all.some((other) => other.part !== "title" && other.name.includes(firstWord));
+}
