@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
-import { draftFeed, MAX_FEED_ITEMS } from "./draft-feed";
-import { readFeed } from "./read-feed";
+import { draftFeed } from "./draft-feed";
+import { MAX_FEED_ITEMS, readFeed } from "./read-feed";
 
 const DATE = "<pubDate>Thu, 07 Jan 2027 09:00:00 GMT</pubDate>";
 
@@ -60,6 +60,7 @@ test("a bad item costs only itself, and its cause is named", () => {
     rss(
       `<title>No link</title>${DATE}`,
       `<title>Script link</title><link>javascript:x()</link>${DATE}`,
+      `<title>Never closed<link>/open</link>${DATE}`,
       `<link>/untitled</link>${DATE}`,
       `<title>Odd date</title><link>/odd</link><pubDate>01/02/2027</pubDate>`,
       `<title>R&D <b>unescaped</title><guid>https://news.example.test/rd</guid>${DATE}`,
@@ -70,6 +71,7 @@ test("a bad item costs only itself, and its cause is named", () => {
     ["R&D <b>unescaped", "2027-01-07T09:00:00.000Z"],
   ]);
   expect(warnings).toEqual([
+    "Skipped 1 of its items for broken XML",
     'Skipped "No link": it has no http or https link',
     'Skipped "Script link": it has no http or https link',
     'Dated "Odd date" by its first sight: "01/02/2027" is unreadable or ambiguous',

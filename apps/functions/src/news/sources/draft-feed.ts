@@ -9,9 +9,7 @@ import {
 import { readDate } from "../text/dates";
 import { canonicalUrl, webUrl } from "../text/links";
 import { readableLine } from "../text/readable-text";
-import type { Feed, FeedItem } from "./read-feed";
-
-export const MAX_FEED_ITEMS = 500;
+import { MAX_FEED_ITEMS, type Feed, type FeedItem } from "./read-feed";
 
 interface DraftedFeed {
   drafts: ArticleDraft[];
@@ -23,6 +21,8 @@ interface DraftedFeed {
 export function draftFeed(feed: Feed, feedUrl: string, source: DraftSource): DraftedFeed {
   const warnings: string[] = [];
   if (feed.items.length === 0) warnings.push(`The feed ${quoted(feed.title)} holds no items`);
+  if (feed.brokenCount > 0)
+    warnings.push(`Skipped ${feed.brokenCount} of its items for broken XML`);
   if (feed.items.length > MAX_FEED_ITEMS)
     warnings.push(`Only the newest ${MAX_FEED_ITEMS} of ${feed.items.length} items were read`);
 

@@ -1,5 +1,8 @@
-import { compact } from "es-toolkit";
-import { DetectError, parseFeed, type AtomFeed, type RssFeed } from "feedsmith";
+import { attempt, compact } from "es-toolkit";
+import { detectFeed, parseFeed, type AtomFeed, type RssFeed } from "feedsmith";
+
+export const MAX_FEED_ITEMS = 500;
+const MAX_HEAD_LENGTH = 20_000;
 
 /** An item in its publisher's own words, whatever the feed's format. */
 export interface FeedItem {
@@ -19,27 +22,49 @@ export interface Feed {
   title?: string;
   base?: string;
   items: FeedItem[];
+  /** How many items were left out because their XML is broken. */
+  brokenCount: number;
 }
+
+const LAST_TAG = /<\/(?:\w+:)?(?:rss|feed|rdf)\s*>/i;
+const ITEM_START = /(?=<(?:item|entry)[\s>])/;
+const ITEM_END = /(?<=<\/(?:item|entry)>)/;
 
 /** Reads RSS 1.0, RSS 2.0 and Atom. What it throws is fit for a source's health record. */
 export function readFeed(xml: string): Feed {
-  const { format, feed } = parseOrExplain(xml);
-  if (format === "json") throw new Error("The reply is a JSON Feed. Use the RSS or Atom address.");
-  const base = feed.xml?.base;
-  return format === "atom"
-    ? { title: feed.title?.value, base, items: feed.entries?.map(fromAtom) ?? [] }
-    : { title: feed.title, base, items: feed.items?.map(fromRss) ?? [] };
+  const format = detectFeed(xml);
+  if (!format || format === "json") {
+    const what = /<html|<!doctype html/i.test(xml) ? "a web page, not" : "not";
+    throw new Error(`The reply is ${what} an RSS or Atom feed`);
+  }
+  // The parser would accept half of an item, which would then replace the whole one.
+  const feed = LAST_TAG.test(xml) && (parse(xml) ?? parseItemByItem(xml));
+  if (!feed) throw new Error("The feed's XML is broken or cut short");
+  return feed;
 }
 
-function parseOrExplain(xml: string): ReturnType<typeof parseFeed<string>> {
-  try {
-    return parseFeed(xml);
-  } catch (cause) {
-    if (!(cause instanceof DetectError))
-      throw new Error("The feed's XML is broken or cut short", { cause });
-    const what = /<html|<!doctype html/i.test(xml) ? "a web page, not" : "not";
-    throw new Error(`The reply is ${what} an RSS or Atom feed`, { cause });
-  }
+function parse(xml: string): Feed | null {
+  const [, parsed] = attempt(() => parseFeed(xml));
+  if (!parsed || parsed.format === "json") return null;
+  const { format, feed } = parsed;
+  const whole = { base: feed.xml?.base, brokenCount: 0 };
+  return format === "atom"
+    ? { ...whole, title: feed.title?.value, items: feed.entries?.map(fromAtom) ?? [] }
+    : { ...whole, title: feed.title, items: feed.items?.map(fromRss) ?? [] };
+}
+
+/** An unclosed tag in one item would otherwise block the feed for as long as it lists that item. */
+function parseItemByItem(xml: string): Feed | null {
+  const [head = "", ...pieces] = xml.split(ITEM_START, MAX_FEED_ITEMS + 1);
+  const opening = head.slice(0, MAX_HEAD_LENGTH);
+  const closing = head.includes("<feed") ? "</feed>" : "</channel></rss>";
+  const feeds = compact(
+    pieces.map((piece) => parse(opening + piece.split(ITEM_END, 1)[0] + closing)),
+  );
+  const items = feeds.flatMap((feed) => feed.items);
+  return items.length > 0
+    ? { ...feeds[0], items, brokenCount: pieces.length - items.length }
+    : null;
 }
 
 function fromRss(item: RssFeed.Item<string>): FeedItem {

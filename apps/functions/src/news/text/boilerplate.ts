@@ -3,6 +3,8 @@ const TAIL_LENGTH = 2000;
 
 const atEnd = (pattern: string): RegExp => new RegExp(String.raw`${pattern}(?=(?:\s|<[^>]*>)*$)`);
 const LINK_OR_NAME = String.raw`(?:<a\b[^>]*>[^<]*</a>|[^<]{1,120}?)`;
+/** Relayed feeds add their own mark to the first, or cut through it. */
+const ELLIPSIS = String.raw`(?:\[[.…]{1,6}\]?|…|\.\.\.){1,2}`;
 const READ_ON = "(?:Read [Mm]ore|Continue [Rr]eading)";
 
 /** Outermost first: each may uncover the next. */
@@ -18,8 +20,8 @@ const SIGN_OFFS: [RegExp, string][] = [
   [atEnd(String.raw`(?<=[.!?…\]>]\s?)(?:${READ_ON}[\s.…→»]{0,3}|More\s?→)`), ""],
   [atEnd(String.raw`(?<=(?:…|\.\.\.)\s)Source`), ""],
   // After a full stop the mark only says that more follows; elsewhere it says a sentence was cut.
-  [atEnd(String.raw`(?<=[^.][.!?]["”’]?)\s?(?:\[(?:…|\.\.\.)\]|…|\.\.\.)`), ""],
-  [atEnd(String.raw`[,;:]?\s?(?:\[(?:…|\.\.\.)\]|…|\.\.\.)`), "…"],
+  [atEnd(String.raw`(?<=[^.][.!?]["”’]?)\s?${ELLIPSIS}`), ""],
+  [atEnd(String.raw`[,;:]?\s?${ELLIPSIS}`), "…"],
 ];
 
 /** Takes a feed's own furniture out of sanitised HTML. */
@@ -29,7 +31,7 @@ export function withoutBoilerplate(html: string): string {
     html.slice(-TAIL_LENGTH),
   );
   return (html.slice(0, -TAIL_LENGTH) + tail)
-    .replace(/(?<=>)View CSAF\s?/, "")
+    .replace(/View CSAF\s?/, "")
     .replace(/<a\b[^>]*>(?:<(\w+)><\/\1>)?<\/a>/g, "")
     .replace(/<p>(?:\s|<br \/>)*<\/p>/g, "")
     .trim();

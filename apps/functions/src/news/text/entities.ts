@@ -1,6 +1,6 @@
 import { decodeHTMLStrict } from "entities";
 
-const MAX_LAYERS = 5;
+const MAX_LAYERS = 8;
 /** SANS escapes each byte of a character apart, as in `&#xc2;&#xa0;`. */
 const ESCAPED_BYTES = /&#x[c-f][\da-f];(?:&#x[89ab][\da-f];){1,3}/gi;
 

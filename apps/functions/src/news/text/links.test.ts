@@ -10,6 +10,7 @@ test.each([
   ],
   ["//cdn.example.test/bulletins#2027-01", "https://cdn.example.test/bulletins#2027-01"],
   ["javascript:alert(1)", null],
+  ["https://bank.example.test@other.example.test/", null],
   ["mailto:desk@example.test", null],
   [`/${"a".repeat(2000)}`, null],
   [" ", null],

@@ -19,6 +19,7 @@ test.each([
 
 test.each([
   ["Acme was hit. [...]", "Acme was hit."],
+  ["Acme was hit. [...]...", "Acme was hit."],
   ["Acme was hit.…", "Acme was hit."],
   ["Acme was hit, and [&#8230;]", "Acme was hit, and…"],
   ["Acme was hit by... Source", "Acme was hit by…"],

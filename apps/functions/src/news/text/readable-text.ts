@@ -5,6 +5,7 @@ import { BLOCK_TAGS, sanitiseHtml } from "./sanitise-html";
 
 /** A fifth of what a Firestore document may hold. */
 export const MAX_BODY_BYTES = 200_000;
+const MAX_LINE_LENGTH = 5000;
 const CUT_NOTICE = "<p><em>Continued at the original source.</em></p>";
 
 /** Security news names tags in its prose ("XSS through <svg>"), so one alone is not markup. */
@@ -25,7 +26,7 @@ export function readableHtml(written: string, baseUrl: string): string {
 
 /** One line of plain text from the same. */
 export function readableLine(written: string): string {
-  return textBlocks(toSafeHtml(written.slice(0, MAX_BODY_BYTES))).join(" ");
+  return textBlocks(toSafeHtml(written.slice(0, MAX_LINE_LENGTH))).join(" ");
 }
 
 /** The plain text of each paragraph, heading, list item and cell of safe HTML. */
