@@ -1,7 +1,7 @@
 import { DAY_MS } from "@dawnwatch/shared/time";
 import { asKnownAt, type Material } from "../material";
 import { importanceOf } from "../stories/importance";
-import type { SameEvent } from "../stories/same-event";
+import { isSameEvent } from "../stories/same-event";
 import { storyOf, storyOfFlaw, type Story } from "../stories/story";
 import { wordingOf, type Wording } from "./wording";
 
@@ -25,11 +25,7 @@ interface Told {
 }
 
 /** The stories and newly exploited flaws that could be items: new, or escalated since last told. */
-export function findCandidates(
-  material: Material,
-  stories: Story[],
-  sameEvent: SameEvent,
-): Candidate[] {
+export function findCandidates(material: Material, stories: Story[]): Candidate[] {
   const told = toldStories(material, stories);
   const flaws = [...material.cves.values()].filter((cve) => cve.exploitedSince).map(storyOfFlaw);
   const daysOld = (moment: string | undefined): number =>
@@ -37,7 +33,7 @@ export function findCandidates(
 
   return [...stories, ...flaws].flatMap((whole) => {
     if (daysOld(momentsOf(whole).at(-1)) > REACH_DAYS) return [];
-    const tellings = told.filter((one) => sameEvent(one.story, whole));
+    const tellings = told.filter((one) => isSameEvent(one.story, whole));
     const story = tellings.length > 0 ? escalationOf(whole, tellings, material) : whole;
     const wording = story && wordingOf(story);
     if (!wording) return [];

@@ -1,6 +1,6 @@
 import { maxBy } from "es-toolkit";
 import { EDITION_ITEMS } from "../edition";
-import type { SameEvent } from "../stories/same-event";
+import { isSameEvent } from "../stories/same-event";
 import type { Candidate } from "./candidates";
 
 /** Past the fifth item, a story must be worth this to lengthen the read. */
@@ -8,7 +8,7 @@ const WORTH_A_PLACE = 3;
 const POINTS_LOST = { eachOfSameCategory: 1.25, eachOnSameCompany: 1 };
 
 /** The best first. Each pick lowers the worth of what is like it, which mixes the categories. */
-export function chooseItems(candidates: Candidate[], sameEvent: SameEvent): Candidate[] {
+export function chooseItems(candidates: Candidate[]): Candidate[] {
   const chosen: Candidate[] = [];
   const worthOf = ({ story: { category, companies, exploited }, score }: Candidate): number => {
     const sameCategory = chosen.filter(({ story }) => story.category === category);
@@ -28,7 +28,7 @@ export function chooseItems(candidates: Candidate[], sameEvent: SameEvent): Cand
     const best = maxBy(left, worthOf);
     if (!best || (chosen.length >= EDITION_ITEMS.min && worthOf(best) < WORTH_A_PLACE)) break;
     chosen.push(best);
-    left = left.filter((other) => other !== best && !sameEvent(best.story, other.story));
+    left = left.filter((other) => other !== best && !isSameEvent(best.story, other.story));
   }
   return chosen;
 }

@@ -2,7 +2,6 @@ import { FREE_BRIEFING_ITEMS } from "@dawnwatch/shared/plans";
 import type { Edition } from "../edition";
 import type { Material } from "../material";
 import { learnNames } from "../stories/names";
-import { sameEventAmong } from "../stories/same-event";
 import { gatherStories } from "../stories/story";
 import { findCandidates } from "./candidates";
 import { chooseItems } from "./choose";
@@ -12,8 +11,7 @@ import { badgesOf } from "./wording";
 
 export function composeEdition(material: Material): Pick<Edition, "title" | "items"> {
   const stories = gatherStories(material.articles, material.cves);
-  const sameEvent = sameEventAmong(stories);
-  const chosen = chooseItems(findCandidates(material, stories, sameEvent), sameEvent);
+  const chosen = chooseItems(findCandidates(material, stories));
   return {
     // Free readers see the title, so it tells of their items alone.
     title: titleOf(chosen.slice(0, FREE_BRIEFING_ITEMS), learnNames(material.articles)),

@@ -26,6 +26,7 @@ export const STORY_FIELDS = [
   "actors",
   "tags",
   "cveIds",
+  "signature",
 ] as const;
 export type NewsItem = Pick<StoredArticle, (typeof STORY_FIELDS)[number]>;
 
