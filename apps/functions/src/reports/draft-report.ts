@@ -11,9 +11,12 @@ import { storedReports, type StoredReport } from "./stored-report";
  */
 export async function draftReport(ctx: Context, month: string): Promise<StoredReport | undefined> {
   const { autoPublishReports } = await readSettings(ctx);
-  return guardedWrite(storedReports(ctx).doc(month), async (current) => {
-    if (current) return undefined;
-    const content = composeReport(await readMonth(ctx, month));
-    return { ...content, status: autoPublishReports ? "published" : "draft", rewritten: false };
-  });
+  return guardedWrite(
+    storedReports(ctx).doc(month),
+    async (current): Promise<StoredReport | undefined> => {
+      if (current) return undefined;
+      const content = composeReport(await readMonth(ctx, month));
+      return { ...content, status: autoPublishReports ? "published" : "draft", rewritten: false };
+    },
+  );
 }

@@ -23,7 +23,7 @@ export function redraftReport(
   month: string,
   { discardRewrite }: { discardRewrite?: boolean },
 ): Promise<StoredReport> {
-  return guardedWrite(storedReports(ctx).doc(month), async (current) => {
+  return guardedWrite(storedReports(ctx).doc(month), async (current): Promise<StoredReport> => {
     if (current?.status === "published")
       throw refusal("already-exists", `The report for ${month} is published. Withdraw it first.`);
     if (current?.rewritten && !discardRewrite) {

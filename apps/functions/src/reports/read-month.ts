@@ -12,12 +12,16 @@ import type { Context } from "../platform/context";
 import { refusal } from "../platform/refusals";
 import { readExploitedBetween } from "../vulnerabilities/exploited-between";
 import { cves, type StoredCve } from "../vulnerabilities/stored-cve";
+import { INCIDENT_FIELDS, type Incident } from "./compose/incidents";
 import { daysOf, monthBefore, type Period } from "./months";
 
 const FIELDS = [...STORY_FIELDS, "lead", "feedSectors"] as const;
 type MonthArticle = Pick<StoredArticle, (typeof FIELDS)[number]>;
 
-type NewsCounts = Record<"stories" | "ransomware" | "breaches", number>;
+interface EarlierNews {
+  storyCount: number;
+  incidents: Incident[];
+}
 
 /** All that a report is made from. */
 export interface MonthMaterial {
@@ -29,7 +33,7 @@ export interface MonthMaterial {
   /** The records that articles are about, as they stood when the period ended. */
   cited: Map<string, StoredCve>;
   /** The month before; each part only where two whole months can be compared. */
-  before: { news: NewsCounts | null; exploited: StoredCve[] | null };
+  before: { news: EarlierNews | null; exploited: StoredCve[] | null };
 }
 
 export async function readMonth(ctx: Context, month: string): Promise<MonthMaterial> {
@@ -51,7 +55,7 @@ export async function readMonth(ctx: Context, month: string): Promise<MonthMater
   const [news, exploited, newsBefore, exploitedBefore] = await Promise.all([
     readAll(ofMonth.select(...FIELDS) as Query<MonthArticle>),
     readExploitedBetween(ctx, from, to),
-    newsCompares ? countNews(ctx, earlier) : null,
+    newsCompares ? readEarlierNews(ctx, earlier) : null,
     isOver ? readExploitedBetween(ctx, earlier.from, earlier.to) : null,
   ]);
   const records = await readByIds(cves(ctx), news.flatMap(mainCveIds));
@@ -67,16 +71,13 @@ export async function readMonth(ctx: Context, month: string): Promise<MonthMater
   };
 }
 
-async function countNews(ctx: Context, period: Period): Promise<NewsCounts> {
-  const count = async (filters: ArticleFilters): Promise<number> => {
-    const rows = feedQuery(ctx, { ...filters, ...period }, leastPlanWith("reports"));
-    // In the Feed's order, so that the Feed's indexes serve.
-    return (await rows.orderBy("publishedAt", "desc").count().get()).data().count;
-  };
-  const [stories, ransomware, breaches] = await Promise.all([
-    count({}),
-    count({ categories: ["ransomware"], incident: true }),
-    count({ categories: ["breach"], incident: true }),
+async function readEarlierNews(ctx: Context, period: Period): Promise<EarlierNews> {
+  // In the Feed's order, so that the Feed's indexes serve.
+  const rows = (filters: ArticleFilters): Query<StoredArticle> =>
+    feedQuery(ctx, filters, leastPlanWith("reports")).orderBy("publishedAt", "desc");
+  const [stories, incidents] = await Promise.all([
+    rows(period).count().get(),
+    readAll(rows({ ...period, incident: true }).select(...INCIDENT_FIELDS) as Query<Incident>),
   ]);
-  return { stories, ransomware, breaches };
+  return { storyCount: stories.data().count, incidents };
 }

@@ -48,6 +48,6 @@ export function headlineNumbers(figures: ReportFigures): Report["numbers"] {
     { label: "Ransomware incidents", ...figures.ransomware },
     { label: "Data breaches", ...figures.breaches },
     { label: "Newly exploited flaws", ...figures.exploited },
-    { label: "Zero-days among them", ...figures.zeroDays },
+    { label: "Of which zero-days", ...figures.zeroDays },
   ];
 }

@@ -7,6 +7,8 @@ import { clauseName, findClause } from "./clauses";
 /** Of highlights, key events, flaws and recommendations: a committee takes in no more. */
 export const MOST_ITEMS = 5;
 export const MOST_HEADLINES = 3;
+export const MOST_RELATED = 2;
+export const LONGEST = { title: 300, productName: 120 };
 
 const line = (longest: number): z.ZodString =>
   z
@@ -20,7 +22,6 @@ const Clause = z
     // Also as people write them: "ISO 27001:2022", "nis 2".
     framework: z
       .string()
-      .max(40)
       .overwrite((name) => name.toUpperCase().replace(/[\s-]|\/IEC|:2022/g, ""))
       .pipe(z.enum(FRAMEWORKS)),
     clause: line(40),
@@ -33,7 +34,7 @@ const Clause = z
   });
 
 const Headline = z.object({
-  title: line(300),
+  title: line(LONGEST.title),
   articleId: DocumentId.nullable().default(null),
   sourceName: line(100),
   sourceUrl: z.url({ protocol: /^https?$/, error: "Give an http or https address" }).max(2048),
@@ -43,9 +44,12 @@ const Headline = z.object({
 });
 export type Headline = z.infer<typeof Headline>;
 
-const KeyEvent = Headline.extend({
-  /** What happened, in the source's own sentences. */
-  text: line(900),
+/** `text` says what happened, in the source's own sentences. */
+const Brief = Headline.extend({ text: line(900) });
+export type Brief = z.infer<typeof Brief>;
+
+const KeyEvent = Brief.extend({
+  related: z.array(Headline).max(MOST_RELATED).default([]),
   /** What events of this kind do to a business. */
   effect: line(300),
   question: line(200),
@@ -59,9 +63,8 @@ export type KeyEvent = z.infer<typeof KeyEvent>;
 const Flaw = z.object({
   cveId: CveId,
   /** The product's. */
-  name: line(300),
-  /** Such as "Critical, 9.8 of 10". */
-  rating: line(40),
+  name: line(LONGEST.productName),
+  cvssScore: z.number().min(0).max(10).nullable().default(null),
   /** That it is being exploited. */
   evidence: line(300),
 });
@@ -90,18 +93,18 @@ const Advice = z.object({
 });
 export type Advice = z.infer<typeof Advice>;
 
-const Headlines = z.array(Headline).max(MOST_HEADLINES);
+const Briefs = z.array(Brief).max(MOST_HEADLINES);
 
 /** The parts of a report that the operator may rewrite. */
 export const ReportText = z.object({
   title: line(120),
   highlights: z.array(line(400)).min(1).max(MOST_ITEMS),
   keyEvents: z.array(KeyEvent).max(MOST_ITEMS),
-  notableRansomware: Headlines,
-  notableBreaches: Headlines,
+  notableRansomware: Briefs,
+  notableBreaches: Briefs,
   flawsToFix: z.array(Flaw).max(MOST_ITEMS),
-  policy: Headlines,
-  lawEnforcement: Headlines,
+  policy: Briefs,
+  lawEnforcement: Briefs,
   recommendations: z.array(Advice).max(MOST_ITEMS),
 });
 export type ReportText = z.infer<typeof ReportText>;

@@ -1,10 +1,11 @@
+import { wholeSentences } from "../../news/sentences";
 import type { MonthMaterial } from "../read-month";
-import { MOST_HEADLINES, type Headline } from "../report-text";
+import { MOST_HEADLINES, type Brief } from "../report-text";
 import type { ReportContent } from "../stored-report";
 import { monthInWords } from "../wording";
 import { countFigures } from "./count-figures";
 import { chooseFlaws } from "./flaws-to-fix";
-import { withHeadlines, type ToldEvent } from "./headlines";
+import { withBriefs, type ToldEvent } from "./headlines";
 import { writeHighlights } from "./highlights";
 import { chooseKeyEvents, toKeyEvent } from "./key-events";
 import { findEvents } from "./month-events";
@@ -12,7 +13,7 @@ import { recommend } from "./recommend";
 
 export function composeReport(material: MonthMaterial): ReportContent {
   const events = findEvents(material);
-  const told = withHeadlines(events.news);
+  const told = withBriefs(events.news);
   const chosen = chooseKeyEvents(told, events);
   const keyEvents = chosen.map((event) => toKeyEvent(event, events));
   const figures = countFigures(material, events);
@@ -20,10 +21,13 @@ export function composeReport(material: MonthMaterial): ReportContent {
 
   // No event is listed twice.
   const listed: ToldEvent[] = [...chosen];
-  const list = (fits: (event: ToldEvent) => boolean): Headline[] => {
+  const list = (fits: (event: ToldEvent) => boolean): Brief[] => {
     const fresh = events.distinct(told.filter(fits), MOST_HEADLINES, listed);
     listed.push(...fresh);
-    return fresh.map(({ headline }) => headline);
+    return fresh.map(({ brief }) => ({
+      ...brief,
+      text: wholeSentences(brief.text)[0] ?? brief.text,
+    }));
   };
 
   return {

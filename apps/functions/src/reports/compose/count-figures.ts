@@ -1,9 +1,10 @@
-import { SECTOR_LABELS, UNKNOWN_SECTOR, type Category } from "@dawnwatch/shared/vocabulary";
+import { SECTOR_LABELS, UNKNOWN_SECTOR } from "@dawnwatch/shared/vocabulary";
 import { orderBy, partition, sumBy, uniq } from "es-toolkit";
 import { countBySector } from "../../indicators/count-indicators";
 import type { StoredCve } from "../../vulnerabilities/stored-cve";
 import type { MonthMaterial } from "../read-month";
 import type { ReportFigures, Tally } from "../report-figures";
+import { sortIncidents, type Incident } from "./incidents";
 import type { MonthEvents } from "./month-events";
 
 const MOST = { topics: 6, sectors: 8, groups: 4 };
@@ -12,18 +13,17 @@ const MOST = { topics: 6, sectors: 8, groups: 4 };
 export function countFigures(material: MonthMaterial, { news }: MonthEvents): ReportFigures {
   const { period, collectedSince, articles, exploited, before } = material;
   const leads = articles.filter(({ lead }) => lead);
-  const incidents = (category: Category): typeof leads =>
-    leads.filter((lead) => lead.incident && lead.category === category);
-  const [ransomware, breaches] = [incidents("ransomware"), incidents("breach")];
+  const { ransomware, breaches } = sortIncidents(leads.filter(({ incident }) => incident));
+  const earlier = before.news && sortIncidents(before.news.incidents);
   const zeroDays = (flaws: StoredCve[]): number => flaws.filter(({ zeroDay }) => zeroDay).length;
   return {
     period,
     collectedSince,
     sourceNames: tally(articles.map(({ sourceName }) => sourceName)).map(({ label }) => label),
     articleCount: articles.length,
-    stories: { count: leads.length, previous: before.news?.stories ?? null },
-    ransomware: { count: ransomware.length, previous: before.news?.ransomware ?? null },
-    breaches: { count: breaches.length, previous: before.news?.breaches ?? null },
+    stories: { count: leads.length, previous: before.news?.storyCount ?? null },
+    ransomware: { count: ransomware.length, previous: earlier?.ransomware.length ?? null },
+    breaches: { count: breaches.length, previous: earlier?.breaches.length ?? null },
     exploited: { count: exploited.length, previous: before.exploited?.length ?? null },
     zeroDays: {
       count: zeroDays(exploited),
@@ -47,7 +47,7 @@ function tally(labels: string[]): Tally[] {
   return orderBy(tallies, ["count", "label"], ["desc", "asc"]);
 }
 
-function tallySectors(incidents: MonthMaterial["articles"]): Tally[] {
+function tallySectors(incidents: Incident[]): Tally[] {
   const [unknown, known] = partition(
     countBySector(incidents),
     ({ sector }) => sector === UNKNOWN_SECTOR,

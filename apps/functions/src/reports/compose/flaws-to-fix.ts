@@ -1,11 +1,11 @@
-import { SEVERITY_LABELS } from "@dawnwatch/shared/severity";
 import { splitWords } from "@dawnwatch/shared/words";
 import { compact, countBy, groupBy } from "es-toolkit";
 import { productName } from "../../briefings/compose/wording";
+import { shorten } from "../../content/shorten";
 import type { StoredCve } from "../../vulnerabilities/stored-cve";
 import type { MonthMaterial } from "../read-month";
-import { MOST_ITEMS, type Flaw } from "../report-text";
-import { counted, dayInWords } from "../wording";
+import { LONGEST, MOST_ITEMS, type Flaw } from "../report-text";
+import { counted, dayInWords, listInWords } from "../wording";
 import { weightiestFirst } from "./month-events";
 
 /** Press coverage stands in for how widely a product is used, which no catalog says. */
@@ -17,6 +17,7 @@ const POINTS = {
   certainEpss: 1,
 };
 const SCORE_IF_UNSCORED = 7;
+const MOST_IDS_NAMED = 3;
 
 /** One row a product, under its most pressing flaw. */
 export function chooseFlaws({ exploited, articles }: MonthMaterial): Flaw[] {
@@ -29,7 +30,10 @@ export function chooseFlaws({ exploited, articles }: MonthMaterial): Flaw[] {
   const products = Object.values(byProduct).flatMap(([first, ...others]) =>
     first
       ? {
-          flaw: toFlaw(first.cve, others.length),
+          flaw: toFlaw(
+            first.cve,
+            others.map(({ cve }) => cve.id),
+          ),
           weight: first.weight + Math.log2(1 + others.length),
         }
       : [],
@@ -54,20 +58,23 @@ function productKey(cve: StoredCve): string {
   return JSON.stringify(splitWords(productName(cve) ?? cve.id).filter((word) => word !== "server"));
 }
 
-function toFlaw(cve: StoredCve, otherCount: number): Flaw {
-  const { id, severity, cvssScore, exploitedSince, kevDateAdded } = cve;
+function toFlaw(cve: StoredCve, otherIds: string[]): Flaw {
+  const { id, cvssScore, exploitedSince, kevDateAdded } = cve;
   const agency = kevDateAdded === exploitedSince ? "US agency CISA" : "EU agency ENISA";
+  const others =
+    otherIds.length > MOST_IDS_NAMED
+      ? counted(otherIds.length, "other flaw")
+      : listInWords(otherIds);
   const evidence = compact([
-    exploitedSince && `Attacks confirmed by the ${agency} on ${dayInWords(exploitedSince)}.`,
-    cve.zeroDay && "A zero-day.",
-    cve.kevRansomware && "Used by ransomware gangs.",
-    otherCount > 0 && `${counted(otherCount, "more flaw")} in this product came under attack.`,
+    exploitedSince && `The ${agency} listed it as exploited on ${dayInWords(exploitedSince)}.`,
+    cve.zeroDay && "It was a zero-day.",
+    cve.kevRansomware && "Ransomware gangs use it.",
+    others && `Also under attack: ${others}.`,
   ]);
   return {
     cveId: id,
-    name: productName(cve) ?? "Product not stated",
-    rating:
-      severity && cvssScore ? `${SEVERITY_LABELS[severity]}, ${cvssScore} of 10` : "Not scored yet",
+    name: shorten(productName(cve) ?? "Product not stated", LONGEST.productName),
+    cvssScore,
     evidence: evidence.join(" "),
   };
 }

@@ -1,21 +1,26 @@
 import { pick } from "es-toolkit";
+import type { NewsItem } from "../../briefings/stories/story";
 import { bestTelling } from "../../briefings/stories/telling";
-import type { Headline } from "../report-text";
+import type { Brief, Headline } from "../report-text";
 import type { MonthEvent } from "./month-events";
 
 export interface ToldEvent extends MonthEvent {
-  headline: Headline;
-  /** The source's own sentences. */
-  text: string;
+  brief: Brief;
+}
+
+export function headlineOf(article: NewsItem): Headline {
+  return {
+    articleId: article.id,
+    ...pick(article, ["title", "sourceName", "sourceUrl", "publishedAt"]),
+  };
 }
 
 /** The events that some source tells in whole sentences, each with its best account. */
-export function withHeadlines(events: MonthEvent[]): ToldEvent[] {
+export function withBriefs(events: MonthEvent[]): ToldEvent[] {
   return events.flatMap((event) => {
     const telling = bestTelling(event.story);
-    if (!telling) return [];
-    const { article, text } = telling;
-    const credit = pick(article, ["title", "sourceName", "sourceUrl", "publishedAt"]);
-    return { ...event, text, headline: { ...credit, articleId: article.id } };
+    return telling
+      ? { ...event, brief: { ...headlineOf(telling.article), text: telling.text } }
+      : [];
   });
 }

@@ -16,15 +16,15 @@ export function writeHighlights(
   const products = flaws.slice(0, PRODUCTS_NAMED).map(({ name }) => name);
   const counts = [
     [
-      `Authorities confirmed attacks on ${amount(exploited, "more software flaw")}${change(exploited)}.`,
+      `${were(exploited, "software flaw")} newly confirmed as under attack${change(exploited)}.`,
       products.length > 0 && `Fix ${listInWords(products)} first.`,
     ],
     [
-      `${reported(ransomware, "ransomware incident")} or claimed${change(ransomware)}.`,
+      `${were(ransomware, "ransomware incident")} reported or claimed${change(ransomware)}.`,
       mostHit(figures.ransomwareBySector),
     ],
     [
-      `${reported(breaches, "data breach", "data breaches")}${change(breaches)}.`,
+      `${were(breaches, "data breach", "data breaches")} reported${change(breaches)}.`,
       mostHit(figures.breachesBySector),
     ],
   ].map((sentences) => compact(sentences).join(" "));
@@ -38,12 +38,8 @@ export function writeHighlights(
   return [...events, ...rest];
 }
 
-function amount({ count }: Trend, one: string): string {
-  return counted(count, one).replace(/^0/, "no");
-}
-
-function reported({ count }: Trend, one: string, many?: string): string {
-  return `${counted(count, one, many).replace(/^0/, "No")} ${count === 1 ? "was" : "were"} reported`;
+function were({ count }: Trend, one: string, many?: string): string {
+  return `${counted(count, one, many).replace(/^0/, "No")} ${count === 1 ? "was" : "were"}`;
 }
 
 function change({ count, previous }: Trend): string {

@@ -1,8 +1,9 @@
 import { SEVERITY_LABELS } from "@dawnwatch/shared/severity";
-import { compact } from "es-toolkit";
-import { MOST_ITEMS, type KeyEvent } from "../report-text";
+import { compact, sortBy } from "es-toolkit";
+import { bestTelling } from "../../briefings/stories/telling";
+import { MOST_ITEMS, MOST_RELATED, type KeyEvent } from "../report-text";
 import { counted } from "../wording";
-import type { ToldEvent } from "./headlines";
+import { headlineOf, type ToldEvent } from "./headlines";
 import type { MonthEvents } from "./month-events";
 import { PLAYBOOK } from "./playbook";
 import type { Topic } from "./topics";
@@ -30,16 +31,20 @@ export function chooseKeyEvents(told: ToldEvent[], { distinct }: MonthEvents): C
 }
 
 export function toKeyEvent(event: ChosenEvent, { news }: MonthEvents): KeyEvent {
-  const { story, topic, headline, text } = event;
+  const { story, topic, brief, related } = event;
+  const others = [
+    ...related.flatMap((other) => bestTelling(other)?.article ?? []),
+    ...story.articles.filter(({ id }) => id !== brief.articleId).reverse(),
+  ];
   const alike = news.filter(({ topics }) => topics.includes(topic));
   return {
-    ...headline,
-    text,
+    ...brief,
+    related: sortBy(others.slice(0, MOST_RELATED), ["publishedAt"]).map(headlineOf),
     effect: PLAYBOOK[topic].effect,
     question: PLAYBOOK[topic].question,
     facts: compact([
       { label: "Kind of threat", value: topic },
-      { label: "How common", value: `${counted(alike.length, "story", "stories")} this month` },
+      { label: "Of this kind", value: counted(alike.length, "story", "stories") },
       story.severity && { label: "Severity", value: SEVERITY_LABELS[story.severity] },
       { label: "Reported by", value: counted(story.sourceCount, "source") },
     ]),

@@ -13,6 +13,8 @@ const CONTENDERS = 40;
 
 export interface MonthEvent {
   story: Story;
+  /** An event that stays in the news for weeks makes several stories. The weightiest first. */
+  related: Story[];
   themes: Theme[];
   topics: Topic[];
   weight: number;
@@ -30,13 +32,15 @@ export interface MonthEvents {
 export function findEvents({ articles, cited, exploited }: MonthMaterial): MonthEvents {
   const stories = orderBy(gatherStories(articles, cited), [importanceOf], ["desc"]);
   const sameEvent = sameEventAmong(stories);
-  const news = stories.map((story, rank) => {
-    // An event that stays in the news for weeks becomes several stories.
-    const tellings =
-      rank < CONTENDERS ? stories.filter((other) => sameEvent(story, other)) : [story];
-    return eventOf(story, importanceOf(story) + Math.log2(tellings.length));
-  });
-  const flaws = exploited.map(storyOfFlaw).map((story) => eventOf(story, importanceOf(story)));
+  const news = stories.map((story, rank) =>
+    eventOf(
+      story,
+      rank < CONTENDERS
+        ? stories.filter((other) => other !== story && sameEvent(story, other))
+        : [],
+    ),
+  );
+  const flaws = exploited.map((cve) => eventOf(storyOfFlaw(cve), []));
   return {
     news: weightiestFirst(news),
     flaws: weightiestFirst(flaws),
@@ -56,9 +60,10 @@ export function weightiestFirst<Item extends { weight: number }>(items: Item[]):
   return orderBy(items, ["weight"], ["desc"]);
 }
 
-function eventOf(story: Story, weight: number): MonthEvent {
+function eventOf(story: Story, related: Story[]): MonthEvent {
   const themes = themesOf(story);
-  return { story, themes, topics: topicsOf(story, themes), weight };
+  const weight = importanceOf(story) + Math.log2(1 + related.length);
+  return { story, related, themes, topics: topicsOf(story, themes), weight };
 }
 
 /** Those that half of a story's articles have. A bare flaw's record is read as an article would be. */

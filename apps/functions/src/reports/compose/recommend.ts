@@ -1,7 +1,8 @@
 import { FRAMEWORKS } from "@dawnwatch/shared/vocabulary";
 import { compact, sortBy, sumBy } from "es-toolkit";
 import { wordingOf } from "../../briefings/compose/wording";
-import { MOST_HEADLINES, MOST_ITEMS, type Advice } from "../report-text";
+import { shorten } from "../../content/shorten";
+import { LONGEST, MOST_HEADLINES, MOST_ITEMS, type Advice } from "../report-text";
 import { counted, listInWords } from "../wording";
 import type { ChosenEvent } from "./key-events";
 import { weightiestFirst, type MonthEvent, type MonthEvents } from "./month-events";
@@ -65,7 +66,7 @@ function toCitation({ story }: MonthEvent): Advice["events"][number] {
   const wording = wordingOf(story);
   const [first] = story.articles;
   return {
-    title: wording?.headline ?? first?.title ?? "",
+    title: shorten(wording?.headline ?? first?.title ?? "", LONGEST.title),
     articleId: wording?.articleId ?? first?.id ?? null,
     cveId: story.cves[0]?.id ?? null,
   };

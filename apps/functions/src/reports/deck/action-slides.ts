@@ -8,7 +8,7 @@ import type { Paragraph, Slide } from "./elements";
 import { card, paragraph, slide, splitAcross, splitDown, table } from "./parts";
 import { BODY, COLORS } from "./theme";
 
-const ACTIONS_PER_SLIDE = 2;
+const ACTIONS_PER_SLIDE = 3;
 
 const BOARD_DUTIES: ClauseRef[] = [
   { framework: "NIS2", clause: "Art. 20(1)" },
@@ -25,8 +25,8 @@ function clauseTags(refs: ClauseRef[]): Paragraph[] {
     const clauses = refs.filter(({ framework }) => framework === name).map(({ clause }) => clause);
     if (clauses.length === 0) return [];
     return [
-      { ...paragraph("label", FRAMEWORK_LABELS[name]), color: COLORS.accent },
-      paragraph("small", clauses.join(", ")),
+      { ...paragraph("label", FRAMEWORK_LABELS[name]), color: COLORS.accent, gap: 4 },
+      { ...paragraph("note", clauses.join(", ")), color: COLORS.text, gap: 0 },
     ];
   });
 }
@@ -35,11 +35,11 @@ function actionRow(advice: Advice, index: number): Paragraph[][] {
   return [
     [paragraph("numeral", `${index + 1}`)],
     [
-      paragraph("strongLead", advice.text),
-      paragraph("body", advice.rationale),
+      paragraph("strong", advice.text),
+      paragraph("small", advice.rationale),
       ...advice.events.map(({ title }) => paragraph("note", `– ${title}`)),
     ],
-    [paragraph("strong", advice.owner), paragraph("body", advice.timeFrame)],
+    [paragraph("strong", advice.timeFrame), paragraph("small", advice.owner)],
     clauseTags(advice.clauses),
   ];
 }
@@ -53,10 +53,10 @@ export function recommendationSlides({ recommendations }: ReportContent): Slide[
         table(
           BODY,
           [
-            ["No.", 1],
-            ["Action, and the events behind it", 12],
-            ["Owner and time frame", 4],
-            ["Relates to", 5],
+            ["No.", 1.1],
+            ["Action, and the events behind it", 13],
+            ["When, and who", 3.7],
+            ["Relates to", 5.7],
           ],
           rows,
         ),

@@ -1,19 +1,19 @@
-import { FRAMEWORKS } from "@dawnwatch/shared/vocabulary";
-import { chunk, isEqual, uniqWith } from "es-toolkit";
-import { clauseName, clauseSubject, type ClauseRef } from "../clauses";
+import { FRAMEWORK_LABELS, FRAMEWORKS, type Framework } from "@dawnwatch/shared/vocabulary";
+import { chunk, groupBy } from "es-toolkit";
+import { clauseSubject } from "../clauses";
 import type { ReportContent } from "../stored-report";
 import { listInWords } from "../wording";
-import type { Slide } from "./elements";
+import type { Paragraph, Slide } from "./elements";
 import { card, column, paragraph, slide, splitDown, table, textBox } from "./parts";
 import { BODY } from "./theme";
 
-const MOST_CLAUSES_PER_SLIDE = 11;
+const MOST_CLAUSES_PER_SLIDE = 17;
 
 const DEADLINES = [
   [
     "First",
     "Early warning: within 24 hours of becoming aware",
-    "Initial notification: within 4 hours of classing it as major, and 24 hours of becoming aware",
+    "Initial notification: within 4 hours of classing it as major, and at most 24 hours after becoming aware",
   ],
   [
     "Second",
@@ -34,7 +34,7 @@ const DEADLINE_NOTES = [
 ];
 
 const METHOD = [
-  "Articles on the same event are grouped into one story and counted once. Stories are labelled and ranked by fixed rules, which can err: by breadth of coverage, exploitation, severity and scale.",
+  "Articles on the same event are grouped into one story and counted once. Fixed rules, which can err, label the stories and rank them by coverage, exploitation, severity and scale.",
   "Headlines and accounts come from the linked sources. Business effects, questions and actions are general guidance for that kind of event.",
   "Dawnwatch sees public events only. It knows nothing of your systems and does not rate your risk.",
 ];
@@ -42,41 +42,36 @@ const METHOD = [
 const DISCLAIMER =
   "This report is not legal advice. A clause is cited because an action relates to it; taking the action does not establish compliance. Clause summaries are our own wording, and ISO 27001 references are to Annex A of the 2022 edition.";
 
-function inListOrder(a: ClauseRef, b: ClauseRef): number {
-  return (
-    FRAMEWORKS.indexOf(a.framework) - FRAMEWORKS.indexOf(b.framework) ||
-    a.clause.localeCompare(b.clause, "en", { numeric: true })
+function clauseRows({ recommendations }: ReportContent, framework: Framework): Paragraph[][][] {
+  const citations = recommendations.flatMap(({ clauses }, index) =>
+    clauses
+      .filter((ref) => ref.framework === framework)
+      .map(({ clause }) => ({ clause, action: index + 1 })),
   );
+  return Object.entries(groupBy(citations, ({ clause }) => clause))
+    .sort(([a], [b]) => a.localeCompare(b, "en", { numeric: true }))
+    .map(([clause, citing]) => [
+      [{ ...paragraph("small", clause), bold: true }],
+      [paragraph("small", clauseSubject({ framework, clause }))],
+      [paragraph("small", citing.map(({ action }) => action).join(", "))],
+    ]);
 }
 
-export function clauseSlides({ recommendations }: ReportContent): Slide[] {
-  const cited = recommendations.flatMap(({ clauses }) => clauses);
-  if (cited.length === 0) return [];
-  const rows = uniqWith(cited, isEqual)
-    .toSorted(inListOrder)
-    .map((ref) => {
-      const actions = recommendations.flatMap(({ clauses }, index) =>
-        clauses.some((other) => isEqual(other, ref)) ? [index + 1] : [],
-      );
-      return [
-        [{ ...paragraph("small", clauseName(ref)), bold: true }],
-        [paragraph("small", clauseSubject(ref))],
-        [paragraph("small", actions.join(", "))],
-      ];
-    });
-  const slideCount = Math.ceil(rows.length / MOST_CLAUSES_PER_SLIDE);
-  return chunk(rows, Math.ceil(rows.length / slideCount)).map((part, index) =>
-    slide("Annex", `The clauses cited${index > 0 ? ", continued" : ", in plain words"}`, [
-      table(
-        BODY,
-        [
-          ["Clause", 2],
-          ["What it is about", 8],
-          ["Actions", 1],
-        ],
-        part,
-      ),
-    ]),
+export function clauseSlides(report: ReportContent): Slide[] {
+  return FRAMEWORKS.flatMap((framework) =>
+    chunk(clauseRows(report, framework), MOST_CLAUSES_PER_SLIDE).map((rows) =>
+      slide("Annex", `${FRAMEWORK_LABELS[framework]}: the clauses cited, in plain words`, [
+        table(
+          BODY,
+          [
+            ["Clause", 1.5],
+            ["What it is about", 8],
+            ["Actions", 1.2],
+          ],
+          rows,
+        ),
+      ]),
+    ),
   );
 }
 

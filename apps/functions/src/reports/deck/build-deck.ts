@@ -3,13 +3,8 @@ import { monthInWords } from "../wording";
 import { boardSlide, exposureSlide, recommendationSlides } from "./action-slides";
 import { clauseSlides, deadlineSlide, methodSlide } from "./annex-slides";
 import type { Deck } from "./elements";
-import {
-  breachSlides,
-  flawSlides,
-  keyEventSlides,
-  policySlides,
-  ransomwareSlides,
-} from "./event-slides";
+import { breachSlides, flawSlides, policySlides, ransomwareSlides } from "./event-slides";
+import { keyEventSlides } from "./key-event-slides";
 import { coverSlide, numbersSlide, SHARING_LABEL, summarySlide } from "./opening-slides";
 
 /** A section with nothing to say is left out. Only an `editable` deck has a slide to fill in. */

@@ -38,6 +38,8 @@ export interface Table {
   kind: "table";
   frame: Frame;
   widths: number[];
+  /** Above and below the text of each cell. */
+  padding: number;
   /** The first is the header. */
   rows: { height: number; cells: Paragraph[][] }[];
 }

@@ -1,7 +1,8 @@
+import { SEVERITY_LABELS, severityOfScore } from "@dawnwatch/shared/severity";
 import type { Tally } from "../report-figures";
-import type { Headline } from "../report-text";
+import type { Brief } from "../report-text";
 import type { ReportContent } from "../stored-report";
-import { counted } from "../wording";
+import { counted, listInWords } from "../wording";
 import { barChart } from "./bar-chart";
 import type { Element, Paragraph, Slide } from "./elements";
 import {
@@ -17,107 +18,93 @@ import {
 } from "./parts";
 import { BODY, COLORS } from "./theme";
 
-export function keyEventSlides({ keyEvents }: ReportContent): Slide[] {
-  const [left, right] = splitAcross(BODY, 520);
-  const [account, facts] = splitDown({ ...left, w: left.w - 16 }, 284);
-  const [upper, lower] = splitDown(right, 174);
-  return keyEvents.map((event, position) =>
-    slide(`Key event ${position + 1} of ${keyEvents.length}`, event.title, [
-      textBox(account, [
-        paragraph("heading", "What happened"),
-        paragraph("lead", event.text),
-        { ...sourceLink(event), gap: 10 },
-      ]),
-      ...(event.facts.length > 0
-        ? [
-            table(
-              { ...facts, y: facts.y - 16, h: facts.h + 16 },
-              event.facts.map(({ label }) => [label, 1]),
-              [event.facts.map(({ value }) => [paragraph("strong", value)])],
-            ),
-          ]
-        : []),
-      ...card(upper, [
-        paragraph("heading", "Why it matters to a business"),
-        paragraph("body", event.effect),
-      ]),
-      ...card(
-        lower,
-        [paragraph("heading", "Question for management"), paragraph("strongLead", event.question)],
-        COLORS.tint,
-      ),
-    ]),
-  );
-}
+const OVERLAP = "An incident can touch more than one sector.";
 
-function headlineList(heading: string, headlines: Headline[]): Paragraph[] {
-  const items = headlines.flatMap((item) => [paragraph("headline", item.title), sourceLink(item)]);
+function briefList(heading: string, briefs: Brief[]): Paragraph[] {
+  const items = briefs.flatMap((item) => [
+    paragraph("headline", item.title),
+    paragraph("small", item.text),
+    sourceLink(item),
+  ]);
   return [
     paragraph("heading", heading),
     ...(items.length > 0 ? items : [paragraph("body", "Nothing further of note this month.")]),
   ];
 }
 
-function sectorsBeside(text: Paragraph[], name: string, sectors: Tally[], note: string): Element[] {
-  const [left, right] = splitAcross(BODY, 440);
-  const [chart, foot] = splitDown(left, 320);
+function sectorsAndCases(
+  name: string,
+  sectors: Tally[],
+  notes: Paragraph[],
+  cases: Brief[],
+): Element[] {
+  const [left, right] = splitAcross(BODY, 380);
+  const [chart, foot] = splitDown(left, 280);
   return [
-    ...barChart({ ...chart, h: chart.h + 12 }, name, sectors),
-    textBox(foot, [paragraph("note", `${note} An incident can touch more than one sector.`)]),
-    ...card(right, text),
+    ...barChart(chart, name, sectors),
+    textBox(foot, notes),
+    ...card(right, briefList("Notable cases", cases)),
   ];
 }
 
 export function ransomwareSlides({ figures, notableRansomware }: ReportContent): Slide[] {
-  if (figures.ransomware.count === 0) return [];
-  const groups = figures.ransomwareGroups.map(({ label, count }) => `${label} (${count})`);
-  const text = [
-    ...headlineList("Notable cases", notableRansomware),
-    ...(groups.length > 0
-      ? [
-          paragraph("heading", "Groups named most, by number of stories"),
-          paragraph("body", groups.join(", ")),
-        ]
-      : []),
+  const { ransomware, ransomwareBySector, ransomwareGroups } = figures;
+  if (ransomware.count === 0) return [];
+  const groups = listInWords(ransomwareGroups.map(({ label, count }) => `${label} (${count})`));
+  const notes = [
+    ...(groups ? [paragraph("small", `Groups named in the most stories: ${groups}.`)] : []),
+    paragraph(
+      "note",
+      `Includes criminals’ own claims, which victims may not have confirmed. ${OVERLAP}`,
+    ),
   ];
   return [
     slide(
       "Ransomware and breaches",
-      `${counted(figures.ransomware.count, "ransomware incident")} reported or claimed`,
-      sectorsBeside(
-        text,
+      `${counted(ransomware.count, "ransomware incident")} reported or claimed`,
+      sectorsAndCases(
         "Ransomware incidents by sector",
-        figures.ransomwareBySector,
-        "Includes criminals’ own claims, which victims may not have confirmed.",
+        ransomwareBySector,
+        notes,
+        notableRansomware,
       ),
     ),
   ];
 }
 
 export function breachSlides({ figures, notableBreaches }: ReportContent): Slide[] {
-  if (figures.breaches.count === 0) return [];
+  const { breaches, breachesBySector } = figures;
+  if (breaches.count === 0) return [];
+  const note = paragraph(
+    "note",
+    `Includes unconfirmed claims; cases with a ransom demand count as ransomware. ${OVERLAP}`,
+  );
   return [
     slide(
       "Ransomware and breaches",
-      `${counted(figures.breaches.count, "data breach", "data breaches")} made public`,
-      sectorsBeside(
-        headlineList("Notable cases", notableBreaches),
-        "Data breaches by sector",
-        figures.breachesBySector,
-        "Includes unconfirmed claims; cases with a ransom demand count as ransomware.",
-      ),
+      `${counted(breaches.count, "data breach", "data breaches")} reported`,
+      sectorsAndCases("Data breaches by sector", breachesBySector, [note], notableBreaches),
     ),
+  ];
+}
+
+function rating(score: number | null): Paragraph[] {
+  const severity = severityOfScore(score);
+  if (!severity) return [paragraph("body", "Not scored yet")];
+  return [
+    { ...paragraph("strong", SEVERITY_LABELS[severity]), color: COLORS[severity] },
+    paragraph("note", `${score} out of 10`),
   ];
 }
 
 export function flawSlides({ flawsToFix }: ReportContent): Slide[] {
   if (flawsToFix.length === 0) return [];
-  const rows = flawsToFix.map(({ name, cveId, rating, evidence }) => [
+  const rows = flawsToFix.map(({ name, cveId, cvssScore, evidence }) => [
     [
       paragraph("strong", name),
       paragraph("link", cveId, `https://nvd.nist.gov/vuln/detail/${cveId}`),
     ],
-    [paragraph("body", rating)],
+    rating(cvssScore),
     [paragraph("body", evidence)],
   ]);
   return [
@@ -126,8 +113,8 @@ export function flawSlides({ flawsToFix }: ReportContent): Slide[] {
         BODY,
         [
           ["Product", 6],
-          ["Severity", 3.3],
-          ["Proof of exploitation", 10],
+          ["Severity", 2.8],
+          ["Proof of exploitation", 11.5],
         ],
         rows,
       ),
@@ -139,8 +126,8 @@ export function policySlides({ policy, lawEnforcement }: ReportContent): Slide[]
   if (policy.length + lawEnforcement.length === 0) return [];
   return [
     slide("Policy and law enforcement", "What governments, regulators and police did", [
-      ...card(column(BODY, 0, 2), headlineList("Policy and regulation", policy)),
-      ...card(column(BODY, 1, 2), headlineList("Law enforcement", lawEnforcement)),
+      ...card(column(BODY, 0, 2), briefList("Policy and regulation", policy)),
+      ...card(column(BODY, 1, 2), briefList("Law enforcement", lawEnforcement)),
     ]),
   ];
 }

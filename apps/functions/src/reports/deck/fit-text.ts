@@ -1,5 +1,5 @@
 import { sumBy } from "es-toolkit";
-import { shorten } from "../../news/sentences";
+import { shorten } from "../../content/shorten";
 import type { Frame, Paragraph } from "./elements";
 import { LINE_HEIGHT } from "./theme";
 
@@ -42,7 +42,7 @@ export function heightOf(paragraphs: Paragraph[], width: number): number {
   return sumBy(paragraphs, (each) => each.gap + lineCount(each, width) * each.size * LINE_HEIGHT);
 }
 
-type Squeeze = (paragraphs: Paragraph[]) => Paragraph[];
+export type Squeeze = (paragraphs: Paragraph[]) => Paragraph[];
 
 function squeeze(scale: number, longest: number): Squeeze {
   return (paragraphs) =>

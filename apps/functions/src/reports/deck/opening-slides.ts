@@ -1,3 +1,4 @@
+import { upperFirst } from "es-toolkit";
 import { monthBefore } from "../months";
 import { coverageCaveat, headlineNumbers } from "../report-figures";
 import type { ReportContent } from "../stored-report";
@@ -59,7 +60,8 @@ export function summarySlide(report: ReportContent): Slide {
         ...(first
           ? [
               paragraph("strongLead", first.text),
-              paragraph("body", `${first.owner} · ${first.timeFrame}`),
+              paragraph("body", first.owner),
+              { ...paragraph("body", first.timeFrame), gap: 0 },
             ]
           : [paragraph("body", "No new action is recommended this month.")]),
       ],
@@ -91,7 +93,7 @@ export function numbersSlide({ month, figures }: ReportContent): Slide {
           "note",
           number.previous === null
             ? "No full month to compare"
-            : `${changeInWords(number.count, number.previous)} in ${before}`,
+            : `${upperFirst(changeInWords(number.count, number.previous))} in ${before}`,
         ),
       ]),
     ),
@@ -100,7 +102,7 @@ export function numbersSlide({ month, figures }: ReportContent): Slide {
       paragraph("heading", "How to read these numbers"),
       paragraph(
         "body",
-        "They count what was publicly reported, each event once. Many attacks are never made public.",
+        "They count what was publicly reported, each victim once. Many attacks are never made public.",
       ),
       paragraph(
         "body",

@@ -1,10 +1,12 @@
-import { sum, sumBy } from "es-toolkit";
+import { sumBy } from "es-toolkit";
 import type { Headline } from "../report-text";
 import { dayInWords } from "../wording";
 import type { Element, Frame, Paragraph, Slide, Table, TextBox } from "./elements";
-import { fitText, gentlestSqueeze, heightOf } from "./fit-text";
+import { fitText, gentlestSqueeze, heightOf, type Squeeze } from "./fit-text";
 import { MASTERS } from "./masters";
-import { BODY, CARD_PADDING, CELL_PADDING, COLORS, GUTTER, TYPE } from "./theme";
+import { BODY, CARD_PADDING, CELL_SPACING, COLORS, GUTTER, TYPE } from "./theme";
+
+const CELL_PADDING = { least: 3.5, most: 12 };
 
 /** Control characters and lone surrogates would make a PPTX's XML invalid. */
 function printable(text: string): string {
@@ -46,18 +48,15 @@ export function table(
   const widths = columns.map(([, share]) => (frame.w * share) / shares);
   const content = [columns.map(([header]) => [paragraph("label", header)]), ...body];
   const heightOfRow = (cells: Paragraph[][]): number =>
-    2 * CELL_PADDING.vertical +
-    Math.max(...widths.map((w, index) => heightOf(cells[index] ?? [], w - CELL_PADDING.right)));
-  const squeezed = gentlestSqueeze(
-    (candidate) => sumBy(content, (cells) => heightOfRow(cells.map(candidate))) <= frame.h,
-  );
-  const fitted = content.map((cells) => cells.map(squeezed));
-  const spare = Math.min(GUTTER, (frame.h - sum(fitted.map(heightOfRow))) / body.length);
-  const rows = fitted.map((cells, index) => ({
-    cells,
-    height: heightOfRow(cells) + (index === 0 ? 0 : spare),
-  }));
-  return { kind: "table", frame, widths, rows };
+    Math.max(...widths.map((w, index) => heightOf(cells[index] ?? [], w - CELL_SPACING)));
+  const paddingLeftBy = (squeezed: Squeeze): number =>
+    (frame.h - sumBy(content, (cells) => heightOfRow(cells.map(squeezed)))) / (2 * content.length);
+  const squeezed = gentlestSqueeze((candidate) => paddingLeftBy(candidate) >= CELL_PADDING.least);
+  const padding = Math.min(CELL_PADDING.most, paddingLeftBy(squeezed));
+  const rows = content
+    .map((cells) => cells.map(squeezed))
+    .map((cells) => ({ cells, height: heightOfRow(cells) + 2 * padding }));
+  return { kind: "table", frame, widths, padding, rows };
 }
 
 /** A frame of width `w` on the left, and what remains. */

@@ -9,6 +9,10 @@ export const COLORS = {
   card: "#f4f4f6",
   white: "#ffffff",
   accent: "#00686b",
+  critical: "#b3201a",
+  high: "#964400",
+  medium: "#6f5a00",
+  low: "#2a5c99",
   tint: "#e6f0f0",
   ground: "#012224",
   sky: "#02393c",
@@ -21,17 +25,17 @@ export const TYPE = {
   coverLead: { size: 20, color: COLORS.sun, bold: true, gap: 0 },
   coverLabel: { size: 12, color: COLORS.sun, bold: true, gap: 0 },
   coverText: { size: 16, color: COLORS.white, gap: 4 },
-  title: { size: 26, color: COLORS.text, bold: true, gap: 0 },
+  title: { size: 24, color: COLORS.text, bold: true, gap: 0 },
   figure: { size: 38, color: COLORS.accent, bold: true, gap: 2 },
   numeral: { size: 18, color: COLORS.accent, bold: true, gap: 0 },
   heading: { size: 13, color: COLORS.accent, bold: true, gap: 20 },
   label: { size: 11, color: COLORS.muted, bold: true, gap: 6 },
-  lead: { size: 17, color: COLORS.text, gap: 8 },
+  lead: { size: 16, color: COLORS.text, gap: 8 },
   strongLead: { size: 17, color: COLORS.text, bold: true, gap: 8 },
   body: { size: 14, color: COLORS.text, gap: 6 },
   strong: { size: 14, color: COLORS.text, bold: true, gap: 4 },
   headline: { size: 14, color: COLORS.text, bold: true, gap: 14 },
-  small: { size: 11, color: COLORS.text, gap: 1 },
+  small: { size: 12, color: COLORS.text, gap: 2 },
   note: { size: 11, color: COLORS.muted, gap: 3 },
   link: { size: 11, color: COLORS.accent, gap: 3 },
   chart: { size: 12, color: COLORS.text, gap: 0 },
@@ -46,4 +50,4 @@ export const PAGE = { w: 960, h: 540 };
 export const BODY: Frame = { x: 48, y: 124, w: 864, h: 368 };
 export const GUTTER = 20;
 export const CARD_PADDING = 18;
-export const CELL_PADDING = { vertical: 8, right: 16 };
+export const CELL_SPACING = 16;

@@ -1,7 +1,7 @@
 import { sum, sumBy } from "es-toolkit";
 import type { Content } from "pdfmake";
 import type { BarChart, Element, Frame, Paragraph, Table } from "../deck/elements";
-import { CELL_PADDING, COLORS, LINE_HEIGHT, TYPE } from "../deck/theme";
+import { CELL_SPACING, COLORS, LINE_HEIGHT, TYPE } from "../deck/theme";
 import { drawable, ROBOTO_LINE_HEIGHT } from "./pdf-font";
 
 const CHART = { labelWidth: 160, valueWidth: 40, spacing: 8, barShare: 0.62 };
@@ -31,12 +31,12 @@ export function drawShape({ x, y, w, h }: Frame, color: string, radius = 0): Con
   };
 }
 
-function drawTable({ frame, widths, rows }: Table): Content[] {
+function drawTable({ frame, widths, padding, rows }: Table): Content[] {
   return rows.flatMap(({ cells, height }, row) => {
     const top = frame.y + sumBy(rows.slice(0, row), (above) => above.height);
     const texts = widths.map((width, index) => {
       const x = frame.x + sum(widths.slice(0, index));
-      const inside = { x, y: top + CELL_PADDING.vertical, w: width - CELL_PADDING.right };
+      const inside = { x, y: top + padding, w: width - CELL_SPACING };
       return drawText(inside, cells[index] ?? []);
     });
     return [...texts, drawShape({ ...frame, y: top + height, h: 0.75 }, COLORS.line)];

@@ -1,5 +1,6 @@
+import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
-import { openSync, type Font } from "fontkit";
+import { create, type Font } from "fontkit";
 
 const { resolve } = createRequire(import.meta.url);
 
@@ -8,7 +9,7 @@ export const ROBOTO = {
   bold: resolve("pdfmake/fonts/Roboto/Roboto-Medium.ttf"),
 };
 
-const font = openSync(ROBOTO.normal) as Font;
+const font = create(readFileSync(ROBOTO.normal)) as Font;
 
 /** As a multiple of the type size. */
 export const ROBOTO_LINE_HEIGHT = (font.ascent - font.descent) / font.unitsPerEm;

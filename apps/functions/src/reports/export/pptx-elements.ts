@@ -9,7 +9,7 @@ import type {
   Table,
   TextStyle,
 } from "../deck/elements";
-import { CELL_PADDING, COLORS, LINE_HEIGHT, TYPE } from "../deck/theme";
+import { CELL_SPACING, COLORS, LINE_HEIGHT, TYPE } from "../deck/theme";
 
 /** On every computer that a deck is likely to be opened on. */
 export const FONT = "Arial";
@@ -51,8 +51,7 @@ export function shaped({
   return { ...placed(frame), shape, fill: { color }, rectRadius: inches(radius) };
 }
 
-function addTable(page: PptxGenJS.Slide, { frame, widths, rows }: Table): void {
-  const { vertical, right } = mapValues(CELL_PADDING, inches);
+function addTable(page: PptxGenJS.Slide, { frame, widths, padding, rows }: Table): void {
   const none = { type: "none" } as const;
   const cell = (paragraphs: Paragraph[]): PptxGenJS.TableCell => ({
     text: runs(paragraphs),
@@ -60,7 +59,7 @@ function addTable(page: PptxGenJS.Slide, { frame, widths, rows }: Table): void {
       // What is typed into an empty cell takes this size.
       fontSize: paragraphs.at(-1)?.size,
       valign: "top",
-      margin: [vertical, right, vertical, 0],
+      margin: [inches(padding), inches(CELL_SPACING), inches(padding), 0],
       border: [none, none, { pt: 0.75, color: COLORS.line }, none],
     },
   });
