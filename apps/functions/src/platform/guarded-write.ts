@@ -1,19 +1,10 @@
-import { setTimeout as sleep } from "node:timers/promises";
 import {
   FieldValue,
-  GrpcStatus,
   type DocumentData,
   type DocumentReference,
   type WriteBatch,
 } from "firebase-admin/firestore";
-
-const MAX_ATTEMPTS = 40;
-const LOST_RACE = new Set<unknown>([
-  GrpcStatus.FAILED_PRECONDITION,
-  GrpcStatus.ALREADY_EXISTS,
-  GrpcStatus.NOT_FOUND,
-  GrpcStatus.ABORTED,
-]);
+import { retryLostRaces } from "./lost-races";
 
 /**
  * Replaces a document with what `change` makes of it, and starts over if another writer came
@@ -24,7 +15,7 @@ export async function guardedWrite<Stored extends object, Next extends Stored | 
   ref: DocumentReference<Stored>,
   change: (current: Stored | undefined, batch: WriteBatch) => Next | Promise<Next>,
 ): Promise<Next> {
-  for (let attempt = 1; ; attempt++) {
+  return retryLostRaces(async () => {
     const snapshot = await ref.get();
     const batch = ref.firestore.batch();
     const current = snapshot.data();
@@ -33,15 +24,9 @@ export async function guardedWrite<Stored extends object, Next extends Stored | 
     if (current)
       batch.update(ref, replacing(current, next), { lastUpdateTime: snapshot.updateTime });
     else batch.create(ref, next as Stored);
-    try {
-      await batch.commit();
-      return next;
-    } catch (error) {
-      if (attempt === MAX_ATTEMPTS || !LOST_RACE.has((error as { code?: unknown }).code))
-        throw error;
-      await sleep(Math.random() * 10 * attempt);
-    }
-  }
+    await batch.commit();
+    return next;
+  });
 }
 
 /** Only `update` takes a precondition, and it keeps the fields that it is not told to delete. */

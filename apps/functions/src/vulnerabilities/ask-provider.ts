@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import { addMs, DAY_MS } from "@dawnwatch/shared/time";
+import { addMs } from "@dawnwatch/shared/time";
 import { collection } from "../platform/collections";
 import type { Context } from "../platform/context";
 import { download, DownloadError, type Download, type DownloadOptions } from "../platform/download";
@@ -24,7 +24,7 @@ export async function askProvider(
   try {
     return await download(url, options);
   } catch (error) {
-    const waitMs = Math.min(requestedWaitMs(error), DAY_MS);
+    const waitMs = requestedWaitMs(error);
     if (waitMs > 0)
       await gate.set({ closedUntil: addMs(ctx.realNow(), waitMs).toISOString() }, { merge: true });
     throw error;

@@ -1,11 +1,10 @@
 import { severityOfScore } from "@dawnwatch/shared/severity";
 import { utcDay } from "@dawnwatch/shared/time";
-import { splitWords } from "@dawnwatch/shared/words";
-import { compact, intersection } from "es-toolkit";
+import { compact } from "es-toolkit";
 import { isLikelyExploited } from "./epss/epss-rules";
 import type { EpssScore } from "./epss/epss-table";
 import type { CveFacts, NvdFacts } from "./facts";
-import { distinctNames, productKey, type ProductName } from "./names/product-names";
+import { distinctNames, findProduct } from "./names/product-names";
 import type { StoredCve } from "./stored-cve";
 
 /** A CVE without the fields that tell when things happened to it here. */
@@ -47,7 +46,7 @@ export function deriveCve(
     names: distinctNames([kev?.vendor, kev?.product, ...(nvd?.names ?? [])]),
     affected: nvd?.affected ?? [],
     affectedCount: nvd?.affectedCount ?? 0,
-    fixedVersions: nvd ? fixedVersionsOf(name, nvd) : [],
+    fixedVersions: findProduct(nvd?.affected ?? [], name)?.fixedIn ?? [],
 
     kev: kev !== null,
     kevDateAdded: kev?.dateAdded ?? null,
@@ -68,16 +67,4 @@ export function deriveCve(
 
 function earliest(...days: (string | null | undefined)[]): string | null {
   return compact(days).sort()[0] ?? null;
-}
-
-/** KEV has its own names for products, so a record's only product counts if it is at all alike. */
-function fixedVersionsOf(name: ProductName, { affected }: NvdFacts): string[] {
-  const wordsOf = ({ vendor, product }: ProductName): string[] =>
-    splitWords(compact([vendor, product]).join(" "));
-  const named = affected.find((row) =>
-    affected.length === 1
-      ? intersection(wordsOf(row), wordsOf(name)).length > 0
-      : productKey(row) === productKey(name),
-  );
-  return named?.fixedIn ?? [];
 }

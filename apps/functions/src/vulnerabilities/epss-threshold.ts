@@ -1,8 +1,9 @@
 import type { Context } from "../platform/context";
 import { readPage } from "../platform/paging";
 import { readSettings } from "../platform/settings";
+import { selectFields } from "../platform/select-fields";
 import { retagQueue, type RetagTask } from "./queues";
-import { cves, selectFields } from "./stored-cve";
+import { cves } from "./stored-cve";
 import { rescoreCves } from "./update-cves";
 
 const CVES_PER_TASK = 500;

@@ -5,7 +5,8 @@ import type { Query } from "firebase-admin/firestore";
 import type { CallHandler } from "../platform/calls";
 import type { Context } from "../platform/context";
 import { readPage } from "../platform/paging";
-import { CVE_ROW_FIELDS, cves, selectFields, toCveRow } from "./stored-cve";
+import { selectFields } from "../platform/select-fields";
+import { CVE_ROW_FIELDS, cves, toCveRow } from "./stored-cve";
 
 /** Firestore ranks null below every number, so a missing score comes last. */
 const SORT_FIELDS: Record<CveSort, keyof CveRow> = {

@@ -1,7 +1,6 @@
 import type { Cve } from "@dawnwatch/shared/models/cve";
 import { CveRow } from "@dawnwatch/shared/models/cve-row";
 import { pick } from "es-toolkit";
-import type { Query } from "firebase-admin/firestore";
 import { shorten } from "../content/shorten";
 import { collection } from "../platform/collections";
 import type { CveFacts } from "./facts";
@@ -22,14 +21,6 @@ export const cves = collection<StoredCve>("cves");
 
 /** For `select` and field masks: all that `toCveRow` needs. */
 export const CVE_ROW_FIELDS = CveRow.keyof().options;
-
-/** Leaves the other fields, some of them large, in the database. */
-export function selectFields<Field extends keyof StoredCve>(
-  query: Query<StoredCve>,
-  fields: Field[],
-): Query<Pick<StoredCve, Field>> {
-  return query.select(...fields) as Query<Pick<StoredCve, Field>>;
-}
 
 const ROW_DESCRIPTION_LENGTH = 160;
 

@@ -1,8 +1,13 @@
 import type { ItemRef } from "@dawnwatch/shared/models/common";
 import type { CveRow } from "@dawnwatch/shared/models/cve-row";
-import { isEqual } from "es-toolkit";
+import { isEqual, xor } from "es-toolkit";
 import type { DocumentSnapshot, WriteBatch } from "firebase-admin/firestore";
-import { putSearchEntry, putSearchRow, removeSearchEntry } from "../content/search-entries";
+import {
+  putSearchEntry,
+  putSearchRow,
+  removeSearchEntry,
+  searchWords,
+} from "../content/search-entries";
 import { putTombstone, removeTombstone } from "../content/tombstones";
 import type { Context } from "../platform/context";
 import { toCveRow, type StoredCve } from "./stored-cve";
@@ -32,8 +37,13 @@ export function writeCve(
   if (listed && !toList) putTombstone(ctx, batch, listed);
   if (!toList) return;
   if (before?.rejected) removeTombstone(ctx, batch, toList);
-  if (moved || !isEqual(listed?.texts, toList.texts)) putSearchEntry(ctx, batch, toList);
+  if (moved || !hasSameWords(listed?.texts ?? [], toList.texts)) putSearchEntry(ctx, batch, toList);
   else if (!isEqual(listed?.row, toList.row)) putSearchRow(ctx, batch, "cve", toList.row);
+}
+
+/** Writing an entry's words is most of the cost of writing a CVE. */
+function hasSameWords(one: string[], other: string[]): boolean {
+  return xor(searchWords(one.join("\n")), searchWords(other.join("\n"))).length === 0;
 }
 
 function listingOf(

@@ -1,8 +1,8 @@
 import { ENTITLEMENTS } from "@dawnwatch/shared/plans";
 import { addMs, DAY_MS } from "@dawnwatch/shared/time";
-import { clamp } from "es-toolkit";
+import { clamp, sum } from "es-toolkit";
 import type { Context } from "../../platform/context";
-import { jobRecords, runLeased, type JobWork } from "../../platform/jobs";
+import { jobRecords, runLeased, type Counts } from "../../platform/jobs";
 import { NVD_RESOURCES, nvdBackfillQueue, type BackfillTask } from "../queues";
 import { ingestPage, MAX_WINDOW_DAYS, type Window } from "./windows";
 
@@ -19,16 +19,18 @@ export async function queueBackfill(ctx: Context, task: BackfillTask): Promise<v
 
 /** Ingests one page, and queues the next. */
 export async function backfill(ctx: Context, task: BackfillTask): Promise<void> {
-  const onePage: JobWork<BackfillCursor> = async (
-    _,
-    { cursor = windowBefore(ctx, task.before), saveCursor },
-  ) => {
-    if (cursor === "complete") return {};
-    const { counts, rest } = await ingestPage(ctx, cursor);
-    await saveCursor(rest ?? windowBefore(ctx, cursor.start));
+  const outcome = await runLeased<BackfillCursor>(ctx, JOB, async (_, run) => {
+    let cursor = run.cursor ?? windowBefore(ctx, task.before);
+    let counts: Counts = {};
+    // An empty window is not worth a task of its own.
+    while (cursor !== "complete" && sum(Object.values(counts)) === 0) {
+      const page = await ingestPage(ctx, cursor);
+      counts = page.counts;
+      cursor = page.rest ?? windowBefore(ctx, cursor.start);
+    }
+    await run.saveCursor(cursor);
     return counts;
-  };
-  const outcome = await runLeased(ctx, JOB, onePage);
+  });
   if (outcome.status === "failed") throw new Error(outcome.error);
   if (outcome.status === "done") await queueBackfill(ctx, task);
 }

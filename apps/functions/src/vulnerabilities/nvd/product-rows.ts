@@ -1,5 +1,5 @@
 import type { AffectedProduct } from "@dawnwatch/shared/models/cve";
-import { compact, memoize } from "es-toolkit";
+import { compact, memoize, negate } from "es-toolkit";
 import {
   spellingsIn,
   spellOut,
@@ -13,27 +13,36 @@ import { cpeVersions, issuerVersions } from "./version-ranges";
 export interface ProductRow extends AffectedProduct {
   /** The record's own spellings, which a reader may follow as well. */
   written: (string | null)[];
+  isCpe?: boolean;
 }
 
-/** The products that the issuer, or a later contributor, lists. */
-export function listedRows(lists: NvdRecord["affected"]): ProductRow[] {
-  const rows = lists.flatMap((list) => list.affectedData);
-  // Some issuers also list the products that they checked and found sound.
-  const affected = rows.filter((row) => !isCleared(row));
-  return (affected.length > 0 ? affected : rows.slice(0, 1))
-    .map((row) => {
-      const vendor = statedName(row.vendor);
-      const packageName = statedName(row.packageName);
-      return {
-        vendor: vendor && vendorName(vendor),
-        product: statedName(row.product) ?? packageName,
-        written: [vendor],
-        ...issuerVersions(row),
-      };
-    })
-    .filter((row) => row.vendor ?? row.product);
+/** The products that the issuer lists, and those that others, such as distributors, added. */
+export function listedRows({
+  affected,
+  sourceIdentifier,
+}: NvdRecord): Record<"issuers" | "others", ProductRow[]> {
+  const own = affected.find(({ source }) => source === sourceIdentifier) ?? affected[0];
+  const issuers = own?.affectedData ?? [];
+  const others = affected.filter((list) => list !== own).flatMap((list) => list.affectedData);
+  return {
+    // An issuer that seems to clear every product has only left out the versions.
+    issuers: (issuers.every(isCleared) ? issuers : issuers.filter(negate(isCleared))).flatMap(
+      toRow,
+    ),
+    others: others.filter(negate(isCleared)).flatMap(toRow),
+  };
 }
 
+function toRow(row: IssuerRow): ProductRow[] {
+  const vendor = statedName(row.vendor);
+  const product = statedName(row.product) ?? statedName(row.packageName);
+  if (!vendor && !product) return [];
+  return [
+    { vendor: vendor && vendorName(vendor), product, written: [vendor], ...issuerVersions(row) },
+  ];
+}
+
+/** Some also list the products that they checked and found sound. */
 function isCleared({ defaultStatus, versions }: IssuerRow): boolean {
   return (
     defaultStatus === "unaffected" &&
@@ -61,6 +70,7 @@ export function cpeRows({ configurations }: NvdRecord, description: string): Pro
         vendor: vendor && spellVendor(vendor),
         product: product && spellProduct(product),
         written: [vendor, product],
+        isCpe: true,
         ...cpeVersions(match, compact(release).join(" ")),
       };
     })

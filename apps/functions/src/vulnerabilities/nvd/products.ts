@@ -1,26 +1,21 @@
 import type { AffectedProduct } from "@dawnwatch/shared/models/cve";
-import { groupBy, partition, takeWhile, uniq } from "es-toolkit";
+import { groupBy, takeWhile, uniq } from "es-toolkit";
 import { shorten } from "../../content/shorten";
 import type { Products } from "../facts";
-import { distinctNames, productKey, type ProductName } from "../names/product-names";
-import { nameKey } from "../names/written-names";
+import { distinctNames, productKey, vendorKey, type ProductName } from "../names/product-names";
 import { cpeRows, listedRows, type ProductRow } from "./product-rows";
 import type { NvdRecord } from "./record-shape";
 
 // A phone stores 500 details, and a record can have thousands of rows.
 const MAX_PRODUCTS = 12;
 const MAX_VERSIONS = 10;
+const MAX_FIXES = 25;
 const MAX_SHOWN_NAME_LENGTH = 100;
 /** Room for some 5,000 names, well inside a document's 1 MiB. */
 const MAX_NAME_BYTES = 200_000;
 
 export function readProducts(record: NvdRecord, description: string): Products {
-  const [own, contributed] = partition(
-    record.affected,
-    ({ source }) => source === (record.sourceIdentifier ?? source),
-  );
-  const issuers = listedRows(own.length > 0 ? own : contributed.slice(0, 1));
-  const others = listedRows(own.length > 0 ? contributed : contributed.slice(1));
+  const { issuers, others } = listedRows(record);
   const analysts = cpeRows(record, description);
 
   const first = issuers.find((row) => row.product);
@@ -36,7 +31,7 @@ export function readProducts(record: NvdRecord, description: string): Products {
   const products = Object.values(
     groupBy(shown, (row) => {
       const vendor = row.vendor ?? lead?.vendor ?? "";
-      return `${nameKey(vendor)}/${productKey({ ...row, vendor })}`;
+      return `${vendorKey(vendor)}/${productKey({ ...row, vendor })}`;
     }),
   );
   return {
@@ -54,12 +49,13 @@ function shownName(row: ProductRow | undefined): ProductName {
 }
 
 function mergeRows(rows: ProductRow[]): AffectedProduct {
-  const versions = uniq(rows.flatMap((row) => row.versions));
+  const listed = rows.filter((row) => !row.isCpe && row.versions.length > 0);
+  const versions = uniq((listed.length > 0 ? listed : rows).flatMap((row) => row.versions));
   const leftOut = versions.splice(MAX_VERSIONS).length;
   return {
     ...shownName(rows[0]),
     versions: leftOut > 0 ? [...versions, `and ${leftOut} more`] : versions,
-    fixedIn: uniq(rows.flatMap((row) => row.fixedIn)).slice(0, MAX_VERSIONS),
+    fixedIn: uniq(rows.flatMap((row) => row.fixedIn)).slice(0, MAX_FIXES),
   };
 }
 

@@ -77,7 +77,13 @@ function readable(written: Written): string | null {
 }
 
 function exactVersions(written: Written[]): string[] {
-  return compact(written.map(readable)).filter(
+  const versions = compact(written).flatMap((text) => {
+    const parts = text.split(/, ?/);
+    return parts.every((part) => /^\S*\.\d/.test(part.slice(0, MAX_VERSION_LENGTH)))
+      ? parts
+      : [text];
+  });
+  return compact(versions.map(readable)).filter(
     (version) => /\d/.test(version) && !/[*<>]/.test(version),
   );
 }
