@@ -6,7 +6,7 @@ import type { StoredAlert } from "../alerts/followers";
 import type { Item } from "../alerts/items";
 import { findPassage } from "../alerts/passages";
 import { nameOf } from "../alerts/phrases";
-import { shorten } from "../news/sentences";
+import { shorten } from "../content/shorten";
 import type { PushMessage } from "../platform/services";
 import { counted } from "../reports/wording";
 import type { News } from "./untold-news";
