@@ -1,0 +1,4 @@
+import { productionServices } from "@/lib/production-services";
+import { startApp } from "@/root";
+
+startApp(productionServices());

@@ -1,0 +1,35 @@
+import { SplashScreen, Stack } from "expo-router";
+import { useEffect, type ReactNode } from "react";
+import { ScreenStack } from "@/components/shell/screen-stack";
+import { ToastHost } from "@/components/shell/toast-host";
+import { AppThemeProvider } from "@/contexts/theme";
+import { useKeepFresh } from "@/hooks/use-keep-fresh";
+import { useReceivedPushes } from "@/hooks/use-received-pushes";
+import { useAppSelector } from "@/store/hooks";
+
+// These lie above the tabs, which a change of plan rebuilds.
+const MODALS = ["sign-in", "paywall", "alert-editor", "terms", "privacy"];
+
+export default function AppLayout(): ReactNode {
+  const onboarded = useAppSelector((state) => state.device.onboarded);
+  useKeepFresh();
+  useReceivedPushes();
+  useEffect(() => SplashScreen.hide(), []);
+
+  return (
+    <AppThemeProvider>
+      <ScreenStack>
+        <Stack.Protected guard={onboarded}>
+          <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+        </Stack.Protected>
+        <Stack.Protected guard={!onboarded}>
+          <Stack.Screen name="onboarding" options={{ headerShown: false }} />
+        </Stack.Protected>
+        {MODALS.map((name) => (
+          <Stack.Screen key={name} name={name} options={{ presentation: "modal" }} />
+        ))}
+      </ScreenStack>
+      <ToastHost />
+    </AppThemeProvider>
+  );
+}

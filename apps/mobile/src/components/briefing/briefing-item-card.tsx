@@ -1,0 +1,101 @@
+import { appPaths } from "@dawnwatch/shared/app-paths";
+import type { BriefingItem } from "@dawnwatch/shared/models/briefing";
+import { SECTOR_LABELS } from "@dawnwatch/shared/vocabulary";
+import { Link } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { TopicBadges } from "@/components/article/topic-badges";
+import { flagBadges } from "@/components/cve/cve-flags";
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon/icon";
+import { Column, Row } from "@/components/ui/layout";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { SPACE } from "@/constants/theme";
+import { useTheme } from "@/contexts/theme";
+import { counted, dotted } from "@/lib/format";
+import { linkedPath } from "@/lib/items";
+import { openWebPage } from "@/lib/links";
+import { useAppSelector } from "@/store/hooks";
+import { selectEntitlements } from "@/store/slices/session";
+
+export function BriefingItemCard({ item }: { item: BriefingItem }): ReactNode {
+  const { fullFeed, vulnerabilities } = useAppSelector(selectEntitlements);
+  const href = fullFeed || item.isBlog ? linkedPath(item) : "/paywall";
+  const credit = dotted(
+    item.sourceName,
+    item.sourceCount > 1 && `+${counted(item.sourceCount - 1, "source")}`,
+  );
+  return (
+    <Card role="article" style={styles.card}>
+      {href ? (
+        <Link href={href} push asChild>
+          <Touchable>
+            <ItemText item={item} />
+          </Touchable>
+        </Link>
+      ) : (
+        <ItemText item={item} />
+      )}
+      <Row wrap style={styles.foot}>
+        <Touchable
+          accessibilityHint="Opens the original source"
+          onPress={() => openWebPage(item.sourceUrl)}
+          style={styles.footLink}
+        >
+          <Text variant="caption" color="muted" style={styles.credit}>
+            {credit}
+          </Text>
+          <Icon name="external" size={13} color="muted" />
+        </Touchable>
+        {item.cveId ? (
+          <Link href={vulnerabilities ? appPaths.cve(item.cveId) : "/paywall"} push asChild>
+            <Touchable style={styles.footLink}>
+              <Text variant="caption" color="accent">
+                {item.cveId}
+              </Text>
+              <Icon name="forward" size={14} color="accent" />
+            </Touchable>
+          </Link>
+        ) : (
+          item.sector && (
+            <Text variant="caption" color="muted">
+              {SECTOR_LABELS[item.sector]}
+            </Text>
+          )
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+function ItemText({ item }: { item: BriefingItem }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Column gap="sm">
+      <Row wrap gap="xs">
+        <Text variant="label" color="accent" style={styles.order}>
+          {item.order}
+        </Text>
+        <TopicBadges of={item} />
+        {flagBadges(item)}
+      </Row>
+      <Text variant="headline">{item.headline}</Text>
+      {!!item.text && <Text color="muted">{item.text}</Text>}
+      {!!item.takeaway && (
+        <Column style={[styles.takeaway, { borderColor: colors.accent }]}>
+          <Text>{item.takeaway}</Text>
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: SPACE.xs, gap: 0 },
+  order: { marginRight: SPACE.xs },
+  takeaway: { borderLeftWidth: 2, paddingLeft: SPACE.md },
+  foot: { justifyContent: "space-between", rowGap: 0 },
+  footLink: { flexDirection: "row", alignItems: "center", gap: SPACE.xs, maxWidth: "100%" },
+  credit: { flexShrink: 1 },
+});

@@ -1,0 +1,94 @@
+import type { Indicator } from "@dawnwatch/shared/models/indicator";
+import { SECTOR_LABELS, UNKNOWN_SECTOR, type SectorOrUnknown } from "@dawnwatch/shared/vocabulary";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import Svg, { Line, Rect } from "react-native-svg";
+import { Column, Row } from "@/components/ui/layout";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { TOUCH_TARGET } from "@/constants/theme";
+import { useTheme } from "@/contexts/theme";
+import { axisTicks } from "@/lib/chart-scale";
+import { counted } from "@/lib/format";
+import { ChartLabel } from "./chart-label";
+
+const BAR_HEIGHT = 22;
+/** In percent of the plot's width; the rest is room for the first tick's label and the longest bar's. */
+const [PLOT_START, PLOT_SPAN] = [3, 82];
+
+interface SectorBarsProps {
+  bars: Indicator["ransomwareBySector"];
+  onOpen(sector: SectorOrUnknown): void;
+}
+
+export function SectorBars({ bars, onOpen }: SectorBarsProps): ReactNode {
+  const { colors } = useTheme();
+  const ticks = axisTicks(Math.max(...bars.map((bar) => bar.count)));
+  const length = (count: number): number => (PLOT_SPAN * count) / Math.max(...ticks);
+  const x = (count: number): string => `${PLOT_START + length(count)}%`;
+  return (
+    <Column>
+      {bars.map(({ sector, count }) => (
+        <Touchable
+          key={sector}
+          aria-label={`${SECTOR_LABELS[sector]}: ${counted(count, "incident")}`}
+          accessibilityHint="Opens them in the Feed"
+          onPress={() => onOpen(sector)}
+        >
+          <Row wrap style={styles.bar}>
+            <Text variant="caption" style={styles.label}>
+              {SECTOR_LABELS[sector]}
+            </Text>
+            <Column aria-hidden style={styles.plot}>
+              <Svg width="100%" height={TOUCH_TARGET}>
+                {ticks.map((tick) => (
+                  <Line
+                    key={tick}
+                    x1={x(tick)}
+                    x2={x(tick)}
+                    y1={0}
+                    y2={TOUCH_TARGET}
+                    stroke={colors.line}
+                  />
+                ))}
+                <Rect
+                  x={x(0)}
+                  y={(TOUCH_TARGET - BAR_HEIGHT) / 2}
+                  width={`${length(count)}%`}
+                  height={BAR_HEIGHT}
+                  rx={5}
+                  fill={sector === UNKNOWN_SECTOR ? colors.muted : colors.accent}
+                />
+                <ChartLabel
+                  x={x(count)}
+                  dx={6}
+                  y={TOUCH_TARGET / 2 + 5}
+                  fontSize={14}
+                  fontWeight="700"
+                  fill={colors.text}
+                >
+                  {count}
+                </ChartLabel>
+              </Svg>
+            </Column>
+          </Row>
+        </Touchable>
+      ))}
+      <Column aria-hidden style={styles.plot}>
+        <Svg width="100%" height={20}>
+          {ticks.map((tick) => (
+            <ChartLabel key={tick} x={x(tick)} y={16} textAnchor="middle">
+              {tick}
+            </ChartLabel>
+          ))}
+        </Svg>
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: 0 },
+  label: { flex: 1, minWidth: "auto" },
+  plot: { width: "62%", marginLeft: "auto" },
+});

@@ -1,0 +1,41 @@
+import type { ReactNode } from "react";
+import { ArticleSummary } from "@/components/article/article-summary";
+import { CveSummary } from "@/components/cve/cve-summary";
+import { Card } from "@/components/ui/card";
+import { Highlighted } from "@/components/ui/highlighted";
+import { Icon } from "@/components/ui/icon/icon";
+import { Column, Row } from "@/components/ui/layout";
+import { Text } from "@/components/ui/text";
+import { isArticle } from "@/lib/items";
+import { ItemLink } from "./item-link";
+import type { ItemLinkProps } from "./use-open-item";
+
+/** An article or a CVE in any list. `reason` says why an alert matched it. */
+export function ItemCard({ item, query, reason }: ItemLinkProps & { reason?: string }): ReactNode {
+  return (
+    <ItemLink item={item} query={query}>
+      <Card>
+        {isArticle(item) ? (
+          <ArticleSummary article={item} query={query} />
+        ) : (
+          <CveSummary cve={item} query={query} />
+        )}
+        {!!query && (
+          <Text variant="caption" color="muted" numberOfLines={3}>
+            <Highlighted text={isArticle(item) ? item.summary : item.description} query={query} />
+          </Text>
+        )}
+        {!!reason && (
+          <Row>
+            <Icon name="bell" size={14} color="accent" />
+            <Column fill>
+              <Text variant="caption" color="accent">
+                {reason}
+              </Text>
+            </Column>
+          </Row>
+        )}
+      </Card>
+    </ItemLink>
+  );
+}

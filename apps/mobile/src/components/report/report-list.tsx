@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+import { LinkCard } from "@/components/ui/link-card";
+import { Notice } from "@/components/ui/notice";
+import { ListScreen } from "@/components/ui/screen/list-screen";
+import { Text } from "@/components/ui/text";
+import { usePages } from "@/hooks/use-pages";
+import { counted, dotted, formatMonth } from "@/lib/format";
+
+export function ReportList(): ReactNode {
+  return (
+    <ListScreen
+      kind="tab"
+      title="Reports"
+      rows={usePages("listReports", {})}
+      keyOf={(report) => report.id}
+      renderRow={({ month, highlights, keyEvents, recommendations }) => (
+        <LinkCard href={`/report/${month}`}>
+          <Text variant="heading">{formatMonth(month)}</Text>
+          <Text color="muted">{highlights[0]}</Text>
+          <Text variant="caption" color="accent">
+            {dotted(
+              counted(keyEvents.length, "key event"),
+              counted(recommendations.length, "recommendation"),
+            )}
+          </Text>
+        </LinkCard>
+      )}
+      empty={
+        <Notice
+          icon="report"
+          title="No reports yet"
+          text="Each month’s report appears here on the first day of the next."
+        />
+      }
+    />
+  );
+}

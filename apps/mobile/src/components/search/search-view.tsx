@@ -1,0 +1,111 @@
+import { appPaths } from "@dawnwatch/shared/app-paths";
+import { asCveId } from "@dawnwatch/shared/cve-ids";
+import { SEARCH_LENGTH } from "@dawnwatch/shared/limits";
+import { ENTITLEMENTS } from "@dawnwatch/shared/plans";
+import { splitWords } from "@dawnwatch/shared/words";
+import { router } from "expo-router";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { ItemCard } from "@/components/item/item-card";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { ListRow } from "@/components/ui/list-row";
+import { Notice } from "@/components/ui/notice";
+import { ListScreen } from "@/components/ui/screen/list-screen";
+import { Group } from "@/components/ui/section";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import { usePages } from "@/hooks/use-pages";
+import { useSettled } from "@/hooks/use-settled";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { searchMade } from "@/store/slices/device";
+import { selectEntitlements } from "@/store/slices/session";
+import { SearchField } from "./search-field";
+import { SearchStart } from "./search-start";
+
+const SCOPE_LABELS = { articles: "Articles", cves: "CVEs" };
+const TYPING_PAUSE_MS = 250;
+
+export function SearchView({
+  initialScope,
+}: {
+  initialScope: keyof typeof SCOPE_LABELS;
+}): ReactNode {
+  const dispatch = useAppDispatch();
+  const { vulnerabilities, fullFeed, searchWindowDays } = useAppSelector(selectEntitlements);
+  const online = useAppSelector((state) => state.view.online);
+  const [text, setText] = useState("");
+  const [scope, setScope] = useState(initialScope);
+  const query = useSettled(text.trim().slice(0, SEARCH_LENGTH.max), TYPING_PAUSE_MS, "");
+  const cveId = vulnerabilities && asCveId(query);
+
+  function findObstacle(): ReactElement | undefined {
+    if (scope === "cves" && !vulnerabilities) {
+      return (
+        <Notice
+          icon="lock"
+          title="CVE search is part of Premium"
+          text="Find any flaw by its vendor, product or id."
+        >
+          <Button label="See plans" onPress={() => router.push("/paywall")} />
+        </Notice>
+      );
+    }
+    if (!online)
+      return (
+        <Notice
+          icon="offline"
+          title="Search needs a connection"
+          text="You’re offline. Today, the Feed and your saved items still open."
+        />
+      );
+    if (splitWords(query).join("").length < SEARCH_LENGTH.min)
+      return <SearchStart onPick={setText} />;
+  }
+
+  const obstacle = findObstacle();
+  const results = usePages("search", { query, scope }, { enabled: !obstacle });
+  return (
+    <ListScreen
+      title="Search"
+      rows={obstacle ? [] : results}
+      keyOf={(item) => item.id}
+      renderRow={(item) => <ItemCard item={item} query={query} />}
+      empty={
+        obstacle ?? (
+          <Notice
+            icon="search"
+            title="Nothing found"
+            text={`No result has every word of “${query}”. ${fullFeed ? "Try fewer words." : "The free plan searches the blog only."}`}
+          />
+        )
+      }
+    >
+      <SearchField
+        placeholder={`Search ${scope === "cves" ? "CVEs" : "articles"}`}
+        value={text}
+        onChange={setText}
+        onSubmit={() =>
+          text.trim().length >= SEARCH_LENGTH.min && dispatch(searchMade(text.trim()))
+        }
+      />
+      <SegmentedControl
+        label="Search in"
+        options={SCOPE_LABELS}
+        value={scope}
+        onChange={setScope}
+      />
+      {searchWindowDays < ENTITLEMENTS.professional.searchWindowDays && (
+        <Banner
+          icon="clock"
+          color="accent"
+          text="Results limited to last 3 months"
+          action={{ label: "Upgrade", onPress: () => router.push("/paywall?plan=professional") }}
+        />
+      )}
+      {!!cveId && (
+        <Group>
+          <ListRow icon="shield" title={`Open ${cveId}`} href={appPaths.cve(cveId)} />
+        </Group>
+      )}
+    </ListScreen>
+  );
+}

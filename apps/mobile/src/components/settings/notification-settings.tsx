@@ -1,0 +1,101 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Chip, ChipRow } from "@/components/ui/chip";
+import { ListRow } from "@/components/ui/list-row";
+import { Group, Section } from "@/components/ui/section";
+import { Sheet, useSheet } from "@/components/ui/sheet/sheet";
+import { SwitchRow } from "@/components/ui/switch-row";
+import { Text } from "@/components/ui/text";
+import { useServices } from "@/contexts/services";
+import { usePreferences } from "@/hooks/use-preferences";
+import { formatHour } from "@/lib/format";
+import { askForPushPermission } from "@/store/actions/push";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectEntitlements } from "@/store/slices/session";
+import { PushUnavailable } from "./push-unavailable";
+
+const PUSHES = [
+  {
+    field: "briefingPush",
+    title: "Daily briefing",
+    detail: "A push at your briefing time",
+    paid: false,
+  },
+  {
+    field: "alertPush",
+    title: "Real-time alerts",
+    detail: "When something you follow is in the news",
+    paid: true,
+  },
+  {
+    field: "criticalCvePush",
+    title: "Critical CVEs",
+    detail: "Exploited flaws at once, other critical ones daily",
+    paid: true,
+  },
+] as const;
+
+const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+
+export function NotificationSettings(): ReactNode {
+  const dispatch = useAppDispatch();
+  const { push } = useServices();
+  const [preferences, change] = usePreferences();
+  const { realtimePush } = useAppSelector(selectEntitlements);
+  const neverAsked = useAppSelector((state) => state.device.pushPermission === "undetermined");
+  const [hourSheet, pickHour] = useSheet();
+
+  function switchPush(field: (typeof PUSHES)[number]["field"], on: boolean): void {
+    change({ [field]: on });
+    if (on && preferences) void dispatch(askForPushPermission());
+  }
+
+  function chooseHour(briefingHour: number): void {
+    change({ briefingHour });
+    hourSheet.onClose();
+  }
+
+  return (
+    <Section title="Notifications">
+      <PushUnavailable />
+      <Group>
+        <ListRow
+          title="Briefing time"
+          value={preferences ? formatHour(preferences.briefingHour) : "Sign in to set"}
+          onPress={preferences ? pickHour : () => router.push("/sign-in")}
+        />
+        {PUSHES.map(({ field, title, detail, paid }) =>
+          paid && !realtimePush ? (
+            <ListRow key={field} title={title} value="With Premium" href="/paywall" />
+          ) : (
+            // Until this phone has been asked, nothing can arrive on it, whatever the account says.
+            <SwitchRow
+              key={field}
+              title={title}
+              detail={detail}
+              disabled={!push}
+              on={!neverAsked && !!preferences?.[field]}
+              onChange={(on) => switchPush(field, on)}
+            />
+          ),
+        )}
+      </Group>
+      <Sheet title="Briefing time" {...hourSheet}>
+        <Text color="muted">
+          The daily push and the newsletter arrive at this hour, wherever you are.
+        </Text>
+        <ChipRow role="radiogroup" aria-label="Hour">
+          {HOURS.map((hour) => (
+            <Chip
+              key={hour}
+              role="radio"
+              label={formatHour(hour)}
+              chosen={hour === preferences?.briefingHour}
+              onPress={() => chooseHour(hour)}
+            />
+          ))}
+        </ChipRow>
+      </Sheet>
+    </Section>
+  );
+}

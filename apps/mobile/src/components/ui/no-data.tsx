@@ -1,0 +1,44 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import type { CallStatus } from "@/hooks/use-call";
+import { useAppSelector } from "@/store/hooks";
+import { Button } from "./button";
+import { Notice } from "./notice";
+import { Skeleton } from "./skeleton";
+
+/** What a screen shows while it has nothing: a skeleton, or why its call failed. */
+export function NoData({
+  status: { failure, fetching, reload },
+}: {
+  status: CallStatus;
+}): ReactNode {
+  const online = useAppSelector((state) => state.view.online);
+  if (!failure) return <Skeleton />;
+  if (failure.kind === "not-found") {
+    return (
+      <Notice
+        icon="search"
+        title="Not available"
+        text="It may have been withdrawn, or the link may be wrong."
+      />
+    );
+  }
+  if (failure.kind === "locked") {
+    return (
+      <Notice icon="lock" title="Not in your plan" text={`${failure.message}.`}>
+        <Button label="See plans" onPress={() => router.push("/paywall")} />
+      </Notice>
+    );
+  }
+  return (
+    <Notice
+      icon={online ? "warning" : "offline"}
+      title={online ? "That didn’t load" : "You’re offline"}
+      text={
+        online ? failure.message : "This needs a connection. It will load when you are back online."
+      }
+    >
+      <Button label="Try again" look="secondary" busy={fetching} onPress={reload} />
+    </Notice>
+  );
+}

@@ -1,0 +1,1 @@
+export { browserLocalPersistence as sessionPersistence } from "firebase/auth";

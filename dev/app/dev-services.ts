@@ -1,0 +1,29 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { Services } from "@/lib/services";
+import { APP_DOMAIN, originOf } from "../addresses";
+import { localBilling } from "./local-billing";
+import { localPush } from "./local-push";
+
+const STORAGE_PREFIX = "dev-run-";
+const NOTICES: Record<string, string> = { sample: "Sample data", replay: "Replay" };
+
+export function devServices(): Services {
+  const content = process.env.EXPO_PUBLIC_CONTENT ?? "sample";
+  return {
+    loadBackend: async () => (await import("./emulator-backend")).emulatorBackend(),
+    appUrl: originOf("app", APP_DOMAIN),
+    storageName: `${STORAGE_PREFIX}${content}-${process.env.EXPO_PUBLIC_CONTENT_ID ?? 0}`,
+    contentClockOffsetMs: Number(process.env.EXPO_PUBLIC_CLOCK_OFFSET_MS ?? 0),
+    contentNotice: NOTICES[content],
+    billing: localBilling,
+    push: localPush(),
+  };
+}
+
+/** The emulators start empty, so what earlier runs stored would only fill the device's quota. */
+export async function forgetEarlierRuns(storageName: string): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(
+    keys.filter((key) => key.startsWith(STORAGE_PREFIX) && !key.startsWith(`${storageName}:`)),
+  );
+}

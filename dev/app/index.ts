@@ -1,0 +1,6 @@
+import { startApp } from "@/root";
+import { devServices, forgetEarlierRuns } from "./dev-services";
+
+const services = devServices();
+void forgetEarlierRuns(services.storageName);
+startApp(services);
