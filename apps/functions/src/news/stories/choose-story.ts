@@ -8,7 +8,7 @@ export const STORY_WINDOW_MS = 4 * DAY_MS;
 /** The newest candidates that are compared, which bounds the work for one article. */
 export const MAX_CANDIDATES = 40;
 
-const LEAST_SCORE = +(process.env.T ?? 0.2);
+const LEAST_SCORE = 0.2;
 
 export interface StoryCandidate {
   storyId: string;

@@ -51,7 +51,7 @@ export const EVIDENCE: [number, (...pair: Pair) => boolean][] = [
   [-0.15, (a, b) => a.patchTuesday !== b.patchTuesday],
   [-0.06, (a, b) => hasOwnSubject(a, b) && hasOwnSubject(b, a)],
   [
-    +(process.env.X ?? 0),
+    0,
     (a, b) =>
       overlap(a.titleNames, b.titleNames) &&
       !hasOwnSubject(a, b) &&
