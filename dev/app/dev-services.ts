@@ -2,12 +2,12 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Services } from "@/lib/services";
 import { APP_DOMAIN, originOf } from "../addresses";
 import { localBilling } from "./local-billing";
-import { localPush } from "./local-push";
+import { createLocalPush } from "./local-push";
 
 const STORAGE_PREFIX = "dev-run-";
 const NOTICES: Record<string, string> = { sample: "Sample data", replay: "Replay" };
 
-export function devServices(): Services {
+export function createDevServices(): Services {
   const content = process.env.EXPO_PUBLIC_CONTENT ?? "sample";
   return {
     loadBackend: async () => (await import("./emulator-backend")).emulatorBackend(),
@@ -16,12 +16,12 @@ export function devServices(): Services {
     contentClockOffsetMs: Number(process.env.EXPO_PUBLIC_CLOCK_OFFSET_MS ?? 0),
     contentNotice: NOTICES[content],
     billing: localBilling,
-    push: localPush(),
+    push: createLocalPush(),
   };
 }
 
-/** The emulators start empty, so what earlier runs stored would only fill the device's quota. */
-export async function forgetEarlierRuns(storageName: string): Promise<void> {
+/** Removes the storage of previous dev runs, which would exhaust the quota. */
+export async function clearStaleStorage(storageName: string): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(
     keys.filter((key) => key.startsWith(STORAGE_PREFIX) && !key.startsWith(`${storageName}:`)),

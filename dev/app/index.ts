@@ -1,6 +1,6 @@
 import { startApp } from "@/root";
-import { devServices, forgetEarlierRuns } from "./dev-services";
+import { createDevServices, clearStaleStorage } from "./dev-services";
 
-const services = devServices();
-void forgetEarlierRuns(services.storageName);
+const services = createDevServices();
+void clearStaleStorage(services.storageName);
 startApp(services);

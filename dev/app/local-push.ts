@@ -7,38 +7,38 @@ import { getPermission, requestPermission } from "./push-permission";
 import { randomId } from "./random-id";
 
 const TOKEN_KEY = "local-push-token";
-const POLL_MS = 3000;
+const POLL_INTERVAL_MS = 3000;
 
-/** Raises this device's pushes from the dev server's outbox, on a timer and after each sync. */
-export function localPush(): Push {
+/** Polls the dev server's outbox on an interval and after each sync. */
+export function createLocalPush(): Push {
   const handlers = new Set<(push: ReceivedPush) => void>();
-  const raisedIds = new Set<string>();
-  let registration: Promise<string> | undefined;
+  const deliveredIds = new Set<string>();
+  let tokenPromise: Promise<string> | undefined;
 
-  async function raiseNew(): Promise<void> {
-    if (!registration) return;
-    const response = await fetch(`${originOf("inbox", DEV_HOST)}/push?token=${await registration}`);
-    const newestFirst: Omit<ReceivedPush, "tapped">[] = await response.json();
-    for (const push of newestFirst.reverse().filter(({ id }) => !raisedIds.has(id))) {
-      raisedIds.add(push.id);
+  async function deliverNewPushes(): Promise<void> {
+    if (!tokenPromise) return;
+    const response = await fetch(`${originOf("inbox", DEV_HOST)}/push?token=${await tokenPromise}`);
+    const pushes: Omit<ReceivedPush, "tapped">[] = await response.json();
+    for (const push of pushes.reverse().filter(({ id }) => !deliveredIds.has(id))) {
+      deliveredIds.add(push.id);
       for (const handler of handlers) handler({ ...push, tapped: false });
     }
   }
 
-  // Offline, pushes wait in the outbox for the next poll.
-  const catchUp = (): void => void raiseNew().catch(() => undefined);
+  // A failed poll is retried by the next one.
+  const pollMessages = (): void => void deliverNewPushes().catch(() => undefined);
 
   return {
     getPermission,
     requestPermission,
-    catchUp,
+    pollMessages,
     registerToken: async () => ({
-      token: await (registration ??= deviceToken()),
+      token: await (tokenPromise ??= getDeviceToken()),
       platform: Platform.OS,
     }),
     onReceive(handler) {
       handlers.add(handler);
-      const timer = setInterval(catchUp, POLL_MS);
+      const timer = setInterval(pollMessages, POLL_INTERVAL_MS);
       return () => {
         handlers.delete(handler);
         clearInterval(timer);
@@ -47,7 +47,7 @@ export function localPush(): Push {
   };
 }
 
-async function deviceToken(): Promise<string> {
+async function getDeviceToken(): Promise<string> {
   const token = (await AsyncStorage.getItem(TOKEN_KEY)) ?? `local-${randomId()}`;
   await AsyncStorage.setItem(TOKEN_KEY, token);
   return token;

@@ -3,16 +3,16 @@ import { useEffect, type ReactNode } from "react";
 import { ScreenStack } from "@/components/shell/screen-stack";
 import { ToastHost } from "@/components/shell/toast-host";
 import { AppThemeProvider } from "@/contexts/theme";
-import { useKeepFresh } from "@/hooks/use-keep-fresh";
+import { useAutoRefresh } from "@/hooks/use-auto-refresh";
 import { useReceivedPushes } from "@/hooks/use-received-pushes";
 import { useAppSelector } from "@/store/hooks";
 
-// These lie above the tabs, which a change of plan rebuilds.
+// Declared in the root stack, because a plan change remounts the tabs.
 const MODALS = ["sign-in", "paywall", "alert-editor", "terms", "privacy"];
 
 export default function AppLayout(): ReactNode {
   const onboarded = useAppSelector((state) => state.device.onboarded);
-  useKeepFresh();
+  useAutoRefresh();
   useReceivedPushes();
   useEffect(() => SplashScreen.hide(), []);
 

@@ -1,6 +1,6 @@
 import { appPaths } from "@dawnwatch/shared/app-paths";
 import type { ReactNode } from "react";
-import { editionLine } from "@/components/briefing/briefing-view";
+import { formatEditionMetadata } from "@/components/briefing/briefing-view";
 import { LinkCard } from "@/components/ui/link-card";
 import { Notice } from "@/components/ui/notice";
 import { ListScreen } from "@/components/ui/screen/list-screen";
@@ -16,7 +16,7 @@ export default function EditionsRoute(): ReactNode {
       renderRow={(edition) => (
         <LinkCard href={appPaths.briefing(edition.date)}>
           <Text variant="caption" color="muted">
-            {editionLine(edition)}
+            {formatEditionMetadata(edition)}
           </Text>
           <Text variant="headline">{edition.title}</Text>
         </LinkCard>

@@ -11,7 +11,7 @@ export default function PaywallRoute(): ReactNode {
       <Heading level={1} variant="title">
         Know what to act on, every morning
       </Heading>
-      <PlanPicker wantsProfessional={plan === "professional"} />
+      <PlanPicker preselectProfessional={plan === "professional"} />
     </Screen>
   );
 }

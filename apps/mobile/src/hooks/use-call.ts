@@ -1,17 +1,16 @@
 import type { CallInput, CallName, CallOutput } from "@dawnwatch/shared/contract";
 import { skipToken } from "@reduxjs/toolkit/query";
-import { toFailure, type Failure } from "@/lib/backend/failure";
+import { isContentDenied, toFailure, type Failure } from "@/lib/backend/failure";
 import { api } from "@/store/api";
 import { useAppSelector } from "@/store/hooks";
-import { selectStoredReply } from "@/store/slices/replies";
+import { selectCachedResponse } from "@/store/slices/responses";
 
-/** How a screen's request stands. */
 export interface CallStatus {
   fetching: boolean;
   failure?: Failure;
-  /** When what is on screen came from the server. */
-  savedAt?: number | null;
-  reload(): Promise<unknown>;
+  /** When the displayed data was fetched, in epoch milliseconds. */
+  fetchedAt?: number | null;
+  refetch(): Promise<unknown>;
 }
 
 export interface Call<Data> extends CallStatus {
@@ -26,31 +25,28 @@ interface QueryState {
   refetch(): Promise<unknown>;
 }
 
-export function statusOf(query: QueryState, storedAt?: number | null): CallStatus {
+export function toCallStatus(query: QueryState, cachedAt?: number | null): CallStatus {
   return {
     fetching: query.isFetching,
     failure: query.error ? toFailure(query.error) : undefined,
-    savedAt: query.fulfilledTimeStamp ?? storedAt,
-    reload: async () => query.isUninitialized || query.refetch(),
+    fetchedAt: query.fulfilledTimeStamp ?? cachedAt,
+    async refetch() {
+      if (!query.isUninitialized) await query.refetch();
+    },
   };
 }
 
-/** Calls the server, and gives the phone's last reply to the same call until it answers. */
+/** Calls a function, and returns the cached response while the call is pending or failing. */
 export function useCall<Name extends CallName>(
   name: Name,
   input: CallInput<Name>,
   enabled = true,
 ): Call<CallOutput<Name>> {
-  const query = api.useReplyQuery(enabled ? { name, input } : skipToken);
-  const stored = useAppSelector((state) =>
-    enabled ? selectStoredReply(state, { name, input }) : undefined,
+  const query = api.useCallQuery(enabled ? { name, input } : skipToken);
+  const cached = useAppSelector((state) =>
+    enabled ? selectCachedResponse(state, { name, input }) : undefined,
   );
-  const status = statusOf(query, stored?.savedAt);
-  const withheld = status.failure?.kind === "not-found" || status.failure?.kind === "locked";
-  return {
-    ...status,
-    data: withheld
-      ? undefined
-      : ((query.currentData ?? stored?.data) as CallOutput<Name> | undefined),
-  };
+  const status = toCallStatus(query, cached?.fetchedAt);
+  if (isContentDenied(status.failure)) return status;
+  return { ...status, data: (query.currentData ?? cached?.data) as CallOutput<Name> | undefined };
 }

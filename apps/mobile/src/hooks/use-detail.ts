@@ -1,40 +1,45 @@
 import type { ItemType } from "@dawnwatch/shared/vocabulary";
 import { useEffect } from "react";
-import type { Failure } from "@/lib/backend/failure";
-import type { Details } from "@/lib/items";
-import { leaveToNextRefresh } from "@/store/actions/requests";
-import { refreshSavedCopy } from "@/store/actions/stored-details";
+import { isContentDenied, type Failure } from "@/lib/backend/failure";
+import { DETAIL_CALLS, type DetailByType } from "@/lib/items";
+import { ignoreFailure } from "@/store/actions/requests";
+import { refreshSavedCopy } from "@/store/actions/saved-items";
 import { api } from "@/store/api";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectIsSaved } from "@/store/slices/saved";
 import { selectEntitlements } from "@/store/slices/session";
 import { useCall, type Call } from "./use-call";
 
-const CVES_LOCKED: Failure = { kind: "locked", message: "Vulnerabilities are part of Premium" };
+const CVES_FORBIDDEN: Failure = {
+  kind: "forbidden",
+  message: "Vulnerabilities are part of Premium",
+};
 
-/** A whole article or CVE: at once from the phone if it is there, then from the server. */
-export function useDetail<Type extends ItemType>(itemType: Type, id: string): Call<Details[Type]> {
+/** Returns a full article or CVE: the stored copy first, if any, then the server's. */
+export function useDetail<Type extends ItemType>(
+  itemType: Type,
+  id: string,
+): Call<DetailByType[Type]> {
   const dispatch = useAppDispatch();
-  const mayAsk = useAppSelector(
+  const isEntitled = useAppSelector(
     (state) => itemType === "article" || selectEntitlements(state).vulnerabilities,
   );
-  const saved = useAppSelector((state) => selectIsSaved(state, id));
-  const librarySavedAt = useAppSelector((state) => state.library.savedAt);
+  const isSaved = useAppSelector((state) => selectIsSaved(state, id));
+  const syncedAt = useAppSelector((state) => state.offline.fetchedAt);
   const stored = api.useStoredDetailQuery(id);
-  const call = useCall(itemType === "article" ? "getArticle" : "getCve", { id }, mayAsk);
+  const call = useCall(DETAIL_CALLS[itemType as ItemType], { id }, isEntitled);
 
   useEffect(() => {
-    if (call.data) dispatch(refreshSavedCopy(call.data)).catch(leaveToNextRefresh);
+    if (call.data) dispatch(refreshSavedCopy(call.data)).catch(ignoreFailure);
   }, [call.data, dispatch]);
 
-  const failure = mayAsk ? call.failure : CVES_LOCKED;
-  // A saved copy is the reader's, whatever has become of the original or the plan.
-  const withheld = !saved && (failure?.kind === "locked" || failure?.kind === "not-found");
+  const failure = isEntitled ? call.failure : CVES_FORBIDDEN;
+  // A saved copy stays readable after a withdrawal or a downgrade.
+  const storedDetail = isSaved || !isContentDenied(failure) ? stored.currentData : undefined;
   return {
     ...call,
-    data: (call.data ?? (withheld ? undefined : (stored.currentData ?? undefined))) as
-      Details[Type] | undefined,
+    data: (call.data ?? storedDetail ?? undefined) as DetailByType[Type] | undefined,
     failure: stored.isFetching ? undefined : failure,
-    savedAt: call.savedAt ?? librarySavedAt,
+    fetchedAt: call.fetchedAt ?? syncedAt,
   };
 }

@@ -3,14 +3,14 @@ import { PAGE_SIZE } from "@dawnwatch/shared/limits";
 import type { Page } from "@dawnwatch/shared/models/common";
 import { api } from "@/store/api";
 import { useAppSelector } from "@/store/hooks";
-import { selectStoredReply } from "@/store/slices/replies";
-import { statusOf, type Call } from "./use-call";
-import { useTrouble } from "./use-trouble";
+import { selectCachedResponse } from "@/store/slices/responses";
+import { toCallStatus, type Call } from "./use-call";
+import { useConnectionIssue } from "./use-connection-issue";
 
-type PagedName = {
+type PagedCallName = {
   [Name in CallName]: CallOutput<Name> extends Page<unknown> ? Name : never;
 }[CallName];
-type ItemOf<Name extends PagedName> = CallOutput<Name>["items"][number];
+type PageItem<Name extends PagedCallName> = CallOutput<Name>["items"][number];
 
 export interface Pages<Item> extends Call<Item[]> {
   loadingMore?: boolean;
@@ -19,33 +19,36 @@ export interface Pages<Item> extends Call<Item[]> {
 
 interface PagesOptions<Item> {
   enabled?: boolean;
-  /** The same list, as far as the offline library holds it. */
-  libraryRows?: Item[];
+  /** The result of the same query over the offline set. */
+  offlineRows?: Item[];
 }
 
-/** A paged list, which gives what the phone has stored while the server is slow or unreachable. */
-export function usePages<Name extends PagedName>(
+/** Returns a paged list, falling back to stored rows while the server is slow or unreachable. */
+export function usePages<Name extends PagedCallName>(
   name: Name,
   input: CallInput<Name>,
-  { enabled = true, libraryRows }: PagesOptions<ItemOf<Name>> = {},
-): Pages<ItemOf<Name>> {
+  { enabled = true, offlineRows }: PagesOptions<PageItem<Name>> = {},
+): Pages<PageItem<Name>> {
   const query = api.usePagesInfiniteQuery({ name, input }, { skip: !enabled });
-  const stored = useAppSelector((state) => selectStoredReply(state, { name, input }));
-  const librarySavedAt = useAppSelector((state) => (libraryRows ? state.library.savedAt : null));
-  const status = statusOf(query, stored?.savedAt ?? librarySavedAt);
-  const trouble = useTrouble(status);
+  const cached = useAppSelector((state) => selectCachedResponse(state, { name, input }));
+  const syncedAt = useAppSelector((state) => (offlineRows ? state.offline.fetchedAt : null));
+  const status = toCallStatus(query, cached?.fetchedAt ?? syncedAt);
+  const connectionIssue = useConnectionIssue(status);
 
-  const pages = (query.currentData?.pages ?? (stored && [stored.data])) as
-    Page<ItemOf<Name>>[] | undefined;
-  let data = pages?.flatMap((page) => page.items);
-  if (libraryRows && librarySavedAt && trouble && libraryRows.length >= (data?.length ?? 0))
-    data = libraryRows;
-  // Only one page, so that the list does not shrink under the reader when the server's arrives.
-  else if (libraryRows?.length) data ??= libraryRows.slice(0, PAGE_SIZE);
+  function selectRows(): PageItem<Name>[] | undefined {
+    const pages = query.currentData?.pages ?? (cached && [cached.data]);
+    const fetchedRows = pages?.flatMap((page) => (page as Page<PageItem<Name>>).items);
+    if (!offlineRows) return fetchedRows;
+    const hasMoreOffline = offlineRows.length >= (fetchedRows?.length ?? 0);
+    if (connectionIssue && syncedAt && hasMoreOffline) return offlineRows;
+    if (fetchedRows || offlineRows.length === 0) return fetchedRows;
+    // One page only, so that the list does not shrink when the server's first page arrives.
+    return offlineRows.slice(0, PAGE_SIZE);
+  }
 
   return {
     ...status,
-    data,
+    data: selectRows(),
     loadingMore: query.isFetchingNextPage,
     loadMore() {
       if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();

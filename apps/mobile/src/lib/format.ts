@@ -1,63 +1,76 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@dawnwatch/shared/time";
 
-type Moment = string | number;
+/** An ISO 8601 string or epoch milliseconds. */
+type Timestamp = string | number;
 
-/** A formatter is costly to make, so each is made once, on first use. */
-function formatter(options: Intl.DateTimeFormatOptions): (moment: Moment) => string {
-  let format: Intl.DateTimeFormat | undefined;
-  return (moment) =>
-    (format ??= new Intl.DateTimeFormat("en-GB", options)).format(new Date(moment));
+/** Constructing `Intl.DateTimeFormat` is slow, so each instance is created lazily and reused. */
+function createDateFormatter(options: Intl.DateTimeFormatOptions): (time: Timestamp) => string {
+  let formatter: Intl.DateTimeFormat | undefined;
+  return (time) => {
+    formatter ??= new Intl.DateTimeFormat("en-GB", options);
+    return formatter.format(new Date(time));
+  };
 }
 
-// Days and months (2027-01-07, 2027-01) name no moment, so no time zone may shift them.
-export const formatWeekday = formatter({
+// Calendar dates ("2027-01-07") and months ("2027-01") parse as UTC, so they are formatted in UTC.
+export const formatWeekday = createDateFormatter({
   weekday: "long",
   day: "numeric",
   month: "long",
   timeZone: "UTC",
 });
-export const formatDay = formatter({
+export const formatDay = createDateFormatter({
   day: "numeric",
   month: "short",
   year: "numeric",
   timeZone: "UTC",
 });
-export const formatShortDay = formatter({ day: "numeric", month: "short", timeZone: "UTC" });
-export const formatMonth = formatter({ month: "long", year: "numeric", timeZone: "UTC" });
+export const formatShortDay = createDateFormatter({
+  day: "numeric",
+  month: "short",
+  timeZone: "UTC",
+});
+export const formatMonth = createDateFormatter({ month: "long", year: "numeric", timeZone: "UTC" });
 
-export const formatLocalDate = formatter({ day: "numeric", month: "short", year: "numeric" });
-const formatLocalTime = formatter({ hour: "2-digit", minute: "2-digit" });
+export const formatLocalDate = createDateFormatter({
+  day: "numeric",
+  month: "short",
+  year: "numeric",
+});
+const formatLocalTime = createDateFormatter({ hour: "2-digit", minute: "2-digit" });
 
-export function formatAge(moment: Moment, now: number): string {
-  const age = now - new Date(moment).getTime();
-  if (age < MINUTE_MS) return "just now";
-  if (age < HOUR_MS) return `${Math.floor(age / MINUTE_MS)} min ago`;
-  if (age < DAY_MS) return `${Math.floor(age / HOUR_MS)} h ago`;
-  return age < 7 * DAY_MS
-    ? `${counted(Math.floor(age / DAY_MS), "day")} ago`
-    : formatLocalDate(moment);
+export function formatAge(time: Timestamp, now: number): string {
+  const ageMs = now - new Date(time).getTime();
+  if (ageMs < MINUTE_MS) return "just now";
+  if (ageMs < HOUR_MS) return `${Math.floor(ageMs / MINUTE_MS)} min ago`;
+  if (ageMs < DAY_MS) return `${Math.floor(ageMs / HOUR_MS)} h ago`;
+  if (ageMs < 7 * DAY_MS) return `${formatCount(Math.floor(ageMs / DAY_MS), "day")} ago`;
+  return formatLocalDate(time);
 }
 
-/** "at 08:12" today, and "on 6 Jan 2027" before that. */
-export function formatWhen(moment: Moment, now: number): string {
-  const date = formatLocalDate(moment);
-  return date === formatLocalDate(now) ? `at ${formatLocalTime(moment)}` : `on ${date}`;
+/** Returns "at 08:12" if `time` is on the same local day as `now`, else "on 6 Jan 2027". */
+export function formatTimeOrDate(time: Timestamp, now: number): string {
+  const date = formatLocalDate(time);
+  return date === formatLocalDate(now) ? `at ${formatLocalTime(time)}` : `on ${date}`;
 }
 
 export function formatHour(hour: number): string {
   return `${String(hour).padStart(2, "0")}:00`;
 }
 
-export function counted(count: number, one: string, many = `${one}s`): string {
-  return `${count} ${count === 1 ? one : many}`;
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString("en-GB")} ${count === 1 ? singular : plural}`;
 }
 
-export function ordinal(number: number): string {
-  const teen = number % 100 >= 11 && number % 100 <= 13;
-  return `${number}${(!teen && ["th", "st", "nd", "rd"][number % 10]) || "th"}`;
+const ORDINAL_SUFFIXES: Record<number, string> = { 1: "st", 2: "nd", 3: "rd" };
+
+/** Hermes has no `Intl.PluralRules`. */
+export function formatOrdinal(value: number): string {
+  const isTeen = value % 100 >= 11 && value % 100 <= 13;
+  return `${value}${isTeen ? "th" : (ORDINAL_SUFFIXES[value % 10] ?? "th")}`;
 }
 
-/** A line of facts, without those that are missing. */
-export function dotted(...facts: (string | false | null | undefined)[]): string {
-  return facts.filter(Boolean).join(" · ");
+/** Joins the truthy `parts` with a middle dot. */
+export function joinMetadata(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
 }

@@ -1,56 +1,60 @@
 import { appPaths } from "@dawnwatch/shared/app-paths";
 import type { Article } from "@dawnwatch/shared/models/article";
 import type { ArticleRow } from "@dawnwatch/shared/models/article-row";
-import type { ItemRef } from "@dawnwatch/shared/models/common";
 import type { Cve } from "@dawnwatch/shared/models/cve";
 import type { CveRow } from "@dawnwatch/shared/models/cve-row";
+import type { ItemType } from "@dawnwatch/shared/vocabulary";
 import type { Href } from "expo-router";
 
 export type ItemRow = ArticleRow | CveRow;
 
-export interface Details {
+export interface DetailByType {
   article: Article;
   cve: Cve;
 }
-export type ItemDetail = Details[keyof Details];
+export type ItemDetail = DetailByType[ItemType];
+
+/** The callable that returns the detail of each item type. */
+export const DETAIL_CALLS = { article: "getArticle", cve: "getCve" } as const;
+
+/** All rows share one AsyncStorage value, so their text is truncated. */
+const MAX_ROW_TEXT_LENGTH = 200;
 
 export function isArticle<Item extends ItemRow>(item: Item): item is Extract<Item, ArticleRow> {
   return "title" in item;
 }
 
-export function refOf(item: ItemRow): ItemRef {
-  return { itemType: isArticle(item) ? "article" : "cve", itemId: item.id };
+export function getItemType(item: ItemRow): ItemType {
+  return isArticle(item) ? "article" : "cve";
 }
 
-export function pathOf(item: ItemRow): Href {
-  return isArticle(item) ? appPaths.article(item.id) : appPaths.cve(item.id);
+export function getItemPath(item: ItemRow): Href {
+  return appPaths[getItemType(item)](item.id);
 }
 
-/** Where a briefing item or a report's event leads. */
-export function linkedPath({
-  articleId,
-  cveId,
-}: {
+/** Returns the route of a briefing item or a report event. */
+export function getLinkedPath(link: {
   articleId: string | null;
   cveId?: string | null;
 }): Href | undefined {
-  if (articleId) return appPaths.article(articleId);
-  return cveId ? appPaths.cve(cveId) : undefined;
+  if (link.articleId) return appPaths.article(link.articleId);
+  return link.cveId ? appPaths.cve(link.cveId) : undefined;
 }
 
-/** Rows share one stored value, so each keeps only the start of its text. */
-const ROW_TEXT_LENGTH = 200;
-
-export function articleRowOf({ bodyHtml, coverage, cves, ...row }: Article): ArticleRow {
-  return { ...row, summary: row.summary.slice(0, ROW_TEXT_LENGTH) };
+export function toArticleRow({ bodyHtml, coverage, cves, ...row }: Article): ArticleRow {
+  return { ...row, summary: row.summary.slice(0, MAX_ROW_TEXT_LENGTH) };
 }
 
-export function cveRowOf({
+export function toCveRow({
   affected,
   references,
   relatedArticles,
   kevRequiredAction,
   ...row
 }: Cve): CveRow {
-  return { ...row, description: row.description.slice(0, ROW_TEXT_LENGTH) };
+  return { ...row, description: row.description.slice(0, MAX_ROW_TEXT_LENGTH) };
+}
+
+export function toItemRow(detail: ItemDetail): ItemRow {
+  return isArticle(detail) ? toArticleRow(detail) : toCveRow(detail);
 }

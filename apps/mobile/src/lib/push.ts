@@ -1,23 +1,23 @@
 export type PushPermission = "granted" | "denied" | "undetermined";
 
 export interface ReceivedPush {
-  /** The server may deliver a push twice, under the same id. */
+  /** Deduplication key: delivery is at least once. */
   id: string;
   title: string;
   body: string;
-  /** The app path that it opens. */
+  /** The route that a tap opens. */
   url: string;
-  /** The reader tapped it; otherwise it arrived while the app was open. */
+  /** True if the user tapped the notification, false if it arrived in the foreground. */
   tapped: boolean;
 }
 
 export interface Push {
-  /** Never prompts. */
+  /** Reads the permission without prompting. */
   getPermission(): Promise<PushPermission>;
   requestPermission(): Promise<PushPermission>;
   registerToken(): Promise<{ token: string; platform: string }>;
-  /** Returns what stops listening. */
+  /** Returns an unsubscribe function. */
   onReceive(handler: (push: ReceivedPush) => void): () => void;
-  /** Called after each sync, for a transport that has to fetch its messages. */
-  catchUp?(): void;
+  /** Called after each sync. Only polling transports implement it. */
+  pollMessages?(): void;
 }

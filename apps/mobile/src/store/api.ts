@@ -1,12 +1,12 @@
-import type { CallInput, CallName } from "@dawnwatch/shared/contract";
 import type { Page } from "@dawnwatch/shared/models/common";
 import { createApi, type BaseQueryFn } from "@reduxjs/toolkit/query/react";
 import { toFailure, type Failure } from "@/lib/backend/failure";
 import type { Offer } from "@/lib/billing";
 import type { ItemDetail } from "@/lib/items";
-import { callServer } from "./actions/requests";
-import { readStoredDetail } from "./actions/stored-details";
-import { replyReceived, type CallRequest } from "./slices/replies";
+import { readStoredDetail } from "./actions/detail-cache";
+import { fetchOffers } from "./actions/purchases";
+import { fetchAndCache } from "./actions/requests";
+import type { CallRequest } from "./slices/responses";
 import type { AppDispatch, Thunk } from "./thunk";
 
 const runThunk: BaseQueryFn<Thunk<Promise<unknown>>, unknown, Failure> = async (
@@ -20,40 +20,26 @@ const runThunk: BaseQueryFn<Thunk<Promise<unknown>>, unknown, Failure> = async (
   }
 };
 
-function read({ name, input }: CallRequest, cursor?: string): Thunk<Promise<unknown>> {
-  return async (dispatch) => {
-    const data = await dispatch(
-      callServer(name, (cursor ? { ...input, cursor } : input) as CallInput<CallName>),
-    );
-    if (!cursor) dispatch(replyReceived({ name, input, data, savedAt: Date.now() }));
-    return data;
-  };
-}
-
-/** The contract types each call, so two endpoints serve them all; see `useCall` and `usePages`. */
+/** `call` and `pages` serve every read callable; `useCall` and `usePages` add the contract's types. */
 export const api = createApi({
   baseQuery: runThunk,
   tagTypes: ["Call"],
   refetchOnMountOrArgChange: 30,
   endpoints: (build) => ({
-    reply: build.query<unknown, CallRequest>({
-      query: (request) => read(request),
-      providesTags: (_reply, _error, { name }) => [{ type: "Call", id: name }],
+    call: build.query<unknown, CallRequest>({
+      query: ({ name, input }) => fetchAndCache(name, input),
+      providesTags: (_result, _error, { name }) => [{ type: "Call", id: name }],
     }),
     pages: build.infiniteQuery<Page<unknown>, CallRequest, string>({
       infiniteQueryOptions: { initialPageParam: "", getNextPageParam: (page) => page.nextCursor },
-      query: ({ queryArg, pageParam }) => read(queryArg, pageParam),
-      providesTags: (_reply, _error, { name }) => [{ type: "Call", id: name }],
+      query: ({ queryArg: { name, input }, pageParam: cursor }) =>
+        fetchAndCache(name, cursor ? { ...input, cursor } : input),
+      providesTags: (_result, _error, { name }) => [{ type: "Call", id: name }],
     }),
     storedDetail: build.query<ItemDetail | null, string>({
       query: readStoredDetail,
       keepUnusedDataFor: 0,
     }),
-    offers: build.query<Offer[], void>({
-      query:
-        () =>
-        async (_dispatch, _getState, { billing }) =>
-          (await billing?.getOffers()) ?? [],
-    }),
+    offers: build.query<Offer[], void>({ query: fetchOffers }),
   }),
 });

@@ -2,64 +2,70 @@ import { configureStore, createListenerMiddleware, type Store } from "@reduxjs/t
 import { persistStore, type Persistor } from "redux-persist";
 import type { Backend } from "@/lib/backend/backend";
 import type { Services } from "@/lib/services";
-import { openShelf } from "@/lib/storage/shelf";
-import { startAfresh } from "./actions/refresh";
+import { openBlobStore } from "@/lib/storage/blob-store";
+import { resetCaches } from "./actions/refresh";
 import { api } from "./api";
 import { STORAGE_FORMAT } from "./persistence";
 import { createRootReducer } from "./root-reducer";
-import { selectViewer, sessionSlice } from "./slices/session";
-import { sliceUnreadable, toastShown } from "./slices/view";
-import type { AppDispatch, AppState, Outside } from "./thunk";
+import { selectViewerKey, sessionSlice } from "./slices/session";
+import { toastShown } from "./slices/view";
+import type { AppDispatch, AppState, ThunkDependencies } from "./thunk";
 
 export type AppStore = Store<AppState> & { dispatch: AppDispatch };
 
+const WRITE_FAILURE_TOAST = {
+  title: "Changes could not be stored",
+  body: "Free some space on this device.",
+};
+
 export function createAppStore(services: Services): { store: AppStore; persistor: Persistor } {
-  const viewerWatch = createListenerMiddleware<AppState, AppDispatch>();
-  viewerWatch.startListening({
-    predicate: (action, state, before) =>
-      action.type.startsWith(sessionSlice.name) && selectViewer(state) !== selectViewer(before),
-    effect: (_action, { dispatch }) => dispatch(startAfresh()),
+  const viewerListener = createListenerMiddleware<AppState, AppDispatch>();
+  viewerListener.startListening({
+    // Only session actions count: rehydration also changes the key, and must keep the caches.
+    predicate: (action, state, previousState) =>
+      action.type.startsWith(sessionSlice.name) &&
+      selectViewerKey(state) !== selectViewerKey(previousState),
+    effect: (_action, { dispatch }) => dispatch(resetCaches()),
   });
 
   const store: AppStore = configureStore({
     reducer: createRootReducer({
       storageName: services.storageName,
       format: STORAGE_FORMAT,
-      onUnreadable: (name) => store.dispatch(sliceUnreadable(name)),
-      onWriteFailure: () =>
-        store.dispatch(
-          toastShown({
-            title: "Changes could not be stored",
-            body: "Free some space on this device.",
-          }),
-        ),
+      onWriteFailure: () => store.dispatch(toastShown(WRITE_FAILURE_TOAST)),
     }),
-    middleware: (defaults) =>
-      // Both checks walk the whole library on every action.
-      defaults({
-        thunk: { extraArgument: connectOutside(services) },
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: createThunkDependencies(services) },
+        // Both checks would traverse all 700 offline rows on every action.
         serializableCheck: false,
         immutableCheck: false,
       })
-        .prepend(viewerWatch.middleware)
+        .prepend(viewerListener.middleware)
         .concat(api.middleware),
   });
   return { store, persistor: persistStore(store) };
 }
 
-function connectOutside({ loadBackend, storageName, billing, push }: Services): Outside {
-  let loading: Promise<Backend> | undefined;
+function createThunkDependencies(services: Services): ThunkDependencies {
+  let backendPromise: Promise<Backend> | undefined;
   let lastSync = Promise.resolve();
   return {
-    billing,
-    push,
-    backend: () =>
-      (loading ??= loadBackend().catch((error) => {
-        // A browser fetches this code, and may have been offline.
-        loading = undefined;
+    billing: services.billing,
+    push: services.push,
+    cachedDetails: openBlobStore(`${services.storageName}-cache`),
+    savedDetails: openBlobStore(`${services.storageName}-saved`),
+    getBackend() {
+      backendPromise ??= services.loadBackend().catch((error) => {
+        // On the web this is a network fetch of a chunk, so a failure is not memoized.
+        backendPromise = undefined;
         throw error;
-      })),
-    inTurn: (sync) => (lastSync = lastSync.then(sync, sync)),
-    shelves: { cache: openShelf(`${storageName}-cache`), saved: openShelf(`${storageName}-saved`) },
+      });
+      return backendPromise;
+    },
+    enqueueSync(runSync) {
+      lastSync = lastSync.then(runSync, runSync);
+      return lastSync;
+    },
   };
 }

@@ -1,47 +1,51 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Storage } from "redux-persist";
 
-/** The version that a stored slice was written with. Throws if the text is damaged. */
-function storedVersion(text: string): number {
-  const fields: Record<string, string> = JSON.parse(text);
-  const slice = Object.fromEntries(
-    Object.entries(fields).map(([name, json]) => [name, JSON.parse(json)]),
-  );
-  return slice._persist.version;
+/** Returns the format version of a serialized slice, or null if `serialized` is corrupt. */
+function parseVersion(serialized: string): number | null {
+  try {
+    const fields: Record<string, string> = JSON.parse(serialized);
+    const slice = Object.fromEntries(
+      Object.entries(fields).map(([name, json]) => [name, JSON.parse(json)]),
+    );
+    return slice._persist.version;
+  } catch {
+    return null;
+  }
 }
 
 /**
- * Async storage for one slice. When redux-persist cannot read a slice, it starts empty and writes
- * that over what was there; this writes nothing until the stored copy is read or safely set aside.
+ * Wraps AsyncStorage for one slice. After a failed read, redux-persist would overwrite the stored
+ * value with the initial state. This blocks writes until the value is read or backed up.
  */
-export function guardedStorage(version: number, onUnreadable: () => void): Storage {
-  let writable = false;
+export function createGuardedStorage(currentVersion: number): Storage {
+  let isWritable = false;
 
-  async function read(key: string): Promise<string | null> {
-    const text = await AsyncStorage.getItem(key);
-    if (text === null) return null;
-    try {
-      if (storedVersion(text) <= version) return text;
-    } catch {
-      await AsyncStorage.setItem(`${key}.damaged`, text);
+  async function readSlice(key: string): Promise<string | null> {
+    const serialized = await AsyncStorage.getItem(key);
+    if (serialized === null) return null;
+    const version = parseVersion(serialized);
+    if (version === null) {
+      await AsyncStorage.setItem(`${key}.corrupt`, serialized);
       return null;
     }
-    throw new Error(`${key} was written by a later release`);
+    if (version > currentVersion)
+      throw new Error(`${key} has version ${version}; expected at most ${currentVersion}`);
+    return serialized;
   }
 
   return {
     async getItem(key) {
       try {
-        const text = await read(key);
-        writable = true;
-        return text;
+        const serialized = await readSlice(key);
+        isWritable = true;
+        return serialized;
       } catch {
-        onUnreadable();
         return null;
       }
     },
-    async setItem(key, text) {
-      if (writable) await AsyncStorage.setItem(key, text);
+    async setItem(key, serialized) {
+      if (isWritable) await AsyncStorage.setItem(key, serialized);
     },
     removeItem: (key) => AsyncStorage.removeItem(key),
   };

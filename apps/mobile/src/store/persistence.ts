@@ -1,35 +1,34 @@
 import type { Reducer } from "@reduxjs/toolkit";
 import { createMigrate, persistReducer, type MigrationManifest } from "redux-persist";
-import { guardedStorage } from "./guarded-storage";
+import { createGuardedStorage } from "./guarded-storage";
 
 export interface StorageFormat {
   version: number;
-  /** By slice, then by the version that each step leads to. */
+  /** Keyed by slice name, then by target version. */
   migrations: Record<string, MigrationManifest>;
 }
 
-/** A release that changes a stored shape raises the version and adds the step that converts it. */
+/** A release that changes a persisted shape increments `version` and adds a migration. */
 export const STORAGE_FORMAT: StorageFormat = { version: 1, migrations: {} };
 
-export interface Persistence {
+export interface PersistenceOptions {
   storageName: string;
   format: StorageFormat;
-  onUnreadable(sliceName: string): void;
   onWriteFailure(): void;
 }
 
-/** Stores a slice under a key of its own, so that no value nears Android's 2 MB. */
-export function persisted<State>(
+/** Persists a slice under its own key, which keeps each value far below Android's 2 MB limit. */
+export function persistSlice<State>(
   slice: { name: string; reducer: Reducer<State> },
-  { storageName, format, onUnreadable, onWriteFailure }: Persistence,
+  { storageName, format, onWriteFailure }: PersistenceOptions,
 ): Reducer<State> {
   const config = {
     key: slice.name,
     keyPrefix: `${storageName}:`,
     version: format.version,
     migrate: createMigrate(format.migrations[slice.name] ?? {}),
-    storage: guardedStorage(format.version, () => onUnreadable(slice.name)),
-    // By default a slow read counts as an empty one after five seconds.
+    storage: createGuardedStorage(format.version),
+    // The default timeout treats a read slower than 5 s as empty.
     timeout: 0,
     writeFailHandler: onWriteFailure,
   };

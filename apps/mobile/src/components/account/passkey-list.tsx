@@ -9,15 +9,15 @@ import { ConfirmSheet } from "@/components/ui/sheet/confirm-sheet";
 import { Text } from "@/components/ui/text";
 import { InlineError } from "@/components/ui/text-field";
 import { useAction } from "@/hooks/use-action";
-import { dotted, formatLocalDate } from "@/lib/format";
-import { passkeysAvailable } from "@/lib/passkeys";
+import { joinMetadata, formatLocalDate } from "@/lib/format";
+import { supportsPasskeys } from "@/lib/passkeys";
 import { addPasskey, removePasskey } from "@/store/actions/sign-in";
 
 export function PasskeyList({ passkeys }: { passkeys: Passkey[] }): ReactNode {
-  const adding = useAction();
-  const removing = useAction();
+  const addAction = useAction();
+  const removeAction = useAction();
   const [idToRemove, setIdToRemove] = useState<string | null>(null);
-  const stopAsking = (): void => setIdToRemove(null);
+  const closeConfirmation = (): void => setIdToRemove(null);
   return (
     <>
       <Text color="muted">
@@ -29,7 +29,7 @@ export function PasskeyList({ passkeys }: { passkeys: Passkey[] }): ReactNode {
             key={id}
             icon="passkey"
             title={name}
-            detail={dotted(
+            detail={joinMetadata(
               `Added ${formatLocalDate(createdAt)}`,
               lastUsedAt ? `used ${formatLocalDate(lastUsedAt)}` : "not used yet",
             )}
@@ -43,25 +43,27 @@ export function PasskeyList({ passkeys }: { passkeys: Passkey[] }): ReactNode {
           />
         ))}
       </Group>
-      {passkeysAvailable() ? (
+      {supportsPasskeys() ? (
         <Button
           label="Add a passkey"
           icon="add"
-          busy={adding.busy}
-          onPress={() => adding.run(addPasskey())}
+          busy={addAction.busy}
+          onPress={() => addAction.run(addPasskey())}
         />
       ) : (
         <Banner icon="info" text="Passkeys cannot be added on this device." />
       )}
-      <InlineError message={adding.failure?.message} />
+      <InlineError message={addAction.failure?.message} />
       <ConfirmSheet
         title="Remove this passkey?"
         text="It will no longer sign you in. Codes by email always work."
         confirmLabel="Remove passkey"
         open={idToRemove !== null}
-        onClose={stopAsking}
-        action={removing}
-        onConfirm={() => idToRemove && removing.run(removePasskey(idToRemove), stopAsking)}
+        onClose={closeConfirmation}
+        action={removeAction}
+        onConfirm={() =>
+          idToRemove && removeAction.run(removePasskey(idToRemove), closeConfirmation)
+        }
       />
     </>
   );

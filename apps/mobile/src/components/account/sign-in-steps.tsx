@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/button";
 import { Heading, Text } from "@/components/ui/text";
 import { InlineError } from "@/components/ui/text-field";
 import { useAction } from "@/hooks/use-action";
-import { passkeysAvailable } from "@/lib/passkeys";
+import { supportsPasskeys } from "@/lib/passkeys";
 import { callServer } from "@/store/actions/requests";
 import { signInWithPasskey } from "@/store/actions/sign-in";
 import type { Thunk } from "@/store/thunk";
@@ -21,8 +21,8 @@ export function SignInSteps(): ReactNode {
     challengeId?: string;
     resent?: boolean;
   }>({ email: "" });
-  const passkey = useAction();
-  const resending = useAction();
+  const passkeyAction = useAction();
+  const resendAction = useAction();
 
   if (challengeId) {
     return (
@@ -38,12 +38,12 @@ export function SignInSteps(): ReactNode {
         <Button
           label="Send a new code"
           look="plain"
-          busy={resending.busy}
+          busy={resendAction.busy}
           onPress={() =>
-            resending.run(sendCode(email), (reply) => setStep({ email, ...reply, resent: true }))
+            resendAction.run(sendCode(email), (reply) => setStep({ email, ...reply, resent: true }))
           }
         />
-        <InlineError message={resending.failure?.message} />
+        <InlineError message={resendAction.failure?.message} />
         <Button label="Use another address" look="plain" onPress={() => setStep({ email })} />
       </>
     );
@@ -60,16 +60,16 @@ export function SignInSteps(): ReactNode {
         send={sendCode}
         onSent={(sentTo, reply) => setStep({ email: sentTo, ...reply })}
       />
-      {passkeysAvailable() && (
+      {supportsPasskeys() && (
         <Button
           label="Sign in with a passkey"
           icon="passkey"
           look="secondary"
-          busy={passkey.busy}
-          onPress={() => passkey.run(signInWithPasskey())}
+          busy={passkeyAction.busy}
+          onPress={() => passkeyAction.run(signInWithPasskey())}
         />
       )}
-      <InlineError message={passkey.failure?.message} />
+      <InlineError message={passkeyAction.failure?.message} />
       <LegalLinks />
     </>
   );

@@ -11,12 +11,12 @@ import { saveAlert } from "@/store/actions/alerts";
 import { AlertLimitBanner } from "./alert-limit-banner";
 import { AlertPushFields } from "./alert-push-fields";
 import { AlertValueField } from "./alert-value-field";
-import { ALERT_TYPE_LABELS } from "./alert-wording";
+import { ALERT_TYPE_LABELS } from "./alert-text";
 
 const isSector = (value: string): boolean => SECTORS.some((sector) => sector === value);
 
 interface AlertFormProps {
-  /** The alert to change, or the start of a new one. */
+  /** An existing alert, or the default values of a new one. */
   initial: Alert | AlertDraft;
   atLimit: boolean;
 }
@@ -42,7 +42,7 @@ export function AlertForm({ initial, atLimit }: AlertFormProps): ReactNode {
   }
 
   function changeType(next: AlertDraft["type"]): void {
-    // Typed text stays when the reader looks at the sectors, but a sector is no company or term.
+    // Keep typed text across type changes, but clear a sector id.
     if (type.value === "sector" && next !== "sector" && isSector(value.value)) changeValue("");
     type.onChange(next);
   }

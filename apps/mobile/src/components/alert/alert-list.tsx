@@ -14,18 +14,18 @@ import { DataScreen } from "@/components/ui/screen/screen";
 import { Group } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useCall } from "@/hooks/use-call";
-import { alertActivity, alertName } from "./alert-wording";
+import { describeAlertActivity, getAlertName } from "./alert-text";
 
 const GROUP_TITLES = { company: "Companies", term: "Terms", sector: "Sectors" };
 
-const addAlert = (): void => router.push("/alert-editor");
+const openAlertEditor = (): void => router.push("/alert-editor");
 
 export function AlertList(): ReactNode {
   return (
     <DataScreen
       kind="tab"
       title="Alerts"
-      actions={[{ icon: "add", label: "Add alert", onPress: addAlert }]}
+      actions={[{ icon: "add", label: "Add alert", onPress: openAlertEditor }]}
       call={useCall("listAlerts", {})}
     >
       {({ items, limit }) => (
@@ -49,7 +49,7 @@ export function AlertList(): ReactNode {
               title="Follow what matters to you"
               text="Your suppliers, your products, your sector: Dawnwatch tells you when they are in the news or have a new CVE."
             >
-              <Button label="Follow something" icon="add" onPress={addAlert} />
+              <Button label="Follow something" icon="add" onPress={openAlertEditor} />
             </Notice>
           )}
         </>
@@ -59,7 +59,7 @@ export function AlertList(): ReactNode {
 }
 
 function AlertRow({ alert }: { alert: Alert }): ReactNode {
-  const state = alert.paused ? (
+  const statusIndicator = alert.paused ? (
     <Badge label="Paused" color="medium" />
   ) : (
     <View accessible role="img" aria-label={alert.push ? "Push on" : "Push off"}>
@@ -68,9 +68,9 @@ function AlertRow({ alert }: { alert: Alert }): ReactNode {
   );
   return (
     <ListRow
-      title={alertName(alert)}
-      detail={alertActivity(alert)}
-      trailing={state}
+      title={getAlertName(alert)}
+      detail={describeAlertActivity(alert)}
+      trailing={statusIndicator}
       href={appPaths.alertMatches(alert.id)}
     />
   );

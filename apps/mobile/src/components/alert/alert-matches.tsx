@@ -8,20 +8,20 @@ import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
 import { usePages } from "@/hooks/use-pages";
-import { dotted } from "@/lib/format";
+import { joinMetadata } from "@/lib/format";
 import { goBack } from "@/lib/navigation";
 import { deleteAlert } from "@/store/actions/alerts";
-import { ALERT_TYPE_LABELS, alertActivity, alertName } from "./alert-wording";
+import { ALERT_TYPE_LABELS, describeAlertActivity, getAlertName } from "./alert-text";
 import { MatchCard } from "./match-card";
 
 export function AlertMatches({ id }: { id: string }): ReactNode {
   const alert = useCall("listAlerts", {}).data?.items.find((candidate) => candidate.id === id);
-  const deleting = useAction();
-  const [confirmation, askToDelete] = useSheet();
+  const deleteAction = useAction();
+  const [confirmation, showConfirmation] = useSheet();
   return (
     <>
       <ListScreen
-        title={alert ? alertName(alert) : "Matches"}
+        title={alert ? getAlertName(alert) : "Matches"}
         actions={
           alert && [
             {
@@ -29,7 +29,7 @@ export function AlertMatches({ id }: { id: string }): ReactNode {
               label: "Edit alert",
               onPress: () => router.push({ pathname: "/alert-editor", params: { id } }),
             },
-            { icon: "remove", label: "Delete alert", onPress: askToDelete },
+            { icon: "remove", label: "Delete alert", onPress: showConfirmation },
           ]
         }
         rows={usePages("listAlertMatches", { alertId: id })}
@@ -45,7 +45,7 @@ export function AlertMatches({ id }: { id: string }): ReactNode {
       >
         {alert && (
           <Text variant="caption" color="muted">
-            {dotted(ALERT_TYPE_LABELS[alert.type], alertActivity(alert))}
+            {joinMetadata(ALERT_TYPE_LABELS[alert.type], describeAlertActivity(alert))}
           </Text>
         )}
       </ListScreen>
@@ -54,8 +54,8 @@ export function AlertMatches({ id }: { id: string }): ReactNode {
         title="Delete this alert?"
         text="Its matches go with it. Items that you saved stay."
         confirmLabel="Delete"
-        action={deleting}
-        onConfirm={() => deleting.run(deleteAlert(id), goBack)}
+        action={deleteAction}
+        onConfirm={() => deleteAction.run(deleteAlert(id), goBack)}
       />
     </>
   );

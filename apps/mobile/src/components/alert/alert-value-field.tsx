@@ -5,7 +5,7 @@ import { Chip, ChipRow } from "@/components/ui/chip";
 import { Section } from "@/components/ui/section";
 import { InlineError, TextField } from "@/components/ui/text-field";
 import { useCall } from "@/hooks/use-call";
-import { useSettled } from "@/hooks/use-settled";
+import { useDebouncedValue } from "@/hooks/use-debounced-value";
 
 const FIELDS = {
   company: {
@@ -16,7 +16,7 @@ const FIELDS = {
   term: { label: "Word or phrase", placeholder: "Such as supply chain", autoCapitalize: "none" },
 } as const;
 
-const TYPING_PAUSE_MS = 200;
+const DEBOUNCE_MS = 200;
 
 interface AlertValueFieldProps {
   type: AlertType;
@@ -26,7 +26,7 @@ interface AlertValueFieldProps {
   onSubmit(): void;
 }
 
-/** Sectors are picked, companies are suggested while typing, and terms are typed. */
+/** Renders a sector picker, or a text field with suggestions for companies. */
 export function AlertValueField({
   type,
   value,
@@ -34,11 +34,11 @@ export function AlertValueField({
   onChange,
   onSubmit,
 }: AlertValueFieldProps): ReactNode {
-  const prefix = useSettled(value.trim(), TYPING_PAUSE_MS, "");
-  const suggests =
+  const prefix = useDebouncedValue(value.trim(), DEBOUNCE_MS, "");
+  const shouldSuggest =
     type === "company" && prefix.length > 0 && prefix.length <= ALERT_VALUE_LENGTH.max;
   const suggestions =
-    useCall("suggestCompanies", { prefix }, suggests).data?.items.filter(
+    useCall("suggestCompanies", { prefix }, shouldSuggest).data?.items.filter(
       (name) => name !== value,
     ) ?? [];
 

@@ -4,40 +4,40 @@ import { WebView } from "react-native-webview";
 import { COLUMN, SPACE } from "@/constants/theme";
 import { useServices } from "@/contexts/services";
 import { useTheme } from "@/contexts/theme";
-import { estimateReadingHeight, READING_FONT_SIZE, readingDocument } from "@/lib/reading-document";
+import { estimateArticleHeight, ARTICLE_FONT_SIZE, buildArticleHtml } from "@/lib/article-html";
 import { useBodyLinks } from "./use-body-links";
 
 export function ArticleBody({ html }: { html: string }): ReactNode {
   const theme = useTheme();
   const { appUrl } = useServices();
   const { width, fontScale } = useWindowDimensions();
-  const follow = useBodyLinks();
-  const [scrolledHeight, setScrolledHeight] = useState(0);
-  const fontSize = READING_FONT_SIZE * fontScale;
-  const estimate = estimateReadingHeight(
+  const openLink = useBodyLinks();
+  const [measuredHeight, setMeasuredHeight] = useState(0);
+  const fontSize = ARTICLE_FONT_SIZE * fontScale;
+  const estimatedHeight = estimateArticleHeight(
     html,
     Math.min(width, COLUMN.maxWidth) - 2 * SPACE.lg,
     fontSize,
   );
 
   return (
-    <View style={{ height: Math.max(estimate, scrolledHeight) }}>
+    <View style={{ height: Math.max(estimatedHeight, measuredHeight) }}>
       <WebView
         aria-label="Article text"
-        source={{ html: readingDocument(html, { theme, appUrl, fontSize }) }}
+        source={{ html: buildArticleHtml(html, { theme, appUrl, fontSize }) }}
         javaScriptEnabled={false}
-        // Whatever is off this list, the library would hand to the system unchecked.
+        // WebView passes non-whitelisted URLs to the OS without calling the handler below.
         originWhitelist={["*"]}
         onShouldStartLoadWithRequest={({ url }) => {
-          follow(url);
+          openLink(url);
           return url === "about:blank";
         }}
         setSupportMultipleWindows={false}
         allowsLinkPreview={false}
         textZoom={100}
-        // If the estimate fell short, the view scrolls, which tells the true height.
+        // If the estimate is too small, the first scroll event reports the content height.
         bounces={false}
-        onScroll={({ nativeEvent }) => setScrolledHeight(nativeEvent.contentSize.height)}
+        onScroll={({ nativeEvent }) => setMeasuredHeight(nativeEvent.contentSize.height)}
         style={{ backgroundColor: theme.colors.background }}
       />
     </View>

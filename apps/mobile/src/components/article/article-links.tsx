@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { ListRow } from "@/components/ui/list-row";
 import { Group } from "@/components/ui/section";
 import { useContentNow } from "@/contexts/clock";
-import { dotted, formatAge } from "@/lib/format";
+import { joinMetadata, formatAge } from "@/lib/format";
 
 export function ArticleLinks({
   title,
@@ -20,7 +20,7 @@ export function ArticleLinks({
         <ListRow
           key={article.id}
           title={article.title}
-          detail={dotted(article.sourceName, formatAge(article.publishedAt, now))}
+          detail={joinMetadata(article.sourceName, formatAge(article.publishedAt, now))}
           href={appPaths.article(article.id)}
         />
       ))}

@@ -5,7 +5,7 @@ import { Highlighted } from "@/components/ui/highlighted";
 import { Row } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { useContentNow } from "@/contexts/clock";
-import { counted, dotted, formatAge } from "@/lib/format";
+import { formatCount, joinMetadata, formatAge } from "@/lib/format";
 import { useAppSelector } from "@/store/hooks";
 import { selectEntitlements } from "@/store/slices/session";
 import { TopicBadges } from "./topic-badges";
@@ -20,7 +20,9 @@ export function ArticleSummary({
   const now = useContentNow();
   const { fullFeed } = useAppSelector(selectEntitlements);
   const otherSources =
-    fullFeed && article.otherSourceCount > 0 && `+${counted(article.otherSourceCount, "source")}`;
+    fullFeed &&
+    article.otherSourceCount > 0 &&
+    `+${formatCount(article.otherSourceCount, "source")}`;
   return (
     <>
       <Row>
@@ -33,7 +35,7 @@ export function ArticleSummary({
         <Highlighted text={article.title} query={query} />
       </Text>
       <Text variant="caption" color="muted">
-        {dotted(article.sourceName, formatAge(article.publishedAt, now), otherSources)}
+        {joinMetadata(article.sourceName, formatAge(article.publishedAt, now), otherSources)}
       </Text>
     </>
   );

@@ -11,7 +11,7 @@ import { Column, Row } from "@/components/ui/layout";
 import { Section } from "@/components/ui/section";
 import { Heading, Text } from "@/components/ui/text";
 import { useContentNow } from "@/contexts/clock";
-import { dotted, formatAge } from "@/lib/format";
+import { joinMetadata, formatAge } from "@/lib/format";
 import { openWebPage } from "@/lib/links";
 import { ArticleBody } from "./article-body";
 import { ArticleLinks } from "./article-links";
@@ -36,7 +36,9 @@ export function ArticleView({ article }: { article: Article }): ReactNode {
         <Heading level={1} variant="title" selectable>
           {article.title}
         </Heading>
-        <Text color="muted">{dotted(article.sourceName, formatAge(article.publishedAt, now))}</Text>
+        <Text color="muted">
+          {joinMetadata(article.sourceName, formatAge(article.publishedAt, now))}
+        </Text>
       </Column>
       {article.bodyHtml ? (
         <ArticleBody html={article.bodyHtml} />

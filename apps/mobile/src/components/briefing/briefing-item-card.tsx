@@ -13,18 +13,18 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme";
-import { counted, dotted } from "@/lib/format";
-import { linkedPath } from "@/lib/items";
+import { formatCount, joinMetadata } from "@/lib/format";
+import { getLinkedPath } from "@/lib/items";
 import { openWebPage } from "@/lib/links";
 import { useAppSelector } from "@/store/hooks";
 import { selectEntitlements } from "@/store/slices/session";
 
 export function BriefingItemCard({ item }: { item: BriefingItem }): ReactNode {
   const { fullFeed, vulnerabilities } = useAppSelector(selectEntitlements);
-  const href = fullFeed || item.isBlog ? linkedPath(item) : "/paywall";
-  const credit = dotted(
+  const href = fullFeed || item.isBlog ? getLinkedPath(item) : "/paywall";
+  const credit = joinMetadata(
     item.sourceName,
-    item.sourceCount > 1 && `+${counted(item.sourceCount - 1, "source")}`,
+    item.sourceCount > 1 && `+${formatCount(item.sourceCount - 1, "source")}`,
   );
   return (
     <Card role="article" style={styles.card}>
@@ -37,11 +37,11 @@ export function BriefingItemCard({ item }: { item: BriefingItem }): ReactNode {
       ) : (
         <ItemText item={item} />
       )}
-      <Row wrap style={styles.foot}>
+      <Row wrap style={styles.footer}>
         <Touchable
           accessibilityHint="Opens the original source"
           onPress={() => openWebPage(item.sourceUrl)}
-          style={styles.footLink}
+          style={styles.footerLink}
         >
           <Text variant="caption" color="muted" style={styles.credit}>
             {credit}
@@ -50,7 +50,7 @@ export function BriefingItemCard({ item }: { item: BriefingItem }): ReactNode {
         </Touchable>
         {item.cveId ? (
           <Link href={vulnerabilities ? appPaths.cve(item.cveId) : "/paywall"} push asChild>
-            <Touchable style={styles.footLink}>
+            <Touchable style={styles.footerLink}>
               <Text variant="caption" color="accent">
                 {item.cveId}
               </Text>
@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   card: { paddingBottom: SPACE.xs, gap: 0 },
   order: { marginRight: SPACE.xs },
   takeaway: { borderLeftWidth: 2, paddingLeft: SPACE.md },
-  foot: { justifyContent: "space-between", rowGap: 0 },
-  footLink: { flexDirection: "row", alignItems: "center", gap: SPACE.xs, maxWidth: "100%" },
+  footer: { justifyContent: "space-between", rowGap: 0 },
+  footerLink: { flexDirection: "row", alignItems: "center", gap: SPACE.xs, maxWidth: "100%" },
   credit: { flexShrink: 1 },
 });

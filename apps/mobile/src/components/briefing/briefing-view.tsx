@@ -4,14 +4,17 @@ import { Banner } from "@/components/ui/banner";
 import { Column } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/notice";
 import { Heading, Text } from "@/components/ui/text";
-import { dotted, formatWeekday } from "@/lib/format";
+import { joinMetadata, formatWeekday } from "@/lib/format";
 import { BriefingItemCard } from "./briefing-item-card";
 import { LockCard } from "./lock-card";
 
-const PREPARING = "Today's briefing is being prepared";
+const PREPARING_TITLE = "Today's briefing is being prepared";
 
-export function editionLine({ date, readMinutes }: Pick<Briefing, "date" | "readMinutes">): string {
-  return dotted(formatWeekday(date), `${readMinutes} min read`);
+export function formatEditionMetadata({
+  date,
+  readMinutes,
+}: Pick<Briefing, "date" | "readMinutes">): string {
+  return joinMetadata(formatWeekday(date), `${readMinutes} min read`);
 }
 
 export function BriefingView({ briefing }: { briefing: Briefing }): ReactNode {
@@ -19,18 +22,22 @@ export function BriefingView({ briefing }: { briefing: Briefing }): ReactNode {
     return (
       <Notice
         icon="today"
-        title={PREPARING}
+        title={PREPARING_TITLE}
         text="The first edition will appear here. Until then, the Feed has the latest."
       />
     );
   return (
     <>
       {briefing.preparing && (
-        <Banner icon="clock" color="accent" text={`${PREPARING}. Here is the last edition.`} />
+        <Banner
+          icon="clock"
+          color="accent"
+          text={`${PREPARING_TITLE}. Here is the last edition.`}
+        />
       )}
       <Column gap="xs">
         <Text variant="caption" color="muted">
-          {editionLine(briefing)}
+          {formatEditionMetadata(briefing)}
         </Text>
         <Heading variant="heading">{briefing.title}</Heading>
       </Column>

@@ -3,27 +3,27 @@ import type { ReactNode } from "react";
 import { Banner } from "@/components/ui/banner";
 import { Text } from "@/components/ui/text";
 import { useContentNow } from "@/contexts/clock";
-import { counted, dotted, formatAge } from "@/lib/format";
+import { formatCount, joinMetadata, formatAge } from "@/lib/format";
 
-/** A feed or two is always down; from this share on, news may really be missing. */
-const WORRYING_SHARE = 1 / 4;
+/** Single feeds fail routinely, so the warning needs this fraction of sources to be stale. */
+const STALE_RATIO_THRESHOLD = 1 / 4;
 
-/** Above the briefing, so that a dead source never looks like a quiet day. */
+/** Warns when stale sources may have left events out of the briefing. */
 export function StaleDataWarning({
   freshness: { sourceCount, staleSourceCount, staleProviders },
 }: {
   freshness: Freshness;
 }): ReactNode {
-  const news =
-    staleSourceCount > 0 && staleSourceCount >= sourceCount * WORRYING_SHARE
+  const staleNews =
+    staleSourceCount > 0 && staleSourceCount >= sourceCount * STALE_RATIO_THRESHOLD
       ? [`${staleSourceCount} of ${sourceCount} news sources`]
       : [];
-  const stale = [...news, ...staleProviders];
+  const staleNames = [...staleNews, ...staleProviders];
   return (
-    stale.length > 0 && (
+    staleNames.length > 0 && (
       <Banner
         icon="warning"
-        text={`Not updating: ${stale.join(", ")}. Some events may be missing.`}
+        text={`Not updating: ${staleNames.join(", ")}. Some events may be missing.`}
       />
     )
   );
@@ -38,8 +38,8 @@ export function FreshnessLine({
   return (
     <Text variant="caption" color="muted" centered>
       {newsCheckedAt
-        ? dotted(
-            `${counted(sourceCount, "source")}, checked ${formatAge(newsCheckedAt, now)}`,
+        ? joinMetadata(
+            `${formatCount(sourceCount, "source")}, checked ${formatAge(newsCheckedAt, now)}`,
             staleSourceCount > 0 && `${staleSourceCount} not answering`,
           )
         : "No news source has answered yet"}

@@ -8,7 +8,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme";
-import { counted } from "@/lib/format";
+import { formatCount } from "@/lib/format";
 
 export function LockCard({ lockedCount }: { lockedCount: number }): ReactNode {
   const { colors } = useTheme();
@@ -18,7 +18,7 @@ export function LockCard({ lockedCount }: { lockedCount: number }): ReactNode {
         <Row wrap gap="md">
           <Icon name="lock" size={22} color="accent" />
           <Column style={styles.text}>
-            <Text variant="label">{counted(lockedCount, "more story", "more stories")}</Text>
+            <Text variant="label">{formatCount(lockedCount, "more story", "more stories")}</Text>
             <Text variant="caption" color="muted">
               Read them with Premium
             </Text>

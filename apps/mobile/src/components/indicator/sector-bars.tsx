@@ -9,11 +9,11 @@ import { Touchable } from "@/components/ui/touchable";
 import { TOUCH_TARGET } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme";
 import { axisTicks } from "@/lib/chart-scale";
-import { counted } from "@/lib/format";
+import { formatCount } from "@/lib/format";
 import { ChartLabel } from "./chart-label";
 
 const BAR_HEIGHT = 22;
-/** In percent of the plot's width; the rest is room for the first tick's label and the longest bar's. */
+/** Percent of the plot width. The margins fit the first tick label and the longest bar's value. */
 const [PLOT_START, PLOT_SPAN] = [3, 82];
 
 interface SectorBarsProps {
@@ -24,14 +24,14 @@ interface SectorBarsProps {
 export function SectorBars({ bars, onOpen }: SectorBarsProps): ReactNode {
   const { colors } = useTheme();
   const ticks = axisTicks(Math.max(...bars.map((bar) => bar.count)));
-  const length = (count: number): number => (PLOT_SPAN * count) / Math.max(...ticks);
-  const x = (count: number): string => `${PLOT_START + length(count)}%`;
+  const toBarWidth = (count: number): number => (PLOT_SPAN * count) / Math.max(...ticks);
+  const toX = (count: number): string => `${PLOT_START + toBarWidth(count)}%`;
   return (
     <Column>
       {bars.map(({ sector, count }) => (
         <Touchable
           key={sector}
-          aria-label={`${SECTOR_LABELS[sector]}: ${counted(count, "incident")}`}
+          aria-label={`${SECTOR_LABELS[sector]}: ${formatCount(count, "incident")}`}
           accessibilityHint="Opens them in the Feed"
           onPress={() => onOpen(sector)}
         >
@@ -44,23 +44,23 @@ export function SectorBars({ bars, onOpen }: SectorBarsProps): ReactNode {
                 {ticks.map((tick) => (
                   <Line
                     key={tick}
-                    x1={x(tick)}
-                    x2={x(tick)}
+                    x1={toX(tick)}
+                    x2={toX(tick)}
                     y1={0}
                     y2={TOUCH_TARGET}
                     stroke={colors.line}
                   />
                 ))}
                 <Rect
-                  x={x(0)}
+                  x={toX(0)}
                   y={(TOUCH_TARGET - BAR_HEIGHT) / 2}
-                  width={`${length(count)}%`}
+                  width={`${toBarWidth(count)}%`}
                   height={BAR_HEIGHT}
                   rx={5}
                   fill={sector === UNKNOWN_SECTOR ? colors.muted : colors.accent}
                 />
                 <ChartLabel
-                  x={x(count)}
+                  x={toX(count)}
                   dx={6}
                   y={TOUCH_TARGET / 2 + 5}
                   fontSize={14}
@@ -77,7 +77,7 @@ export function SectorBars({ bars, onOpen }: SectorBarsProps): ReactNode {
       <Column aria-hidden style={styles.plot}>
         <Svg width="100%" height={20}>
           {ticks.map((tick) => (
-            <ChartLabel key={tick} x={x(tick)} y={16} textAnchor="middle">
+            <ChartLabel key={tick} x={toX(tick)} y={16} textAnchor="middle">
               {tick}
             </ChartLabel>
           ))}

@@ -3,13 +3,13 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { SF_SYMBOLS } from "@/components/ui/icon/icon-names";
 import { Touchable } from "@/components/ui/touchable";
 import { useItemActions } from "@/hooks/use-item-actions";
-import { pathOf } from "@/lib/items";
+import { getItemPath } from "@/lib/items";
 import { useOpenItem, type ItemLinkProps } from "./use-open-item";
 
-/** A long press offers Save and Share. */
+/** Adds a context menu with Save and Share. */
 export function ItemLink({ children, ...props }: PropsWithChildren<ItemLinkProps>): ReactNode {
   return (
-    <Link href={pathOf(props.item)} push asChild {...useOpenItem(props)}>
+    <Link href={getItemPath(props.item)} push asChild {...useOpenItem(props)}>
       <Link.Trigger>
         <Touchable>{children}</Touchable>
       </Link.Trigger>

@@ -1,24 +1,24 @@
-import { isArticle, type ItemRow } from "@/lib/items";
+import { DETAIL_CALLS, getItemType, type ItemRow } from "@/lib/items";
 import { api } from "@/store/api";
 import { useAppDispatch } from "@/store/hooks";
 import { searchMade } from "@/store/slices/device";
 
 export interface ItemLinkProps {
   item: ItemRow;
-  /** The search that found it. */
+  /** The search query that returned `item`. */
   query?: string;
 }
 
-/** Fetches the item as the finger lands, and remembers a search that led somewhere. */
+/** Prefetches the item's detail on press-in, and records `query` as a recent search on press. */
 export function useOpenItem({ item, query }: ItemLinkProps): {
   onPressIn(): void;
   onPress(): void;
 } {
   const dispatch = useAppDispatch();
-  const prefetch = api.usePrefetch("reply");
+  const prefetchCall = api.usePrefetch("call");
   return {
     onPressIn: () =>
-      prefetch({ name: isArticle(item) ? "getArticle" : "getCve", input: { id: item.id } }),
+      prefetchCall({ name: DETAIL_CALLS[getItemType(item)], input: { id: item.id } }),
     onPress() {
       if (query) dispatch(searchMade(query));
     },

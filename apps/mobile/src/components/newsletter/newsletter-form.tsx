@@ -3,7 +3,7 @@ import { EmailForm } from "@/components/account/email-form";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
-import { deviceTimezone } from "@/store/actions/account";
+import { getDeviceTimezone } from "@/store/actions/account";
 import { callServer } from "@/store/actions/requests";
 
 export function NewsletterForm({ onDone }: { onDone(): void }): ReactNode {
@@ -26,7 +26,9 @@ export function NewsletterForm({ onDone }: { onDone(): void }): ReactNode {
       </Text>
       <EmailForm
         submitLabel="Subscribe"
-        send={(email) => callServer("subscribeNewsletter", { email, timezone: deviceTimezone() })}
+        send={(email) =>
+          callServer("subscribeNewsletter", { email, timezone: getDeviceTimezone() })
+        }
         onSent={setSentTo}
       />
     </>

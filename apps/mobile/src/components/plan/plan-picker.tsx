@@ -29,28 +29,32 @@ const BENEFITS: Record<PaidPlan, string[]> = {
   ],
 };
 
-export function PlanPicker({ wantsProfessional }: { wantsProfessional: boolean }): ReactNode {
+export function PlanPicker({
+  preselectProfessional,
+}: {
+  preselectProfessional: boolean;
+}): ReactNode {
   const { billing } = useServices();
   const currentPlan = useAppSelector(selectPlan);
   const [plan, setPlan] = useState<PaidPlan>(
-    wantsProfessional || currentPlan !== "free" ? "professional" : "premium",
+    preselectProfessional || currentPlan !== "free" ? "professional" : "premium",
   );
   const checkout = useCheckout();
-  const owned = isAtLeast(currentPlan, plan);
+  const ownsPlan = isAtLeast(currentPlan, plan);
   return (
     <>
       <SegmentedControl label="Plan" options={PAID_PLAN_LABELS} value={plan} onChange={setPlan} />
       <Benefits items={BENEFITS[plan]} />
-      {owned && (
+      {ownsPlan && (
         <Banner
           icon="check"
           color="accent"
           text={`You have ${PLAN_LABELS[currentPlan]}. A subscription is changed or cancelled in your store account.`}
         />
       )}
-      {!owned &&
+      {!ownsPlan &&
         (billing ? (
-          <Offers plan={plan} busy={checkout.busy} onSubscribe={checkout.start} />
+          <Offers plan={plan} busy={checkout.busy} onSubscribe={checkout.startCheckout} />
         ) : (
           <Banner icon="info" text="Subscriptions cannot be bought in this version of Dawnwatch." />
         ))}
@@ -59,7 +63,7 @@ export function PlanPicker({ wantsProfessional }: { wantsProfessional: boolean }
           <Button
             label="Restore purchases"
             look="plain"
-            onPress={() => checkout.start("restore")}
+            onPress={() => checkout.startCheckout("restore")}
           />
         )}
       </LegalLinks>

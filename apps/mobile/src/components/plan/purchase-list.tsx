@@ -7,7 +7,7 @@ import { Button } from "@/components/ui/button";
 import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { Group } from "@/components/ui/section";
-import { dotted, formatLocalDate } from "@/lib/format";
+import { joinMetadata, formatLocalDate } from "@/lib/format";
 import { PERIOD_LABELS } from "./offer-card";
 
 const STATUS_LABELS = { active: "Active", expired: "Ended", refunded: "Refunded" };
@@ -29,11 +29,11 @@ export function PurchaseList({ purchases }: { purchases: Purchase[] }): ReactNod
       {purchases.map(({ id, productId, status, purchasedAt, expiresAt, autoRenews }) => (
         <ListRow
           key={id}
-          title={dotted(
+          title={joinMetadata(
             PLAN_LABELS[PRODUCTS[productId].plan],
             PERIOD_LABELS[PRODUCTS[productId].period],
           )}
-          detail={dotted(
+          detail={joinMetadata(
             `Bought ${formatLocalDate(purchasedAt)}`,
             status === "active" &&
               `${autoRenews ? "renews" : "ends"} ${formatLocalDate(expiresAt)}`,

@@ -3,42 +3,42 @@ import { router, useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useAction } from "@/hooks/use-action";
 import { goBack } from "@/lib/navigation";
-import { restorePurchases, subscribe } from "@/store/actions/purchases";
+import { restorePurchases, purchaseProduct } from "@/store/actions/purchases";
 import { useAppSelector } from "@/store/hooks";
 import { selectAccount } from "@/store/slices/session";
 
-type Wish = ProductId | "restore";
+type CheckoutIntent = ProductId | "restore";
 
-/** Buys or restores, signing the reader in first, and returns them to where they began. */
-export function useCheckout(): { busy: boolean; start(wish: Wish): void } {
+/** Runs a purchase or restore, with sign-in first if needed, then navigates back. */
+export function useCheckout(): { busy: boolean; startCheckout(intent: CheckoutIntent): void } {
   const account = useAppSelector(selectAccount);
   const checkout = useAction("The store can’t be reached");
-  const afterSignIn = useRef<Wish | null>(null);
+  const pendingIntent = useRef<CheckoutIntent | null>(null);
 
-  function start(wish: Wish): void {
+  function startCheckout(intent: CheckoutIntent): void {
     if (account)
       void checkout.run(
-        wish === "restore" ? restorePurchases() : subscribe(wish),
+        intent === "restore" ? restorePurchases() : purchaseProduct(intent),
         (granted) => granted && goBack(),
       );
     else {
-      afterSignIn.current = wish;
+      pendingIntent.current = intent;
       router.push("/sign-in");
     }
   }
 
-  const resume = useEffectEvent(() => {
-    const wish = afterSignIn.current;
-    afterSignIn.current = null;
-    if (!wish || !account) return;
-    // Signing in may have brought the plan with it.
-    if (wish !== "restore" && isAtLeast(account.plan, PRODUCTS[wish].plan)) goBack();
-    else start(wish);
+  const resumeCheckout = useEffectEvent(() => {
+    const intent = pendingIntent.current;
+    pendingIntent.current = null;
+    if (!intent || !account) return;
+    // The account that signed in may already have the plan.
+    if (intent !== "restore" && isAtLeast(account.plan, PRODUCTS[intent].plan)) goBack();
+    else startCheckout(intent);
   });
   const focused = useIsFocused();
   useEffect(() => {
-    if (focused) resume();
+    if (focused) resumeCheckout();
   }, [focused]);
 
-  return { busy: checkout.busy, start };
+  return { busy: checkout.busy, startCheckout };
 }

@@ -8,12 +8,12 @@ import { Column } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { dotted } from "@/lib/format";
-import { linkedPath } from "@/lib/items";
+import { joinMetadata } from "@/lib/format";
+import { getLinkedPath } from "@/lib/items";
 
 type Clause = Recommendation["clauses"][number];
 
-const clauseName = ({ framework, clause }: Clause): string =>
+const formatClause = ({ framework, clause }: Clause): string =>
   `${FRAMEWORK_LABELS[framework]} ${clause}`;
 
 export function RecommendationCard({
@@ -21,42 +21,45 @@ export function RecommendationCard({
 }: {
   recommendation: Recommendation;
 }): ReactNode {
-  const [explained, explain] = useState<Clause>();
-  const [eventsShown, showEvents] = useState(false);
+  const [expandedClause, setExpandedClause] = useState<Clause>();
+  const [eventsExpanded, setEventsExpanded] = useState(false);
   return (
     <Card>
       <Text variant="headline">{text}</Text>
       <Text color="muted">{rationale}</Text>
       <Text variant="caption" color="muted">
-        {dotted(owner, timeFrame)}
+        {joinMetadata(owner, timeFrame)}
       </Text>
       <ChipRow>
         {clauses.map((clause) => (
           <Touchable
-            key={clauseName(clause)}
-            aria-expanded={clause === explained}
+            key={formatClause(clause)}
+            aria-expanded={clause === expandedClause}
             accessibilityHint="Explains the clause"
-            onPress={() => explain(clause === explained ? undefined : clause)}
+            onPress={() => setExpandedClause(clause === expandedClause ? undefined : clause)}
           >
-            <Badge label={clauseName(clause)} color="accent" />
+            <Badge label={formatClause(clause)} color="accent" />
           </Touchable>
         ))}
       </ChipRow>
-      {explained && (
+      {expandedClause && (
         <Text aria-live="polite">
-          {clauseName(explained)}: {explained.subject}
+          {formatClause(expandedClause)}: {expandedClause.subject}
         </Text>
       )}
       {events.length > 0 && (
         <Column>
-          <Touchable aria-expanded={eventsShown} onPress={() => showEvents(!eventsShown)}>
+          <Touchable
+            aria-expanded={eventsExpanded}
+            onPress={() => setEventsExpanded(!eventsExpanded)}
+          >
             <Text variant="label" color="accent">
-              {eventsShown ? "Hide" : "Show"} the events behind it
+              {eventsExpanded ? "Hide" : "Show"} the events behind it
             </Text>
           </Touchable>
-          {eventsShown &&
+          {eventsExpanded &&
             events.map((event, index) => (
-              <ListRow key={index} title={event.title} href={linkedPath(event)} />
+              <ListRow key={index} title={event.title} href={getLinkedPath(event)} />
             ))}
         </Column>
       )}

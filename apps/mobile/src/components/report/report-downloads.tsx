@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/button";
 import { Row } from "@/components/ui/layout";
 import { useAction } from "@/hooks/use-action";
 import { downloadFile } from "@/lib/download-file";
-import { askBackend } from "@/store/actions/requests";
+import { requestBackend } from "@/store/actions/requests";
 import { useAppSelector } from "@/store/hooks";
 
 const FORMATS = [
@@ -22,14 +22,14 @@ type Format = (typeof FORMATS)[number];
 
 export function ReportDownloads({ report }: { report: Report }): ReactNode {
   const online = useAppSelector((state) => state.view.online);
-  const downloading = useAction();
-  const [latest, setLatest] = useState<{ format: Format; progress: number }>();
+  const downloadAction = useAction();
+  const [lastDownload, setLastDownload] = useState<{ format: Format; progress: number }>();
 
-  function download(format: Format): void {
-    void downloading.run(async (dispatch) => {
-      const onProgress = (progress: number): void => setLatest({ format, progress });
+  function downloadReport(format: Format): void {
+    void downloadAction.run(async (dispatch) => {
+      const onProgress = (progress: number): void => setLastDownload({ format, progress });
       onProgress(0);
-      const token = await dispatch(askBackend((backend) => backend.idToken()));
+      const token = await dispatch(requestBackend((backend) => backend.idToken()));
       await downloadFile({
         url: report[`${format.extension}Url`],
         headers: { Authorization: `Bearer ${token}` },
@@ -44,9 +44,10 @@ export function ReportDownloads({ report }: { report: Report }): ReactNode {
     <>
       <Row wrap gap="md">
         {FORMATS.map((format) => {
-          const busy = downloading.busy && latest?.format === format;
+          const busy = downloadAction.busy && lastDownload?.format === format;
           const label =
-            format.extension.toUpperCase() + (busy ? ` ${Math.round(latest.progress * 100)}%` : "");
+            format.extension.toUpperCase() +
+            (busy ? ` ${Math.round(lastDownload.progress * 100)}%` : "");
           return (
             <Button
               key={format.extension}
@@ -56,17 +57,17 @@ export function ReportDownloads({ report }: { report: Report }): ReactNode {
               look={format.look}
               busy={busy}
               style={styles.button}
-              onPress={() => download(format)}
+              onPress={() => downloadReport(format)}
             />
           );
         })}
       </Row>
-      {downloading.failure && latest && (
+      {downloadAction.failure && lastDownload && (
         <Banner
           icon={online ? "warning" : "offline"}
           color="critical"
           text={online ? "The download failed." : "Downloads need a connection."}
-          action={{ label: "Retry", onPress: () => download(latest.format) }}
+          action={{ label: "Retry", onPress: () => downloadReport(lastDownload.format) }}
         />
       )}
     </>

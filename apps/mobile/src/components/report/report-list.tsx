@@ -4,7 +4,7 @@ import { Notice } from "@/components/ui/notice";
 import { ListScreen } from "@/components/ui/screen/list-screen";
 import { Text } from "@/components/ui/text";
 import { usePages } from "@/hooks/use-pages";
-import { counted, dotted, formatMonth } from "@/lib/format";
+import { formatCount, joinMetadata, formatMonth } from "@/lib/format";
 
 export function ReportList(): ReactNode {
   return (
@@ -18,9 +18,9 @@ export function ReportList(): ReactNode {
           <Text variant="heading">{formatMonth(month)}</Text>
           <Text color="muted">{highlights[0]}</Text>
           <Text variant="caption" color="accent">
-            {dotted(
-              counted(keyEvents.length, "key event"),
-              counted(recommendations.length, "recommendation"),
+            {joinMetadata(
+              formatCount(keyEvents.length, "key event"),
+              formatCount(recommendations.length, "recommendation"),
             )}
           </Text>
         </LinkCard>

@@ -5,8 +5,8 @@ import { Column } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
 import { Group, Section } from "@/components/ui/section";
 import { Heading, Text } from "@/components/ui/text";
-import { dotted, formatMonth, formatShortDay } from "@/lib/format";
-import { linkedPath } from "@/lib/items";
+import { joinMetadata, formatMonth, formatShortDay } from "@/lib/format";
+import { getLinkedPath } from "@/lib/items";
 import { RecommendationCard } from "./recommendation-card";
 import { ReportDownloads } from "./report-downloads";
 
@@ -52,8 +52,8 @@ export function ReportView({ report }: { report: Report }): ReactNode {
           <ListRow
             key={index}
             title={event.title}
-            detail={dotted(event.sourceName, formatShortDay(event.publishedAt))}
-            href={linkedPath(event)}
+            detail={joinMetadata(event.sourceName, formatShortDay(event.publishedAt))}
+            href={getLinkedPath(event)}
           />
         ))}
       </Group>
@@ -62,7 +62,7 @@ export function ReportView({ report }: { report: Report }): ReactNode {
           <ListRow
             key={cveId}
             title={name}
-            detail={dotted(cveId, evidence)}
+            detail={joinMetadata(cveId, evidence)}
             href={appPaths.cve(cveId)}
           />
         ))}

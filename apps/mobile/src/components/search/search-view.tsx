@@ -14,7 +14,7 @@ import { ListScreen } from "@/components/ui/screen/list-screen";
 import { Group } from "@/components/ui/section";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { usePages } from "@/hooks/use-pages";
-import { useSettled } from "@/hooks/use-settled";
+import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { searchMade } from "@/store/slices/device";
 import { selectEntitlements } from "@/store/slices/session";
@@ -22,7 +22,7 @@ import { SearchField } from "./search-field";
 import { SearchStart } from "./search-start";
 
 const SCOPE_LABELS = { articles: "Articles", cves: "CVEs" };
-const TYPING_PAUSE_MS = 250;
+const DEBOUNCE_MS = 250;
 
 export function SearchView({
   initialScope,
@@ -34,10 +34,10 @@ export function SearchView({
   const online = useAppSelector((state) => state.view.online);
   const [text, setText] = useState("");
   const [scope, setScope] = useState(initialScope);
-  const query = useSettled(text.trim().slice(0, SEARCH_LENGTH.max), TYPING_PAUSE_MS, "");
+  const query = useDebouncedValue(text.trim().slice(0, SEARCH_LENGTH.max), DEBOUNCE_MS, "");
   const cveId = vulnerabilities && asCveId(query);
 
-  function findObstacle(): ReactElement | undefined {
+  function renderPlaceholder(): ReactElement | undefined {
     if (scope === "cves" && !vulnerabilities) {
       return (
         <Notice
@@ -61,16 +61,16 @@ export function SearchView({
       return <SearchStart onPick={setText} />;
   }
 
-  const obstacle = findObstacle();
-  const results = usePages("search", { query, scope }, { enabled: !obstacle });
+  const placeholder = renderPlaceholder();
+  const results = usePages("search", { query, scope }, { enabled: !placeholder });
   return (
     <ListScreen
       title="Search"
-      rows={obstacle ? [] : results}
+      rows={placeholder ? [] : results}
       keyOf={(item) => item.id}
       renderRow={(item) => <ItemCard item={item} query={query} />}
       empty={
-        obstacle ?? (
+        placeholder ?? (
           <Notice
             icon="search"
             title="Nothing found"

@@ -9,7 +9,7 @@ import { Text } from "@/components/ui/text";
 import { useServices } from "@/contexts/services";
 import { usePreferences } from "@/hooks/use-preferences";
 import { formatHour } from "@/lib/format";
-import { askForPushPermission } from "@/store/actions/push";
+import { requestPushPermission } from "@/store/actions/push";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectEntitlements } from "@/store/slices/session";
 import { PushUnavailable } from "./push-unavailable";
@@ -47,7 +47,7 @@ export function NotificationSettings(): ReactNode {
 
   function switchPush(field: (typeof PUSHES)[number]["field"], on: boolean): void {
     change({ [field]: on });
-    if (on && preferences) void dispatch(askForPushPermission());
+    if (on && preferences) void dispatch(requestPushPermission());
   }
 
   function chooseHour(briefingHour: number): void {
@@ -68,7 +68,7 @@ export function NotificationSettings(): ReactNode {
           paid && !realtimePush ? (
             <ListRow key={field} title={title} value="With Premium" href="/paywall" />
           ) : (
-            // Until this phone has been asked, nothing can arrive on it, whatever the account says.
+            // Shown as off until this device has requested permission, regardless of the preference.
             <SwitchRow
               key={field}
               title={title}

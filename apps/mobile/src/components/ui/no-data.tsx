@@ -6,9 +6,9 @@ import { Button } from "./button";
 import { Notice } from "./notice";
 import { Skeleton } from "./skeleton";
 
-/** What a screen shows while it has nothing: a skeleton, or why its call failed. */
+/** Renders a skeleton while loading, or the error state if the call failed. */
 export function NoData({
-  status: { failure, fetching, reload },
+  status: { failure, fetching, refetch },
 }: {
   status: CallStatus;
 }): ReactNode {
@@ -23,7 +23,7 @@ export function NoData({
       />
     );
   }
-  if (failure.kind === "locked") {
+  if (failure.kind === "forbidden") {
     return (
       <Notice icon="lock" title="Not in your plan" text={`${failure.message}.`}>
         <Button label="See plans" onPress={() => router.push("/paywall")} />
@@ -38,7 +38,7 @@ export function NoData({
         online ? failure.message : "This needs a connection. It will load when you are back online."
       }
     >
-      <Button label="Try again" look="secondary" busy={fetching} onPress={reload} />
+      <Button label="Try again" look="secondary" busy={fetching} onPress={refetch} />
     </Notice>
   );
 }

@@ -1,14 +1,12 @@
 import type { RefusalDetails } from "@dawnwatch/shared/contract";
 
-export type FailureKind = "unreachable" | "signed-out" | "locked" | "not-found" | "refused";
-
-/** Why a request failed, in words for the reader. Plain data, so that the store can hold it. */
+/** A serializable request error. `message` is shown to the user. */
 export interface Failure {
-  kind: FailureKind;
+  kind: "unreachable" | "unauthenticated" | "forbidden" | "not-found" | "rejected";
   message: string;
 }
 
-export const UNREACHABLE: Failure = {
+const UNREACHABLE: Failure = {
   kind: "unreachable",
   message: "Dawnwatch can’t be reached. Check your connection and try again.",
 };
@@ -16,12 +14,12 @@ export const TIMED_OUT: Failure = {
   kind: "unreachable",
   message: "Dawnwatch took too long to answer. Try again.",
 };
-export const SESSION_ENDED: Failure = {
-  kind: "signed-out",
+const UNAUTHENTICATED: Failure = {
+  kind: "unauthenticated",
   message: "Your session has ended. Sign in again.",
 };
 
-const DEAD_SESSION_CODES = [
+const INVALID_SESSION_CODES = [
   "functions/unauthenticated",
   "auth/user-token-expired",
   "auth/user-disabled",
@@ -30,20 +28,27 @@ const DEAD_SESSION_CODES = [
   "auth/invalid-refresh-token",
 ];
 
-interface Thrown {
-  kind?: FailureKind;
+interface FirebaseErrorFields {
   code?: string;
   details?: RefusalDetails;
 }
 
+function isFailure(error: unknown): error is Failure {
+  return typeof error === "object" && error !== null && "kind" in error;
+}
+
 export function toFailure(error: unknown): Failure {
-  const { kind, code = "", details } = (error ?? {}) as Thrown;
-  if (kind) return error as Failure;
-  if (DEAD_SESSION_CODES.includes(code)) return SESSION_ENDED;
+  if (isFailure(error)) return error;
+  const { code = "", details } = (error ?? {}) as FirebaseErrorFields;
+  if (INVALID_SESSION_CODES.includes(code)) return UNAUTHENTICATED;
+  // Every deliberate server error has `details.message`.
   if (!details?.message) return UNREACHABLE;
-  if (details.leastPlan) return { kind: "locked", message: details.message };
-  return {
-    kind: code === "functions/not-found" ? "not-found" : "refused",
-    message: details.message,
-  };
+  const { message, leastPlan } = details;
+  if (leastPlan) return { kind: "forbidden", message };
+  return { kind: code === "functions/not-found" ? "not-found" : "rejected", message };
+}
+
+/** Returns true if a cached copy must be hidden too: it is withdrawn or outside the plan. */
+export function isContentDenied(failure: Failure | undefined): boolean {
+  return failure?.kind === "not-found" || failure?.kind === "forbidden";
 }

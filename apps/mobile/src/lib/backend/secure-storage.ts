@@ -1,46 +1,46 @@
 import * as SecureStore from "expo-secure-store";
 import type { ReactNativeAsyncStorage } from "firebase/auth";
 
-/** Some iOS releases refuse a value over 2 KB, and a character takes up to three bytes. */
-const PIECE = /[^]{1,500}/gu;
+/** Some iOS releases reject values over 2 KB; 500 code points are at most 2,000 UTF-8 bytes. */
+const CHUNK_PATTERN = /[^]{1,500}/gu;
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-/** SecureStore refuses the colons and brackets in Firebase's keys. */
-const indexKey = (key: string): string => key.replace(/[^\w.-]/g, "_");
+/** SecureStore rejects the colons and brackets in Firebase's keys. */
+const toIndexKey = (key: string): string => key.replace(/[^\w.-]/g, "_");
 
-async function readPieceKeys(key: string): Promise<string[]> {
-  return JSON.parse((await SecureStore.getItemAsync(indexKey(key), OPTIONS)) ?? "[]");
+async function readChunkKeys(key: string): Promise<string[]> {
+  return JSON.parse((await SecureStore.getItemAsync(toIndexKey(key), OPTIONS)) ?? "[]");
 }
 
 async function deleteKeys(keys: string[]): Promise<void> {
   for (const key of keys) await SecureStore.deleteItemAsync(key, OPTIONS);
 }
 
-/** Keeps each value in the keychain as pieces, behind an index that lists them. */
+/** Stores each value in the keychain as chunks, plus an index entry that lists the chunk keys. */
 export const secureStorage: ReactNativeAsyncStorage = {
   async getItem(key) {
-    const pieceKeys = await readPieceKeys(key);
-    const pieces = await Promise.all(
-      pieceKeys.map((pieceKey) => SecureStore.getItemAsync(pieceKey, OPTIONS)),
+    const chunkKeys = await readChunkKeys(key);
+    const chunks = await Promise.all(
+      chunkKeys.map((chunkKey) => SecureStore.getItemAsync(chunkKey, OPTIONS)),
     );
-    return pieces.join("") || null;
+    return chunks.length === 0 || chunks.includes(null) ? null : chunks.join("");
   },
 
-  // New pieces go beside the old ones, so that a crash midway leaves the old session whole.
+  // Writes alternate between slots "a" and "b", so a crash mid-write leaves the old value intact.
   async setItem(key, value) {
-    const oldKeys = await readPieceKeys(key);
-    const side = oldKeys[0]?.endsWith(".a") ? "b" : "a";
+    const oldKeys = await readChunkKeys(key);
+    const slot = oldKeys[0]?.endsWith(".a") ? "b" : "a";
     const newKeys: string[] = [];
-    for (const piece of value.match(PIECE) ?? []) {
-      const pieceKey = `${indexKey(key)}.${newKeys.length}.${side}`;
-      await SecureStore.setItemAsync(pieceKey, piece, OPTIONS);
-      newKeys.push(pieceKey);
+    for (const chunk of value.match(CHUNK_PATTERN) ?? []) {
+      const chunkKey = `${toIndexKey(key)}.${newKeys.length}.${slot}`;
+      await SecureStore.setItemAsync(chunkKey, chunk, OPTIONS);
+      newKeys.push(chunkKey);
     }
-    await SecureStore.setItemAsync(indexKey(key), JSON.stringify(newKeys), OPTIONS);
+    await SecureStore.setItemAsync(toIndexKey(key), JSON.stringify(newKeys), OPTIONS);
     await deleteKeys(oldKeys);
   },
 
   async removeItem(key) {
-    await deleteKeys([indexKey(key), ...(await readPieceKeys(key))]);
+    await deleteKeys([toIndexKey(key), ...(await readChunkKeys(key))]);
   },
 };

@@ -8,37 +8,37 @@ import {
 } from "../slices/session";
 import type { Thunk } from "../thunk";
 import { claimUnlinkedPurchase } from "./purchases";
-import { askBackend, callServer, endSession, leaveToNextRefresh } from "./requests";
+import { requestBackend, callServer, endSession, ignoreFailure } from "./requests";
 
-export const deviceTimezone = (): string => getCalendars()[0].timeZone ?? "UTC";
+export const getDeviceTimezone = (): string => getCalendars()[0].timeZone ?? "UTC";
 
 export function loadAccount(): Thunk {
   return async (dispatch) =>
     void dispatch(accountChecked(await dispatch(callServer("getAccount", {}))));
 }
 
-/** The entitlement check. While it fails, the last known plan holds for 72 hours. */
+/** Refreshes the account. While this fails, the last known plan applies for 72 hours. */
 export function checkAccount(): Thunk {
   return async (dispatch, getState) => {
     try {
       const signedIn =
         selectAccount(getState()) ??
-        (await dispatch(askBackend((backend) => backend.hasSession())));
+        (await dispatch(requestBackend((backend) => backend.hasSession())));
       if (!signedIn) return;
       await dispatch(loadAccount());
     } catch (failure) {
       dispatch(accountCheckFailed(Date.now()));
       throw failure;
     }
-    await dispatch(claimUnlinkedPurchase()).catch(leaveToNextRefresh);
-    // The briefing hour is local, so it travels with the reader.
-    const timezone = deviceTimezone();
+    await dispatch(claimUnlinkedPurchase()).catch(ignoreFailure);
+    // `briefingHour` is local time, so the stored time zone follows the device.
+    const timezone = getDeviceTimezone();
     if (selectAccount(getState())?.timezone !== timezone)
-      await dispatch(savePreferences({ timezone })).catch(leaveToNextRefresh);
+      await dispatch(savePreferences({ timezone })).catch(ignoreFailure);
   };
 }
 
-/** Shows the change at once, and takes it back if it cannot be stored. */
+/** Applies `change` optimistically, and rolls it back if the write fails. */
 export function savePreferences(change: Partial<Preferences>): Thunk {
   return async (dispatch, getState) => {
     const account = selectAccount(getState());
@@ -46,12 +46,12 @@ export function savePreferences(change: Partial<Preferences>): Thunk {
     const { id } = account;
     dispatch(preferencesChanged({ id, ...change }));
     try {
-      await dispatch(askBackend((backend) => backend.savePreferences(id, change)));
-      // An account check that was under way may have brought the old values back.
+      await dispatch(requestBackend((backend) => backend.savePreferences(id, change)));
+      // A concurrent account check may have restored the previous values.
       dispatch(preferencesChanged({ id, ...change }));
     } catch (failure) {
-      const before = Object.entries(account).filter(([field]) => field in change);
-      dispatch(preferencesChanged({ id, ...Object.fromEntries(before) }));
+      const previousValues = Object.entries(account).filter(([field]) => field in change);
+      dispatch(preferencesChanged({ id, ...Object.fromEntries(previousValues) }));
       throw failure;
     }
   };

@@ -1,9 +1,9 @@
 import { deviceChanged } from "../slices/device";
 import { selectAccount } from "../slices/session";
 import type { Thunk } from "../thunk";
-import { callServer, leaveToNextRefresh } from "./requests";
+import { callServer, ignoreFailure } from "./requests";
 
-/** The server holds this phone's token exactly while a reader is signed in and allows pushes. */
+/** Registers the push token if signed in with permission granted, else unregisters it. */
 export function updatePushRegistration(): Thunk {
   return async (dispatch, getState, { push }) => {
     if (!push) return;
@@ -21,11 +21,11 @@ export function updatePushRegistration(): Thunk {
   };
 }
 
-/** For the moment when the reader first wants a push. */
-export function askForPushPermission(): Thunk {
+/** Prompts only if the permission is undetermined. Call when the user first enables a push. */
+export function requestPushPermission(): Thunk {
   return async (dispatch, _getState, { push }) => {
     if ((await push?.getPermission()) !== "undetermined") return;
     await push?.requestPermission();
-    await dispatch(updatePushRegistration()).catch(leaveToNextRefresh);
+    await dispatch(updatePushRegistration()).catch(ignoreFailure);
   };
 }

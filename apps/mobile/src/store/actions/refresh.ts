@@ -1,39 +1,64 @@
+import type { CallName } from "@dawnwatch/shared/contract";
 import { api } from "../api";
 import { selectEntitlements, viewerChanged } from "../slices/session";
 import { feedFiltered } from "../slices/view";
 import type { Thunk } from "../thunk";
 import { checkAccount } from "./account";
+import { cacheBriefingLinks, clearDetailCache, pruneDetailCache } from "./detail-cache";
 import { updatePushRegistration } from "./push";
-import { leaveToNextRefresh } from "./requests";
-import { pruneCache, syncLibrary } from "./sync";
+import { ignoreFailure } from "./requests";
+import { syncOfflineSet } from "./sync";
 
-/** Has every open screen ask the server again. */
-export function reloadScreens(): Thunk<void> {
+const MAX_PREFETCH_AGE_SECONDS = 60;
+
+/** Refetches the queries of all mounted screens. */
+export function refetchScreens(): Thunk<void> {
   return (dispatch) => void dispatch(api.util.invalidateTags(["Call"]));
 }
 
-/** Catches up on all that no open screen asks for: the plan, the library and the push token. */
+/** Refreshes the state that no screen requests: the plan, the offline content and the push token. */
 export function refreshInBackground(): Thunk {
-  return async (dispatch, _getState, { push, inTurn }) => {
-    await dispatch(checkAccount()).catch(leaveToNextRefresh);
+  return async (dispatch, _getState, { push, enqueueSync }) => {
+    await dispatch(checkAccount()).catch(ignoreFailure);
     await Promise.allSettled([
-      inTurn(() => dispatch(syncLibrary())),
+      enqueueSync(() => dispatch(syncOfflineContent())),
       dispatch(updatePushRegistration()),
     ]);
-    push?.catchUp?.();
+    push?.pollMessages?.();
   };
 }
 
-/** After a change of account or plan, nothing that was cut to the earlier one may remain. */
-export function startAfresh(): Thunk {
-  return async (dispatch, getState, { inTurn }) => {
+/** Drops all data cached for the previous account or plan, then syncs for the current one. */
+export function resetCaches(): Thunk {
+  return async (dispatch, getState, { enqueueSync }) => {
     dispatch(viewerChanged(selectEntitlements(getState())));
     dispatch(feedFiltered({}));
     dispatch(api.util.resetApiState());
-    const emptied = dispatch(pruneCache([]));
+    // Starts outside the queue, so that paid content is not kept until a pending sync times out.
+    const cacheCleared = dispatch(clearDetailCache()).catch(ignoreFailure);
     await Promise.allSettled([
-      inTurn(() => emptied.then(() => dispatch(syncLibrary()))),
+      enqueueSync(async () => {
+        await cacheCleared;
+        await dispatch(syncOfflineContent());
+      }),
       dispatch(updatePushRegistration()),
     ]);
   };
+}
+
+function syncOfflineContent(): Thunk {
+  return async (dispatch, getState) => {
+    await dispatch(prefetchCall("getBriefing"));
+    await dispatch(syncOfflineSet());
+    if (selectEntitlements(getState()).vulnerabilities)
+      await dispatch(prefetchCall("listNewlyExploited"));
+    await dispatch(cacheBriefingLinks());
+    await dispatch(pruneDetailCache());
+  };
+}
+
+/** Goes through RTK Query, which deduplicates it against a mounted screen's request. */
+function prefetchCall(name: CallName): Thunk<Promise<unknown>> {
+  const options = { subscribe: false, forceRefetch: MAX_PREFETCH_AGE_SECONDS };
+  return api.endpoints.call.initiate({ name, input: {} }, options);
 }

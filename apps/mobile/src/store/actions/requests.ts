@@ -1,45 +1,47 @@
 import type { CallInput, CallName, CallOutput } from "@dawnwatch/shared/contract";
 import type { Backend } from "@/lib/backend/backend";
 import { TIMED_OUT, toFailure, type Failure } from "@/lib/backend/failure";
-import { selectAccount, selectViewer, signedOut } from "../slices/session";
+import { responseReceived } from "../slices/responses";
+import { selectAccount, selectViewerKey, signedOut } from "../slices/session";
 import { toastShown } from "../slices/view";
 import type { Thunk } from "../thunk";
 
-const TIMEOUT_MS = 15_000;
-const SUPERSEDED: Failure = {
-  kind: "refused",
+const REQUEST_TIMEOUT_MS = 15_000;
+
+const VIEWER_CHANGED: Failure = {
+  kind: "rejected",
   message: "Your account changed meanwhile. Try again.",
 };
 
-/** Every request passes here: it gives up after 15 seconds, and rejects only with a `Failure`. */
-export function askBackend<Result>(
-  ask: (backend: Backend) => Promise<Result>,
+/** Runs a backend request with a timeout. Rejects only with a `Failure`. */
+export function requestBackend<Result>(
+  sendRequest: (backend: Backend) => Promise<Result>,
 ): Thunk<Promise<Result>> {
-  return (_dispatch, _getState, outside) =>
+  return (_dispatch, _getState, { getBackend }) =>
     new Promise((resolve, reject) => {
-      const timer = setTimeout(() => reject(TIMED_OUT), TIMEOUT_MS);
-      outside
-        .backend()
-        .then(ask)
+      const timer = setTimeout(() => reject(TIMED_OUT), REQUEST_TIMEOUT_MS);
+      getBackend()
+        .then(sendRequest)
         .then(resolve, (error) => reject(toFailure(error)))
         .finally(() => clearTimeout(timer));
     });
 }
 
-/** A reply meant for an earlier account or plan is dropped, and a dead session signs the reader out. */
+/** Calls a function. Discards the response if the account or plan has changed; signs out on 401. */
 export function callServer<Name extends CallName>(
   name: Name,
   input: CallInput<Name>,
 ): Thunk<Promise<CallOutput<Name>>> {
   return async (dispatch, getState) => {
-    const viewer = selectViewer(getState());
-    const [outcome] = await Promise.allSettled([
-      dispatch(askBackend((backend) => backend.call(name, input))),
+    const viewerKey = selectViewerKey(getState());
+    const [result] = await Promise.allSettled([
+      dispatch(requestBackend((backend) => backend.call(name, input))),
     ]);
-    if (selectViewer(getState()) !== viewer) throw SUPERSEDED;
-    if (outcome.status === "fulfilled") return outcome.value;
-    const failure: Failure = outcome.reason;
-    if (failure.kind === "signed-out") {
+    if (selectViewerKey(getState()) !== viewerKey) throw VIEWER_CHANGED;
+    if (result.status === "fulfilled") return result.value;
+
+    const failure: Failure = result.reason;
+    if (failure.kind === "unauthenticated") {
       if (selectAccount(getState())) dispatch(toastShown({ title: failure.message }));
       await dispatch(endSession());
     }
@@ -47,12 +49,24 @@ export function callServer<Name extends CallName>(
   };
 }
 
+/** Calls a read-only function and persists the response for offline use. */
+export function fetchAndCache<Name extends CallName>(
+  name: Name,
+  input: CallInput<Name>,
+): Thunk<Promise<CallOutput<Name>>> {
+  return async (dispatch) => {
+    const data = await dispatch(callServer(name, input));
+    dispatch(responseReceived({ request: { name, input }, data, fetchedAt: Date.now() }));
+    return data;
+  };
+}
+
 export function endSession(): Thunk {
   return async (dispatch) => {
-    await dispatch(askBackend((backend) => backend.signOut()));
+    await dispatch(requestBackend((backend) => backend.signOut()));
     dispatch(signedOut());
   };
 }
 
-/** For work in the background that the next refresh repeats, and whose failure the screens show. */
-export function leaveToNextRefresh(): void {}
+/** Rejection handler for background work that the next refresh retries. */
+export function ignoreFailure(): void {}

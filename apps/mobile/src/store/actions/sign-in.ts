@@ -1,20 +1,20 @@
-import { createPasskey, presentPasskey, thisDeviceName } from "@/lib/passkeys";
+import { createPasskey, getPasskeyAssertion, getDeviceName } from "@/lib/passkeys";
 import type { Thunk } from "../thunk";
-import { checkAccount, deviceTimezone, loadAccount } from "./account";
-import { askBackend, callServer } from "./requests";
+import { checkAccount, getDeviceTimezone, loadAccount } from "./account";
+import { requestBackend, callServer } from "./requests";
 
 export function redeemPasscode(challengeId: string, code: string): Thunk<Promise<string>> {
   return async (dispatch) =>
     (
       await dispatch(
-        callServer("verifyPasscode", { challengeId, code, timezone: deviceTimezone() }),
+        callServer("verifyPasscode", { challengeId, code, timezone: getDeviceTimezone() }),
       )
     ).token;
 }
 
 export function signInWithToken(token: string): Thunk {
   return async (dispatch) => {
-    await dispatch(askBackend((backend) => backend.signIn(token)));
+    await dispatch(requestBackend((backend) => backend.signIn(token)));
     await dispatch(checkAccount());
   };
 }
@@ -22,7 +22,7 @@ export function signInWithToken(token: string): Thunk {
 export function signInWithPasskey(): Thunk {
   return async (dispatch) => {
     const { challengeId, options } = await dispatch(callServer("beginPasskeySignIn", {}));
-    const response = await presentPasskey(options);
+    const response = await getPasskeyAssertion(options);
     const { token } = await dispatch(callServer("finishPasskeySignIn", { challengeId, response }));
     await dispatch(signInWithToken(token));
   };
@@ -33,7 +33,7 @@ export function addPasskey(): Thunk {
     const { challengeId, options } = await dispatch(callServer("beginPasskeyRegistration", {}));
     const response = await createPasskey(options);
     await dispatch(
-      callServer("finishPasskeyRegistration", { challengeId, response, name: thisDeviceName() }),
+      callServer("finishPasskeyRegistration", { challengeId, response, name: getDeviceName() }),
     );
     await dispatch(loadAccount());
   };

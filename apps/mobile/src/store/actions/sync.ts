@@ -1,79 +1,73 @@
 import type { CallOutput } from "@dawnwatch/shared/contract";
 import { ENTITLEMENTS } from "@dawnwatch/shared/plans";
-import { articleRowOf, cveRowOf } from "@/lib/items";
-import { changesSynced, syncFinished } from "../slices/library";
-import { selectPlan, selectViewer } from "../slices/session";
-import type { AppState, Thunk } from "../thunk";
+import { toArticleRow, toCveRow } from "@/lib/items";
+import { rowsSynced, selectOfflineIds, syncFinished, type RowChanges } from "../slices/offline";
+import { selectPlan, selectViewerKey } from "../slices/session";
+import type { Thunk } from "../thunk";
+import { clearDetailCache } from "./detail-cache";
 import { callServer } from "./requests";
-import { refreshSavedCopy } from "./stored-details";
+import { refreshSavedCopy } from "./saved-items";
 
 type SyncPage = CallOutput<"syncContent">;
 
-const libraryIds = ({ library }: AppState): string[] =>
-  [...library.articles, ...library.cves].map((row) => row.id);
-
-/** Brings the offline library up to date. The position moves only once every page is stored. */
-export function syncLibrary(): Thunk {
+/** Updates the offline set. `since` advances only after the last page is stored. */
+export function syncOfflineSet(): Thunk {
   return async (dispatch, getState) => {
-    const viewer = selectViewer(getState());
-    const { since } = getState().library;
+    const viewerKey = selectViewerKey(getState());
+    const { since } = getState().offline;
     const pages: SyncPage[] = [];
     let page: SyncPage | undefined;
     do {
       page = await dispatch(callServer("syncContent", { since, cursor: page?.nextCursor }));
-      // The next account check learns of the new plan, and starts afresh.
+      // The server has a different plan. The next account check detects it and resets the caches.
       if (page.plan !== selectPlan(getState())) return;
       await dispatch(storeDetails(page));
-      if (selectViewer(getState()) !== viewer) return dispatch(pruneCache());
-      dispatch(changesSynced(changesIn([page])));
+      // The viewer changed during the writes, which may have outlasted the cache reset.
+      if (selectViewerKey(getState()) !== viewerKey) return dispatch(clearDetailCache());
+      if (hasChanges(page)) dispatch(rowsSynced(getRowChanges([page])));
       pages.push(page);
     } while (page.nextCursor);
 
-    if (page.complete) {
-      const whole = changesIn(pages);
-      const sent = new Set([...whole.articles, ...whole.cves].map((row) => row.id));
-      dispatch(
-        changesSynced({
-          ...whole,
-          removedIds: libraryIds(getState()).filter((id) => !sent.has(id)),
-        }),
-      );
-    }
-    dispatch(syncFinished({ since: page.syncedAt, savedAt: Date.now() }));
-    await dispatch(pruneCache());
+    if (page.complete) dispatch(replaceRows(getRowChanges(pages)));
+    dispatch(syncFinished({ since: page.syncedAt, fetchedAt: Date.now() }));
   };
 }
 
-function changesIn(pages: SyncPage[]): Parameters<typeof changesSynced>[0] {
-  // A paid Feed has one row a story, so an article that no longer leads its story leaves it.
-  const displaced = pages.flatMap((page) =>
+function hasChanges({ articles, cves, removals }: SyncPage): boolean {
+  return articles.length + cves.length + removals.length > 0;
+}
+
+function getRowChanges(pages: SyncPage[]): RowChanges {
+  // The paid Feed has one row per story, so an article that is no longer the lead is removed.
+  const formerLeads = pages.flatMap((page) =>
     ENTITLEMENTS[page.plan].fullFeed ? page.articles.filter((article) => !article.lead) : [],
   );
   return {
-    articles: pages.flatMap((page) => page.articles.map(articleRowOf)),
-    cves: pages.flatMap((page) => page.cves.map(cveRowOf)),
+    articles: pages.flatMap((page) => page.articles.map(toArticleRow)),
+    cves: pages.flatMap((page) => page.cves.map(toCveRow)),
     removedIds: [
-      ...displaced.map((article) => article.id),
+      ...formerLeads.map((article) => article.id),
       ...pages.flatMap((page) => page.removals.map((removal) => removal.itemId)),
     ],
   };
 }
 
-function storeDetails({ articles, cves }: SyncPage): Thunk<Promise<unknown>> {
-  return (dispatch, _getState, { shelves }) =>
-    Promise.all(
-      [...articles, ...cves].flatMap((detail) => [
-        shelves.cache.write(detail.id, JSON.stringify(detail)),
-        dispatch(refreshSavedCopy(detail)),
-      ]),
-    );
+/** Applies a full sync: every stored row that it does not contain is removed. */
+function replaceRows(changes: RowChanges): Thunk<void> {
+  return (dispatch, getState) => {
+    const syncedIds = new Set([...changes.articles, ...changes.cves].map((row) => row.id));
+    const staleIds = selectOfflineIds(getState()).filter((id) => !syncedIds.has(id));
+    dispatch(rowsSynced({ ...changes, removedIds: [...changes.removedIds, ...staleIds] }));
+  };
 }
 
-/** Removes cached details, but for those of `keptIds`: by default, the library's. */
-export function pruneCache(keptIds?: string[]): Thunk {
-  return async (_dispatch, getState, { shelves }) => {
-    const names = await shelves.cache.names();
-    const kept = new Set(keptIds ?? libraryIds(getState()));
-    await Promise.all(names.filter((name) => !kept.has(name)).map(shelves.cache.remove));
+function storeDetails({ articles, cves }: SyncPage): Thunk {
+  return async (dispatch, _getState, { cachedDetails }) => {
+    await Promise.all(
+      [...articles, ...cves].map(async (detail) => {
+        await cachedDetails.write(detail.id, JSON.stringify(detail));
+        await dispatch(refreshSavedCopy(detail));
+      }),
+    );
   };
 }

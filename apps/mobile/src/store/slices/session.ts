@@ -4,16 +4,16 @@ import { createAction, createSlice, type PayloadAction } from "@reduxjs/toolkit"
 
 interface SessionState {
   account: Account | null;
-  /** When the server last confirmed the plan. */
+  /** Time of the last successful account check, in epoch milliseconds. */
   checkedAt: number;
-  /** The check has failed for longer than a plan is trusted without it. */
-  lapsed: boolean;
+  /** True once account checks have failed for longer than `PLAN_GRACE_MS`. */
+  graceExpired: boolean;
 }
 
-const initialState: SessionState = { account: null, checkedAt: 0, lapsed: false };
+const initialState: SessionState = { account: null, checkedAt: 0, graceExpired: false };
 
-const planOf = ({ account, lapsed }: SessionState): Plan =>
-  account && !lapsed ? account.plan : "free";
+const getEffectivePlan = ({ account, graceExpired }: SessionState): Plan =>
+  account && !graceExpired ? account.plan : "free";
 
 export const sessionSlice = createSlice({
   name: "session",
@@ -21,12 +21,12 @@ export const sessionSlice = createSlice({
   reducers: {
     accountChecked: {
       prepare: (account: Account) => ({
-        payload: { account, checkedAt: Date.now(), lapsed: false },
+        payload: { account, checkedAt: Date.now(), graceExpired: false },
       }),
       reducer: (_state, { payload }: PayloadAction<SessionState>) => payload,
     },
     accountCheckFailed(state, { payload: now }: PayloadAction<number>) {
-      state.lapsed = state.account !== null && now - state.checkedAt > PLAN_GRACE_MS;
+      state.graceExpired = state.account !== null && now - state.checkedAt > PLAN_GRACE_MS;
     },
     preferencesChanged(state, { payload }: PayloadAction<Partial<Preferences> & { id: string }>) {
       if (state.account?.id === payload.id) Object.assign(state.account, payload);
@@ -35,17 +35,17 @@ export const sessionSlice = createSlice({
   },
   selectors: {
     selectAccount: (state): Account | null => state.account,
-    selectPlan: planOf,
-    selectEntitlements: (state): Entitlements => ENTITLEMENTS[planOf(state)],
-    /** Replies are cut to an account and its plan; a change of either makes a new viewer. */
-    selectViewer: (state): string => `${state.account?.id ?? ""}:${planOf(state)}`,
+    selectPlan: getEffectivePlan,
+    selectEntitlements: (state): Entitlements => ENTITLEMENTS[getEffectivePlan(state)],
+    /** Identifies the account and plan that responses are scoped to. */
+    selectViewerKey: (state): string => `${state.account?.id ?? ""}:${getEffectivePlan(state)}`,
   },
 });
 
 export const { accountChecked, accountCheckFailed, preferencesChanged, signedOut } =
   sessionSlice.actions;
-export const { selectAccount, selectPlan, selectEntitlements, selectViewer } =
+export const { selectAccount, selectPlan, selectEntitlements, selectViewerKey } =
   sessionSlice.selectors;
 
-/** Has each cache drop what the new viewer may not see. */
+/** Tells each cache to drop the data that the new entitlements exclude. */
 export const viewerChanged = createAction<Entitlements>("session/viewerChanged");

@@ -4,45 +4,36 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 export interface Toast {
   title: string;
   body?: string;
-  /** The app path that a tap opens. */
+  /** The route that a tap opens. */
   path?: string;
 }
 
-/** What lasts only while the app runs. */
+/** UI state that is not persisted. */
 interface ViewState {
   online: boolean;
   feedFilters: ArticleFilters;
   toast: Toast | null;
-  /** Slices whose stored copy could not be read, and which are therefore not written. */
-  unreadableSlices: string[];
 }
 
-const initialState: ViewState = {
-  online: true,
-  feedFilters: {},
-  toast: null,
-  unreadableSlices: [],
-};
+const initialState: ViewState = { online: true, feedFilters: {}, toast: null };
 
 export const viewSlice = createSlice({
   name: "view",
   initialState,
   reducers: {
-    connectionChanged: (state, { payload: online }: PayloadAction<boolean>) => ({
-      ...state,
-      online,
-    }),
-    feedFiltered: (state, { payload: feedFilters }: PayloadAction<ArticleFilters>) => ({
-      ...state,
-      feedFilters,
-    }),
-    toastShown: (state, { payload: toast }: PayloadAction<Toast>) => ({ ...state, toast }),
-    toastDismissed: (state) => ({ ...state, toast: null }),
-    sliceUnreadable(state, { payload: name }: PayloadAction<string>) {
-      state.unreadableSlices.push(name);
+    connectionChanged(state, { payload }: PayloadAction<boolean>) {
+      state.online = payload;
+    },
+    feedFiltered(state, { payload }: PayloadAction<ArticleFilters>) {
+      state.feedFilters = payload;
+    },
+    toastShown(state, { payload }: PayloadAction<Toast>) {
+      state.toast = payload;
+    },
+    toastDismissed(state) {
+      state.toast = null;
     },
   },
 });
 
-export const { connectionChanged, feedFiltered, toastShown, toastDismissed, sliceUnreadable } =
-  viewSlice.actions;
+export const { connectionChanged, feedFiltered, toastShown, toastDismissed } = viewSlice.actions;

@@ -9,7 +9,7 @@ import { Notice } from "@/components/ui/notice";
 import { ListScreen } from "@/components/ui/screen/list-screen";
 import { useSheet } from "@/components/ui/sheet/sheet";
 import { usePages } from "@/hooks/use-pages";
-import { filterArticles, isFiltered } from "@/lib/stored-lists";
+import { filterArticles, hasActiveFilter } from "@/lib/offline-queries";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectEntitlements } from "@/store/slices/session";
 import { feedFiltered } from "@/store/slices/view";
@@ -18,20 +18,20 @@ export default function FeedRoute(): ReactNode {
   const dispatch = useAppDispatch();
   const { fullFeed } = useAppSelector(selectEntitlements);
   const filters = useAppSelector((state) => state.view.feedFilters);
-  const library = useAppSelector((state) => state.library.articles);
+  const offlineArticles = useAppSelector((state) => state.offline.articles);
   const pages = usePages(
     "listArticles",
     { filters },
-    { libraryRows: filterArticles(library, filters) },
+    { offlineRows: filterArticles(offlineArticles, filters) },
   );
   const [filterSheet, showFilters] = useSheet();
   const setFilters = (next: ArticleFilters): void => void dispatch(feedFiltered(next));
-  const filtered = isFiltered(filters);
+  const isFiltered = hasActiveFilter(filters);
 
   return (
     <>
       <ListScreen
-        // New filters start at the top of their list.
+        // Remounting resets the scroll position when the filters change.
         key={JSON.stringify(filters)}
         kind="tab"
         title="Feed"
@@ -40,7 +40,7 @@ export default function FeedRoute(): ReactNode {
         keyOf={(article) => article.id}
         renderRow={(article) => <ItemCard item={article} />}
         empty={
-          filtered ? (
+          isFiltered ? (
             <Notice icon="filter" title="No article matches" text="Remove a filter to see more." />
           ) : (
             <Notice
@@ -59,7 +59,7 @@ export default function FeedRoute(): ReactNode {
             action={{ label: "See plans", onPress: () => router.push("/paywall") }}
           />
         )}
-        {filtered && <ActiveFeedFilters filters={filters} onChange={setFilters} />}
+        {isFiltered && <ActiveFeedFilters filters={filters} onChange={setFilters} />}
       </ListScreen>
       <FeedFilterSheet {...filterSheet} filters={filters} onChange={setFilters} />
     </>

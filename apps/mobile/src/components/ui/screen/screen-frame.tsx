@@ -15,30 +15,30 @@ import type { HeaderProps } from "../header/header-start";
 import { Heading } from "../text";
 
 const LARGE_TITLE_HEIGHT = 40;
-/** The browser's tab bar floats over the content; native bars inset it themselves. */
+/** The web tab bar overlays the content; native tab bars add their own inset. */
 const TAB_BAR_CLEARANCE = Platform.OS === "web" ? 80 : 0;
 
 interface ScreenFrameProps extends HeaderProps {
-  /** Pulling down reloads it. */
+  /** Enables pull-to-refresh. */
   status?: CallStatus;
-  /** Gets the props for its scroller, and the title to put first in it. */
+  /** Receives the scroll view's props and the large title to render as its first child. */
   children(
-    scrolling: Omit<ScrollViewProps, "maintainVisibleContentPosition" | "style">,
+    scrollProps: Omit<ScrollViewProps, "maintainVisibleContentPosition" | "style">,
     largeTitle: ReactNode,
   ): ReactNode;
 }
 
-/** What scrolling screens and lists share: the header, insets, keyboard handling and pull to refresh. */
+/** Provides the header, safe-area insets, keyboard avoidance and pull-to-refresh. */
 export function ScreenFrame({ status, children, ...header }: ScreenFrameProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [scrolled, setScrolled] = useState(false);
-  const [pulled, setPulled] = useState(false);
+  const [refreshing, setRefreshing] = useState(false);
 
-  async function refresh(): Promise<void> {
-    setPulled(true);
-    await status?.reload();
-    setPulled(false);
+  async function handleRefresh(): Promise<void> {
+    setRefreshing(true);
+    await status?.refetch();
+    setRefreshing(false);
   }
 
   const paddingBottom = SPACE.xl + insets.bottom + (header.kind === "tab" ? TAB_BAR_CLEARANCE : 0);
@@ -77,7 +77,11 @@ export function ScreenFrame({ status, children, ...header }: ScreenFrameProps): 
           onScroll: ({ nativeEvent }) =>
             setScrolled(nativeEvent.contentOffset.y > LARGE_TITLE_HEIGHT),
           refreshControl: status && (
-            <RefreshControl refreshing={pulled} onRefresh={refresh} colors={[colors.accent]} />
+            <RefreshControl
+              refreshing={refreshing}
+              onRefresh={handleRefresh}
+              colors={[colors.accent]}
+            />
           ),
         },
         largeTitle,

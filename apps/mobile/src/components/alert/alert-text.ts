@@ -1,6 +1,6 @@
 import type { Alert } from "@dawnwatch/shared/models/alert";
 import { SECTOR_LABELS, type AlertType, type Sector } from "@dawnwatch/shared/vocabulary";
-import { counted } from "@/lib/format";
+import { formatCount } from "@/lib/format";
 
 export const ALERT_TYPE_LABELS: Record<AlertType, string> = {
   company: "Company",
@@ -8,11 +8,11 @@ export const ALERT_TYPE_LABELS: Record<AlertType, string> = {
   sector: "Sector",
 };
 
-export function alertName({ type, value }: Alert): string {
+export function getAlertName({ type, value }: Alert): string {
   return type === "sector" ? SECTOR_LABELS[value as Sector] : value;
 }
 
-export function alertActivity({ paused, recentMatchCount }: Alert): string {
+export function describeAlertActivity({ paused, recentMatchCount }: Alert): string {
   if (paused) return "Past your plan’s limit, so it collects nothing";
-  return `${recentMatchCount > 0 ? counted(recentMatchCount, "match", "matches") : "No matches"} in 7 days`;
+  return `${recentMatchCount > 0 ? formatCount(recentMatchCount, "match", "matches") : "No matches"} in 7 days`;
 }
