@@ -8,7 +8,7 @@ import { readSettings, type Settings } from "../platform/settings";
 import { draftEdition } from "./draft-edition";
 import { EDITION_ITEMS, editions, statusOfNewEdition, type Edition } from "./edition";
 import { DRAFTING_LEAD_MS, draftingTimeOf, editionDateAt } from "./edition-day";
-import { countArticles } from "./material";
+import { countArticles } from "./edition-input";
 
 /** After a first start or an outage, the sources need about this long to catch up. */
 const CATCH_UP_MS = HOUR_MS;

@@ -5,7 +5,7 @@ import { readSettings } from "../platform/settings";
 import { composeEdition } from "./compose/compose-edition";
 import { editions, statusOfNewEdition, type Edition } from "./edition";
 import { draftingTimeOf, editionDateAt } from "./edition-day";
-import { readMaterial } from "./material";
+import { readMaterial } from "./edition-input";
 import { readMinutesOf } from "./reading-time";
 
 interface DraftOptions {

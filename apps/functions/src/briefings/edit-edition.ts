@@ -8,10 +8,10 @@ import { guardedWrite } from "../platform/guarded-write";
 import { refusal } from "../platform/refusals";
 import { readSettings } from "../platform/settings";
 import { cves } from "../vulnerabilities/stored-cve";
-import { badgesOf, creditOfArticle, creditOfRecord } from "./compose/wording";
+import { badgesOf, creditOfArticle, creditOfRecord } from "./compose/item-text";
 import { EDITION_ITEMS, editions, noEdition, statusOfNewEdition, Edition } from "./edition";
 import { readMinutesOf } from "./reading-time";
-import { storyOf, storyOfFlaw } from "./stories/story";
+import { storyOf, createCveStory } from "./stories/story";
 
 const text = (max: number): z.ZodString => z.string().trim().min(1).max(max);
 
@@ -86,7 +86,7 @@ async function toItem(
   if (!articleId) {
     if (!cveId) throw refuse("articleId", "Link the item to an article or a CVE");
     if (!cve) throw refuse("cveId", `There is no record of ${cveId}`);
-    return { ...creditOfRecord(cve), ...badgesOf(storyOfFlaw(cve)), ...own };
+    return { ...creditOfRecord(cve), ...badgesOf(createCveStory(cve)), ...own };
   }
   const article = (await articles(ctx).doc(articleId).get()).data();
   if (!article?.visible) throw refuse("articleId", "Readers cannot open an article with this id");

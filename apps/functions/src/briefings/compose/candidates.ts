@@ -1,9 +1,9 @@
 import { DAY_MS } from "@dawnwatch/shared/time";
-import { asKnownAt, type Material } from "../material";
-import { importanceOf } from "../stories/importance";
+import { getCveAsOf, type Material } from "../edition-input";
+import { scoreImportance } from "../stories/importance";
 import { isSameEvent } from "../stories/same-event";
-import { storyOf, storyOfFlaw, type Story } from "../stories/story";
-import { wordingOf, type Wording } from "./wording";
+import { storyOf, createCveStory, type Story } from "../stories/story";
+import { composeItemText, type Wording } from "./item-text";
 
 /** A quiet day reaches back this far for stories not yet told. */
 const REACH_DAYS = 6;
@@ -27,7 +27,7 @@ interface Told {
 /** The stories and newly exploited flaws that could be items: new, or escalated since last told. */
 export function findCandidates(material: Material, stories: Story[]): Candidate[] {
   const told = toldStories(material, stories);
-  const flaws = [...material.cves.values()].filter((cve) => cve.exploitedSince).map(storyOfFlaw);
+  const flaws = [...material.cves.values()].filter((cve) => cve.exploitedSince).map(createCveStory);
   const daysOld = (moment: string | undefined): number =>
     Math.max(0, (material.dueAt.getTime() - Date.parse(moment ?? "")) / DAY_MS);
 
@@ -35,11 +35,11 @@ export function findCandidates(material: Material, stories: Story[]): Candidate[
     if (daysOld(momentsOf(whole).at(-1)) > REACH_DAYS) return [];
     const tellings = told.filter((one) => isSameEvent(one.story, whole));
     const story = tellings.length > 0 ? escalationOf(whole, tellings, material) : whole;
-    const wording = story && wordingOf(story);
+    const wording = story && composeItemText(story);
     if (!wording) return [];
     const moments = momentsOf(story);
     const score =
-      importanceOf(story) -
+      scoreImportance(story) -
       (daysOld(moments.at(-1)) > 1 ? POINTS_LOST.notFromLastDay : 0) -
       Math.floor(daysOld(moments[0])) * POINTS_LOST.eachDaySinceItBroke -
       (tellings.length > 0 ? POINTS_LOST.toldBefore : 0);
@@ -60,14 +60,14 @@ function toldStories({ earlier, cves }: Material, stories: Story[]): Told[] {
     stories.flatMap((story) => story.articles.map((article) => [article.id, story])),
   );
   return earlier.flatMap(({ date, cutoff, items }) => {
-    const known = new Map(Array.from(cves, ([id, cve]) => [id, asKnownAt(cve, cutoff)]));
+    const known = new Map(Array.from(cves, ([id, cve]) => [id, getCveAsOf(cve, cutoff)]));
     return items.flatMap(({ articleId, cveId }) => {
       const articles = storyOfArticle
         .get(articleId ?? "")
         ?.articles.filter(({ id, publishedAt }) => id === articleId || publishedAt <= cutoff);
       if (articles) return { story: storyOf(articles, known), date, cutoff };
       const cve = known.get(cveId ?? "");
-      return cve ? { story: storyOfFlaw(cve), date, cutoff } : [];
+      return cve ? { story: createCveStory(cve), date, cutoff } : [];
     });
   });
 }

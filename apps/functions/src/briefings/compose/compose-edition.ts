@@ -1,13 +1,13 @@
 import { FREE_BRIEFING_ITEMS } from "@dawnwatch/shared/plans";
 import type { Edition } from "../edition";
-import type { Material } from "../material";
+import type { Material } from "../edition-input";
 import { learnNames } from "../stories/names";
 import { gatherStories } from "../stories/story";
 import { findCandidates } from "./candidates";
 import { chooseItems } from "./choose";
 import { takeawayOf } from "./takeaway";
 import { titleOf } from "./title";
-import { badgesOf } from "./wording";
+import { badgesOf } from "./item-text";
 
 export function composeEdition(material: Material): Pick<Edition, "title" | "items"> {
   const stories = gatherStories(material.articles, material.cves);

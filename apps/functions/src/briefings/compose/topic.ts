@@ -5,7 +5,7 @@ import { namesIn, type Name } from "../stories/names";
 import { namesPatchTuesday } from "../stories/patch-tuesday";
 import { commonestFirst, type Story } from "../stories/story";
 import type { Candidate } from "./candidates";
-import { productName } from "./wording";
+import { formatProductName } from "./item-text";
 
 const MAX_NAME_LENGTH = 26;
 const UNCONFIRMED = /\b(?:claim|alleg|prob(?:es|ing)|investigat|possibl|suspect|den(?:ies|y))/i;
@@ -42,7 +42,7 @@ function flawTopic(story: Story, headline: string, names: Name[]): string | null
   const [cve] = story.cves;
   const own = new Set(splitWords([...story.companies, cve?.vendor, cve?.product].join(" ")));
   const written = names.find(({ text }) => splitWords(text).some((word) => own.has(word)));
-  const recorded = cve && productName(cve);
+  const recorded = cve && formatProductName(cve);
   const choices = story.articles.length > 0 ? [written?.text, recorded] : [recorded];
   const subject = [...choices, story.companies[0]].find(isShort);
   if (!subject) return null;

@@ -12,7 +12,7 @@ const POINTS = {
 };
 
 /** From about 1, for one outlet's opinion piece, to about 12, for a zero-day that all report. */
-export function importanceOf(story: Story): number {
+export function scoreImportance(story: Story): number {
   return (
     POINTS.eachDoublingOfOutlets * Math.log2(story.sourceCount) +
     // An exploited flaw that has no score yet is taken as high.

@@ -21,7 +21,7 @@ export function isSameEvent(a: Story, b: Story): boolean {
   return a.articles.some((one) => b.articles.some((other) => readAlike(one, other)));
 }
 
-export const sameEventAmong = (_stories: Story[]): typeof isSameEvent => isSameEvent;
+export const createEventMatcher = (_stories: Story[]): typeof isSameEvent => isSameEvent;
 
 function readAlike({ signature: a }: NewsItem, { signature: b }: NewsItem): boolean {
   const namesDiffer =

@@ -50,7 +50,7 @@ export interface Story {
 }
 
 /** An id that only the body gives is often background, unless it is a flaw report's only one. */
-export function mainCveIds({ title, summary, category, cveIds }: NewsItem): string[] {
+export function getPrimaryCveIds({ title, summary, category, cveIds }: NewsItem): string[] {
   const named = findCveIds(`${title} ${summary}`);
   return named.length === 0 && category === "vulnerability" && cveIds.length === 1 ? cveIds : named;
 }
@@ -69,7 +69,7 @@ export function gatherStories(articles: NewsItem[], records: Map<string, StoredC
 
 export function storyOf(group: NewsItem[], records: Map<string, StoredCve>): Story {
   const articles = sortBy(group, ["publishedAt", "id"]);
-  const cveIds = commonestFirst(articles.flatMap(mainCveIds));
+  const cveIds = commonestFirst(articles.flatMap(getPrimaryCveIds));
   const cves = orderBy(
     cveIds.flatMap((id) => records.get(id) ?? []),
     [(cve) => cve.exploitedSince ?? "", (cve) => cve.likelyExploited, (cve) => cve.cvssScore ?? 0],
@@ -99,7 +99,7 @@ export function storyOf(group: NewsItem[], records: Map<string, StoredCve>): Sto
   };
 }
 
-export function storyOfFlaw(cve: StoredCve): Story {
+export function createCveStory(cve: StoredCve): Story {
   return {
     articles: [],
     cveIds: [cve.id],

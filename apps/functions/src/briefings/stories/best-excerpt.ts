@@ -19,7 +19,7 @@ export interface Telling {
 }
 
 /** The article that best tells a story, or null if none has sentences that add to its headline. */
-export function bestTelling(story: Story): Telling | null {
+export function selectBestExcerpt(story: Story): Telling | null {
   const tellings = story.articles
     .map((article) => ({ article, text: excerptOf(article.summary) }))
     .filter((one) => newWordCount(one) >= MIN_NEW_WORDS && !OTHER_SCRIPT.test(one.article.title));

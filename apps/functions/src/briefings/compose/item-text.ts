@@ -4,23 +4,23 @@ import { pick } from "es-toolkit";
 import type { StoredCve } from "../../vulnerabilities/stored-cve";
 import { excerptOf } from "../stories/excerpt";
 import type { NewsItem, Story } from "../stories/story";
-import { bestTelling } from "../stories/telling";
+import { selectBestExcerpt } from "../stories/best-excerpt";
 
 type Credit = Pick<BriefingItem, "articleId" | "isBlog" | "sourceName" | "sourceUrl">;
 export type Wording = Credit & Pick<BriefingItem, "headline" | "text">;
 type Badges = Omit<BriefingItem, keyof Wording | "order" | "takeaway">;
 
 /** Null if no source has whole sentences on the story. */
-export function wordingOf(story: Story): Wording | null {
+export function composeItemText(story: Story): Wording | null {
   const [cve] = story.cves;
   if (story.articles.length === 0 && cve) {
     return {
       ...creditOfRecord(cve),
-      headline: `Attackers exploit ${cve.zeroDay ? "a zero-day" : "a flaw"} in ${productName(cve) ?? cve.id}`,
+      headline: `Attackers exploit ${cve.zeroDay ? "a zero-day" : "a flaw"} in ${formatProductName(cve) ?? cve.id}`,
       text: excerptOf(cve.description) || `${cve.kevName ?? cve.id} is listed as exploited.`,
     };
   }
-  const telling = bestTelling(story);
+  const telling = selectBestExcerpt(story);
   return (
     telling && {
       ...creditOfArticle(telling.article),
@@ -53,7 +53,7 @@ export function badgesOf(story: Story): Badges {
 }
 
 /** "Acme Gateway", without saying the vendor twice. */
-export function productName({ vendor, product }: StoredCve): string | null {
+export function formatProductName({ vendor, product }: StoredCve): string | null {
   const short = product?.replace(/ \([^)]*\)/g, "").trim();
   if (!vendor || !short) return short ?? vendor;
   return splitWords(short)[0] === splitWords(vendor)[0] ? short : `${vendor} ${short}`;

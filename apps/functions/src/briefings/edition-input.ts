@@ -6,7 +6,7 @@ import type { Context } from "../platform/context";
 import { readExploitedBetween } from "../vulnerabilities/exploited-between";
 import { cves, type StoredCve } from "../vulnerabilities/stored-cve";
 import { visibleEditions, type Edition } from "./edition";
-import { mainCveIds, STORY_FIELDS, type NewsItem } from "./stories/story";
+import { getPrimaryCveIds, STORY_FIELDS, type NewsItem } from "./stories/story";
 
 /** How far back an edition remembers what was told. */
 const MEMORY_DAYS = 10;
@@ -54,10 +54,10 @@ export async function readMaterial(ctx: Context, occasion: Occasion): Promise<Ma
     ),
   ]);
   const toldIds = earlier.flatMap(({ items }) => items.flatMap((item) => item.cveId ?? []));
-  const cited = await readByIds(cves(ctx), [...news.flatMap(mainCveIds), ...toldIds]);
+  const cited = await readByIds(cves(ctx), [...news.flatMap(getPrimaryCveIds), ...toldIds]);
   const known = [...cited.values(), ...exploited]
     .filter((cve) => !cve.rejected)
-    .map((cve) => asKnownAt(cve, cutoff))
+    .map((cve) => getCveAsOf(cve, cutoff))
     .filter((cve) => cve.publishedAt <= cutoff || cve.exploitedSince);
   return {
     ...occasion,
@@ -68,7 +68,7 @@ export async function readMaterial(ctx: Context, occasion: Occasion): Promise<Ma
 }
 
 /** A past edition must not tell of a catalog entry that came after it. */
-export function asKnownAt(cve: StoredCve, cutoff: string): StoredCve {
+export function getCveAsOf(cve: StoredCve, cutoff: string): StoredCve {
   const wasOut = (day: string | null): boolean =>
     !day || day < utcDay(cutoff) || cve.updatedAt <= cutoff;
   return {
