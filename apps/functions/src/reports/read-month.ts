@@ -2,8 +2,8 @@ import type { ArticleFilters } from "@dawnwatch/shared/models/article-row";
 import { leastPlanWith } from "@dawnwatch/shared/plans";
 import { addDays, utcDay } from "@dawnwatch/shared/time";
 import type { Query } from "firebase-admin/firestore";
-import { asKnownAt } from "../briefings/material";
-import { mainCveIds, STORY_FIELDS } from "../briefings/stories/story";
+import { getCveAsOf } from "../briefings/edition-input";
+import { getPrimaryCveIds, STORY_FIELDS } from "../briefings/stories/story";
 import { feedQuery } from "../news/feed-query";
 import { newsCollectedSince } from "../news/source-health";
 import { articles, type StoredArticle } from "../news/stored-article";
@@ -58,7 +58,7 @@ export async function readMonth(ctx: Context, month: string): Promise<MonthMater
     newsCompares ? readEarlierNews(ctx, earlier) : null,
     isOver ? readExploitedBetween(ctx, earlier.from, earlier.to) : null,
   ]);
-  const records = await readByIds(cves(ctx), news.flatMap(mainCveIds));
+  const records = await readByIds(cves(ctx), news.flatMap(getPrimaryCveIds));
   const standing = [...records.values()].filter((cve) => !cve.rejected);
   return {
     month,
@@ -66,7 +66,7 @@ export async function readMonth(ctx: Context, month: string): Promise<MonthMater
     collectedSince,
     articles: news,
     exploited,
-    cited: new Map(standing.map((cve) => [cve.id, asKnownAt(cve, end)])),
+    cited: new Map(standing.map((cve) => [cve.id, getCveAsOf(cve, end)])),
     before: { news: newsBefore, exploited: exploitedBefore },
   };
 }

@@ -1,6 +1,6 @@
 import { splitWords } from "@dawnwatch/shared/words";
 import { compact, countBy, groupBy } from "es-toolkit";
-import { productName } from "../../briefings/compose/wording";
+import { formatProductName } from "../../briefings/compose/item-text";
 import { shorten } from "../../content/shorten";
 import type { StoredCve } from "../../vulnerabilities/stored-cve";
 import type { MonthMaterial } from "../read-month";
@@ -55,7 +55,9 @@ function urgencyOf(cve: StoredCve, articleCount: number): number {
 
 /** Catalogs call one product both "Portal" and "Portal Server". */
 function productKey(cve: StoredCve): string {
-  return JSON.stringify(splitWords(productName(cve) ?? cve.id).filter((word) => word !== "server"));
+  return JSON.stringify(
+    splitWords(formatProductName(cve) ?? cve.id).filter((word) => word !== "server"),
+  );
 }
 
 function toFlaw(cve: StoredCve, otherIds: string[]): Flaw {
@@ -73,7 +75,7 @@ function toFlaw(cve: StoredCve, otherIds: string[]): Flaw {
   ]);
   return {
     cveId: id,
-    name: shorten(productName(cve) ?? "Product not stated", LONGEST.productName),
+    name: shorten(formatProductName(cve) ?? "Product not stated", LONGEST.productName),
     cvssScore,
     evidence: evidence.join(" "),
   };

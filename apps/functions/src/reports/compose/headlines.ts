@@ -1,6 +1,6 @@
 import { pick } from "es-toolkit";
 import type { NewsItem } from "../../briefings/stories/story";
-import { bestTelling } from "../../briefings/stories/telling";
+import { selectBestExcerpt } from "../../briefings/stories/best-excerpt";
 import type { Brief, Headline } from "../report-text";
 import type { MonthEvent } from "./month-events";
 
@@ -18,7 +18,7 @@ export function headlineOf(article: NewsItem): Headline {
 /** The events that some source tells in whole sentences, each with its best account. */
 export function withBriefs(events: MonthEvent[]): ToldEvent[] {
   return events.flatMap((event) => {
-    const telling = bestTelling(event.story);
+    const telling = selectBestExcerpt(event.story);
     return telling
       ? { ...event, brief: { ...headlineOf(telling.article), text: telling.text } }
       : [];

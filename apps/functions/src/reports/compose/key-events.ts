@@ -1,6 +1,6 @@
 import { SEVERITY_LABELS } from "@dawnwatch/shared/severity";
 import { compact, sortBy } from "es-toolkit";
-import { bestTelling } from "../../briefings/stories/telling";
+import { selectBestExcerpt } from "../../briefings/stories/best-excerpt";
 import { MOST_ITEMS, MOST_RELATED, type KeyEvent } from "../report-text";
 import { counted } from "../wording";
 import { headlineOf, type ToldEvent } from "./headlines";
@@ -33,7 +33,7 @@ export function chooseKeyEvents(told: ToldEvent[], { distinct }: MonthEvents): C
 export function toKeyEvent(event: ChosenEvent, { news }: MonthEvents): KeyEvent {
   const { story, topic, brief, related } = event;
   const others = [
-    ...related.flatMap((other) => bestTelling(other)?.article ?? []),
+    ...related.flatMap((other) => selectBestExcerpt(other)?.article ?? []),
     ...story.articles.filter(({ id }) => id !== brief.articleId).reverse(),
   ];
   const alike = news.filter(({ topics }) => topics.includes(topic));

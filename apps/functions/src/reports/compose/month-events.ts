@@ -1,8 +1,8 @@
 import { orderBy } from "es-toolkit";
-import { productName } from "../../briefings/compose/wording";
-import { importanceOf } from "../../briefings/stories/importance";
-import { sameEventAmong } from "../../briefings/stories/same-event";
-import { gatherStories, storyOfFlaw, type Story } from "../../briefings/stories/story";
+import { formatProductName } from "../../briefings/compose/item-text";
+import { scoreImportance } from "../../briefings/stories/importance";
+import { createEventMatcher } from "../../briefings/stories/same-event";
+import { gatherStories, createCveStory, type Story } from "../../briefings/stories/story";
 import { classifyArticle } from "../../news/classify/classify-article";
 import { THEMES, type Theme } from "../../news/classify/themes";
 import type { MonthMaterial } from "../read-month";
@@ -30,8 +30,8 @@ export interface MonthEvents {
 }
 
 export function findEvents({ articles, cited, exploited }: MonthMaterial): MonthEvents {
-  const stories = orderBy(gatherStories(articles, cited), [importanceOf], ["desc"]);
-  const sameEvent = sameEventAmong(stories);
+  const stories = orderBy(gatherStories(articles, cited), [scoreImportance], ["desc"]);
+  const sameEvent = createEventMatcher(stories);
   const news = stories.map((story, rank) =>
     eventOf(
       story,
@@ -40,7 +40,7 @@ export function findEvents({ articles, cited, exploited }: MonthMaterial): Month
         : [],
     ),
   );
-  const flaws = exploited.map((cve) => eventOf(storyOfFlaw(cve), []));
+  const flaws = exploited.map((cve) => eventOf(createCveStory(cve), []));
   return {
     news: weightiestFirst(news),
     flaws: weightiestFirst(flaws),
@@ -62,14 +62,14 @@ export function weightiestFirst<Item extends { weight: number }>(items: Item[]):
 
 function eventOf(story: Story, related: Story[]): MonthEvent {
   const themes = themesOf(story);
-  const weight = importanceOf(story) + Math.log2(1 + related.length);
+  const weight = scoreImportance(story) + Math.log2(1 + related.length);
   return { story, related, themes, topics: topicsOf(story, themes), weight };
 }
 
 /** Those that half of a story's articles have. A bare flaw's record is read as an article would be. */
 function themesOf({ articles, cves: [cve] }: Story): Theme[] {
   if (articles.length === 0 && cve) {
-    const title = `${productName(cve) ?? cve.id} vulnerability`;
+    const title = `${formatProductName(cve) ?? cve.id} vulnerability`;
     return classifyArticle({ title, summary: cve.description, sourceName: "", sourceUrl: "" }).tags;
   }
   return THEMES.filter(

@@ -1,6 +1,6 @@
 import { FRAMEWORKS } from "@dawnwatch/shared/vocabulary";
 import { compact, sortBy, sumBy } from "es-toolkit";
-import { wordingOf } from "../../briefings/compose/wording";
+import { composeItemText } from "../../briefings/compose/item-text";
 import { shorten } from "../../content/shorten";
 import { LONGEST, MOST_HEADLINES, MOST_ITEMS, type Advice } from "../report-text";
 import { counted, listInWords } from "../wording";
@@ -63,7 +63,7 @@ function toAdvice({ topic, storyCount, flawCount, chief }: Case): Advice {
 }
 
 function toCitation({ story }: MonthEvent): Advice["events"][number] {
-  const wording = wordingOf(story);
+  const wording = composeItemText(story);
   const [first] = story.articles;
   return {
     title: shorten(wording?.headline ?? first?.title ?? "", LONGEST.title),
