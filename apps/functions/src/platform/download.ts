@@ -42,6 +42,9 @@ export class DownloadError extends Error {
   }
 }
 
+/** The response body exceeded `maxBytes`. */
+export class ResponseTooLargeError extends DownloadError {}
+
 /** A bounded, conditional GET. Null means unchanged since `validators`. */
 export async function download(url: string, options: DownloadOptions): Promise<Download | null> {
   // ky's own timeout stops at the headers.
@@ -86,7 +89,7 @@ async function* readBounded(
     for await (const chunk of response.body ?? []) {
       bytes += chunk.length;
       if (bytes > options.maxBytes)
-        throw new DownloadError(`The reply is larger than ${options.maxBytes / 1e6} MB`);
+        throw new ResponseTooLargeError(`The reply is larger than ${options.maxBytes / 1e6} MB`);
       yield chunk;
     }
   } catch (error) {
