@@ -5,7 +5,7 @@ import { SEVERITY_LABELS } from "@dawnwatch/shared/severity";
 import { CATEGORY_LABELS } from "@dawnwatch/shared/vocabulary";
 import { compact } from "es-toolkit";
 import type { ReadableEdition } from "../briefings/edition-for-plan";
-import { counted, dayInWords } from "../reports/wording";
+import { formatCount, formatDay } from "../reports/format";
 import type { Ink } from "./layout";
 
 export interface Link {
@@ -44,10 +44,10 @@ export function composeIssue(
     (articleId && appPaths.article(articleId)) || (cveId && appPaths.cve(cveId)) || editionPath;
   return {
     title,
-    dateline: `${dayInWords(date)} · ${lockedCount > 0 ? "Free edition" : `${readMinutes} min read`}`,
+    dateline: `${formatDay(date)} · ${lockedCount > 0 ? "Free edition" : `${readMinutes} min read`}`,
     items: edition.items.map((item) => issueItem(item, appUrl + pathOf(item))),
     locked:
-      lockedCount > 0 ? `${counted(lockedCount, "more item")} in today’s full briefing` : null,
+      lockedCount > 0 ? `${formatCount(lockedCount, "more item")} in today’s full briefing` : null,
     action:
       lockedCount > 0
         ? { text: "Read it all with Premium", url: appUrl + appPaths.paywall }
@@ -74,7 +74,8 @@ function issueItem(item: BriefingItem, url: string): IssueItem {
     ]),
     headline: { text: item.headline, url },
     credit: {
-      text: sourceCount > 1 ? `${sourceName} and ${counted(sourceCount - 1, "other")}` : sourceName,
+      text:
+        sourceCount > 1 ? `${sourceName} and ${formatCount(sourceCount - 1, "other")}` : sourceName,
       url: /^https?:\/\//i.test(sourceUrl) ? sourceUrl : url,
     },
   };

@@ -8,7 +8,7 @@ import { findPassage } from "../alerts/passages";
 import { nameOf } from "../alerts/phrases";
 import { shorten } from "../content/shorten";
 import type { PushMessage } from "../platform/services";
-import { counted } from "../reports/wording";
+import { formatCount } from "../reports/format";
 import type { News } from "./untold-news";
 
 export type PushText = Pick<PushMessage, "title" | "body" | "url">;
@@ -29,7 +29,7 @@ export function newsText(news: News[], follows: StoredAlert[], isDigest: boolean
     exploited.length > 0 &&
       `Now exploited: ${exploited.length > 1 ? `${exploited.length} CVEs` : exploited[0]?.itemId}`,
     matched.length > 0 &&
-      `${counted(itemsOf(matched).length, "new match", "new matches")} for ${namesOf(alerts)}`,
+      `${formatCount(itemsOf(matched).length, "new match", "new matches")} for ${namesOf(alerts)}`,
   ]).join(", and ");
   const [onlyAlert] = alerts.length === 1 ? alerts : [];
   const alertList = onlyAlert ? appPaths.alertMatches(onlyAlert.id) : appPaths.alerts;
@@ -44,7 +44,7 @@ export function newsText(news: News[], follows: StoredAlert[], isDigest: boolean
 export function summaryText(items: Item[], follows: StoredAlert[]): PushText {
   const followedFirst = partition(items, (item) => follows.some(touches(item))).flat();
   return {
-    title: `Daily summary: ${counted(items.length, "new critical CVE")}`,
+    title: `Daily summary: ${formatCount(items.length, "new critical CVE")}`,
     body: compact([listOf(followedFirst), followsTouching(items, follows)]).join("\n"),
     url: pathOf(items, appPaths.vulnerabilities),
   };

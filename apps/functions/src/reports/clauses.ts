@@ -13,22 +13,24 @@ export type ListedClauses = { [Name in Framework]: (keyof (typeof subjects)[Name
 const SUBJECTS: Record<Framework, Record<string, string>> = subjects;
 
 /** Always with its framework: Art. 29 is one thing in NIS 2 and another in DORA. */
-export function clauseName({ framework, clause }: ClauseRef): string {
+export function formatClause({ framework, clause }: ClauseRef): string {
   return `${FRAMEWORK_LABELS[framework]} ${clause}`;
 }
 
 /** What a clause is about, in our own words and not its official title. */
-export function clauseSubject({ framework, clause }: ClauseRef): string {
+export function getClauseSubject({ framework, clause }: ClauseRef): string {
   return SUBJECTS[framework][clause] ?? "";
 }
 
 /** The list's spelling of a clause: "Article 21 (2) (e)" and "21(2)(e)" are "Art. 21(2)(e)". */
 export function findClause({ framework, clause }: ClauseRef): string | undefined {
-  return Object.keys(SUBJECTS[framework]).find((listed) => essence(listed) === essence(clause));
+  return Object.keys(SUBJECTS[framework]).find(
+    (listed) => normalizeClause(listed) === normalizeClause(clause),
+  );
 }
 
 /** ISO's "A." stays, since its clause 8.2 is not its control A.8.2. */
-function essence(clause: string): string {
+function normalizeClause(clause: string): string {
   return foldText(clause)
     .replace(/\s/g, "")
     .replace(/^art(icle)?\.?/, "")

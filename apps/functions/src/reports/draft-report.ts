@@ -2,7 +2,7 @@ import type { Context } from "../platform/context";
 import { guardedWrite } from "../platform/guarded-write";
 import { readSettings } from "../platform/settings";
 import { composeReport } from "./compose/compose-report";
-import { readMonth } from "./read-month";
+import { readReportInput } from "./report-input";
 import { storedReports, type StoredReport } from "./stored-report";
 
 /**
@@ -15,7 +15,7 @@ export async function draftReport(ctx: Context, month: string): Promise<StoredRe
     storedReports(ctx).doc(month),
     async (current): Promise<StoredReport | undefined> => {
       if (current) return undefined;
-      const content = composeReport(await readMonth(ctx, month));
+      const content = composeReport(await readReportInput(ctx, month));
       return { ...content, status: autoPublishReports ? "published" : "draft", rewritten: false };
     },
   );

@@ -3,18 +3,18 @@ import type { Context } from "../platform/context";
 import { guardedWrite } from "../platform/guarded-write";
 import { refusal } from "../platform/refusals";
 import { composeReport } from "./compose/compose-report";
-import { readMonth } from "./read-month";
+import { readReportInput } from "./report-input";
 import { storedReports, type StoredReport } from "./stored-report";
 
-const FIXED = ["month", "figures", "status"] as const;
+const READ_ONLY_FIELDS = ["month", "figures", "status"] as const;
 
-function existing(report: StoredReport | undefined, month: string): StoredReport {
+function requireReport(report: StoredReport | undefined, month: string): StoredReport {
   if (!report) throw refusal("not-found", `There is no report for ${month}. Draft it first.`);
   return report;
 }
 
 export async function readReport(ctx: Context, month: string): Promise<StoredReport> {
-  return existing((await storedReports(ctx).doc(month).get()).data(), month);
+  return requireReport((await storedReports(ctx).doc(month).get()).data(), month);
 }
 
 /** Drafts a month anew, for the operator to read before publishing it. */
@@ -30,7 +30,11 @@ export function redraftReport(
       const message = `The report for ${month} was rewritten. Set discardRewrite to lose that text.`;
       throw refusal("already-exists", message);
     }
-    return { ...composeReport(await readMonth(ctx, month)), status: "draft", rewritten: false };
+    return {
+      ...composeReport(await readReportInput(ctx, month)),
+      status: "draft",
+      rewritten: false,
+    };
   });
 }
 
@@ -41,8 +45,10 @@ export function rewriteReport(
   given: Partial<StoredReport>,
 ): Promise<StoredReport> {
   return guardedWrite(storedReports(ctx).doc(month), (current) => {
-    const report = existing(current, month);
-    const field = FIXED.find((name) => name in given && !isEqual(given[name], report[name]));
+    const report = requireReport(current, month);
+    const field = READ_ONLY_FIELDS.find(
+      (name) => name in given && !isEqual(given[name], report[name]),
+    );
     if (field)
       throw refusal("invalid-argument", `${field}: A rewrite cannot change this`, { field });
     return { ...report, ...given, rewritten: true };
@@ -55,7 +61,7 @@ export function setReportStatus(
   status: StoredReport["status"],
 ): Promise<StoredReport> {
   return guardedWrite(storedReports(ctx).doc(month), (current) => ({
-    ...existing(current, month),
+    ...requireReport(current, month),
     status,
   }));
 }

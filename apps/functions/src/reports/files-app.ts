@@ -7,7 +7,7 @@ import { admitCaller, verifyBearer } from "../platform/callers";
 import type { Context } from "../platform/context";
 import { failureResponse } from "../platform/failures";
 import { refusal } from "../platform/refusals";
-import { FILE_FORMATS } from "./file-addresses";
+import { FILE_FORMATS } from "./file-urls";
 import { readPublishedReport } from "./stored-report";
 
 const FileName = z.tuple([Month, z.enum(FILE_FORMATS)]);

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { daysOf, monthBefore } from "./months";
+import { getMonthPeriod, getPreviousMonth } from "./months";
 
 test.each([
   ["2027-01", "2027-01-31", "2026-12"],
@@ -8,6 +8,6 @@ test.each([
   ["2027-04", "2027-04-30", "2027-03"],
   ["2027-12", "2027-12-31", "2027-11"],
 ])("%s ends on %s and follows %s", (month, to, before) => {
-  expect(daysOf(month)).toEqual({ from: `${month}-01`, to });
-  expect(monthBefore(month)).toBe(before);
+  expect(getMonthPeriod(month)).toEqual({ from: `${month}-01`, to });
+  expect(getPreviousMonth(month)).toBe(before);
 });

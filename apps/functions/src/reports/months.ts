@@ -6,15 +6,15 @@ export interface Period {
   to: string;
 }
 
-export function monthOf(moment: Date | string): string {
+export function getMonth(moment: Date | string): string {
   return utcDay(moment).slice(0, 7);
 }
 
-export function monthBefore(month: string): string {
-  return monthOf(addDays(`${month}-01`, -1));
+export function getPreviousMonth(month: string): string {
+  return getMonth(addDays(`${month}-01`, -1));
 }
 
-export function daysOf(month: string): Period {
+export function getMonthPeriod(month: string): Period {
   const from = `${month}-01`;
-  return { from, to: addDays(`${monthOf(addDays(from, 31))}-01`, -1) };
+  return { from, to: addDays(`${getMonth(addDays(from, 31))}-01`, -1) };
 }

@@ -3,10 +3,10 @@ import { pick, uniq } from "es-toolkit";
 import type { CallHandler } from "../platform/calls";
 import type { Context } from "../platform/context";
 import { readPage } from "../platform/paging";
-import { clauseName, clauseSubject } from "./clauses";
-import { fileUrl } from "./file-addresses";
-import { headlineNumbers } from "./report-figures";
-import type { Advice } from "./report-text";
+import { formatClause, getClauseSubject } from "./clauses";
+import { getFileUrl } from "./file-urls";
+import { getHeadlineNumbers } from "./report-figures";
+import type { StoredRecommendation } from "./report-text";
 import { readPublishedReport, storedReports, type StoredReport } from "./stored-report";
 
 /** A year to a page, since each row is a whole report. */
@@ -25,22 +25,22 @@ function toReport(ctx: Context, report: StoredReport): Report {
   return {
     id: report.month,
     ...pick(report, ["month", "title", "highlights"]),
-    numbers: headlineNumbers(report.figures),
+    numbers: getHeadlineNumbers(report.figures),
     keyEvents: report.keyEvents.map((event) =>
       pick(event, ["title", "text", "articleId", "sourceName", "sourceUrl", "publishedAt"]),
     ),
     flawsToFix: report.flawsToFix.map((flaw) => pick(flaw, ["cveId", "name", "evidence"])),
     recommendations: report.recommendations.map(toRecommendation),
-    pdfUrl: fileUrl(ctx, report.month, "pdf"),
-    pptxUrl: fileUrl(ctx, report.month, "pptx"),
+    pdfUrl: getFileUrl(ctx, report.month, "pdf"),
+    pptxUrl: getFileUrl(ctx, report.month, "pptx"),
   };
 }
 
-function toRecommendation({ clauses, ...advice }: Advice): Recommendation {
+function toRecommendation({ clauses, ...advice }: StoredRecommendation): Recommendation {
   return {
     ...pick(advice, ["text", "rationale", "owner", "timeFrame", "events"]),
-    clauses: clauses.map((ref) => ({ ...ref, subject: clauseSubject(ref) })),
+    clauses: clauses.map((ref) => ({ ...ref, subject: getClauseSubject(ref) })),
     frameworks: uniq(clauses.map(({ framework }) => framework)),
-    clause: clauses.map(clauseName).join("; "),
+    clause: clauses.map(formatClause).join("; "),
   };
 }

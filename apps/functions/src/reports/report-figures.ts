@@ -1,7 +1,7 @@
 import { Day } from "@dawnwatch/shared/models/common";
 import type { Report } from "@dawnwatch/shared/models/report";
 import { z } from "zod";
-import { dayInWords } from "./wording";
+import { formatDay } from "./format";
 
 /** `previous` is null unless both months were collected whole. */
 const Trend = z.object({ count: z.int(), previous: z.int().nullable() });
@@ -36,14 +36,14 @@ export const ReportFigures = z.object({
 export type ReportFigures = z.infer<typeof ReportFigures>;
 
 /** Tells a month that was not collected from a quiet one. */
-export function coverageCaveat({ period, collectedSince }: ReportFigures): string | null {
+export function getCoverageCaveat({ period, collectedSince }: ReportFigures): string | null {
   if (!collectedSince || collectedSince > period.to)
     return "News was not being collected in this period, so the incident counts are incomplete.";
   if (collectedSince <= period.from) return null;
-  return `News was collected only from ${dayInWords(collectedSince)}, so the incident counts are incomplete.`;
+  return `News was collected only from ${formatDay(collectedSince)}, so the incident counts are incomplete.`;
 }
 
-export function headlineNumbers(figures: ReportFigures): Report["numbers"] {
+export function getHeadlineNumbers(figures: ReportFigures): Report["numbers"] {
   return [
     { label: "Ransomware incidents", ...figures.ransomware },
     { label: "Data breaches", ...figures.breaches },

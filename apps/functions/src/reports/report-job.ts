@@ -2,14 +2,15 @@ import { newsCollectedSince, newsFreshness } from "../news/source-health";
 import type { Context } from "../platform/context";
 import { jobRecords, type JobWork } from "../platform/jobs";
 import { draftReport } from "./draft-report";
-import { daysOf, monthBefore, monthOf } from "./months";
+import { getMonthPeriod, getPreviousMonth, getMonth } from "./months";
 import { storedReports } from "./stored-report";
 
 export const draftLastMonth: JobWork = async (ctx) => {
-  const thisMonth = monthOf(ctx.contentNow());
-  const month = monthBefore(thisMonth);
+  const thisMonth = getMonth(ctx.contentNow());
+  const month = getPreviousMonth(thisMonth);
   if ((await storedReports(ctx).doc(month).get()).exists) return { drafted: 0, waiting: 0 };
-  if (!(await isCollectedUpTo(ctx, daysOf(thisMonth).from))) return { drafted: 0, waiting: 1 };
+  if (!(await isCollectedUpTo(ctx, getMonthPeriod(thisMonth).from)))
+    return { drafted: 0, waiting: 1 };
   return { drafted: (await draftReport(ctx, month)) ? 1 : 0, waiting: 0 };
 };
 

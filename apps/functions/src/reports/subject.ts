@@ -1,5 +1,5 @@
 import { job, type Subject } from "../platform/subject";
-import { FILES_ENDPOINT } from "./file-addresses";
+import { FILES_ENDPOINT } from "./file-urls";
 
 export const reports = {
   calls: {

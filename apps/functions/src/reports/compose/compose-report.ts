@@ -1,17 +1,17 @@
 import { wholeSentences } from "../../news/sentences";
-import type { MonthMaterial } from "../read-month";
-import { MOST_HEADLINES, type Brief } from "../report-text";
+import type { ReportInput } from "../report-input";
+import { MAX_HEADLINES, type Brief } from "../report-text";
 import type { ReportContent } from "../stored-report";
-import { monthInWords } from "../wording";
+import { formatMonth } from "../format";
 import { countFigures } from "./count-figures";
 import { chooseFlaws } from "./flaws-to-fix";
-import { withBriefs, type ToldEvent } from "./headlines";
+import { withBriefs, type ToldEvent } from "./briefs";
 import { writeHighlights } from "./highlights";
 import { chooseKeyEvents, toKeyEvent } from "./key-events";
 import { findEvents } from "./month-events";
-import { recommend } from "./recommend";
+import { recommend } from "./recommendations";
 
-export function composeReport(material: MonthMaterial): ReportContent {
+export function composeReport(material: ReportInput): ReportContent {
   const events = findEvents(material);
   const told = withBriefs(events.news);
   const chosen = chooseKeyEvents(told, events);
@@ -22,7 +22,7 @@ export function composeReport(material: MonthMaterial): ReportContent {
   // No event is listed twice.
   const listed: ToldEvent[] = [...chosen];
   const list = (fits: (event: ToldEvent) => boolean): Brief[] => {
-    const fresh = events.distinct(told.filter(fits), MOST_HEADLINES, listed);
+    const fresh = events.distinct(told.filter(fits), MAX_HEADLINES, listed);
     listed.push(...fresh);
     return fresh.map(({ brief }) => ({
       ...brief,
@@ -32,7 +32,7 @@ export function composeReport(material: MonthMaterial): ReportContent {
 
   return {
     month: material.month,
-    title: monthInWords(material.month),
+    title: formatMonth(material.month),
     figures,
     highlights: writeHighlights(figures, keyEvents, flawsToFix),
     keyEvents,

@@ -2,19 +2,19 @@ import { SECTOR_LABELS, UNKNOWN_SECTOR } from "@dawnwatch/shared/vocabulary";
 import { orderBy, partition, sumBy, uniq } from "es-toolkit";
 import { countBySector } from "../../indicators/count-indicators";
 import type { StoredCve } from "../../vulnerabilities/stored-cve";
-import type { MonthMaterial } from "../read-month";
+import type { ReportInput } from "../report-input";
 import type { ReportFigures, Tally } from "../report-figures";
-import { sortIncidents, type Incident } from "./incidents";
+import { groupIncidents, type Incident } from "./incidents";
 import type { MonthEvents } from "./month-events";
 
 const MOST = { topics: 6, sectors: 8, groups: 4 };
 
 /** Counts leads, as the Feed and the indicators do, so five outlets on one attack count once. */
-export function countFigures(material: MonthMaterial, { news }: MonthEvents): ReportFigures {
+export function countFigures(material: ReportInput, { news }: MonthEvents): ReportFigures {
   const { period, collectedSince, articles, exploited, before } = material;
   const leads = articles.filter(({ lead }) => lead);
-  const { ransomware, breaches } = sortIncidents(leads.filter(({ incident }) => incident));
-  const earlier = before.news && sortIncidents(before.news.incidents);
+  const { ransomware, breaches } = groupIncidents(leads.filter(({ incident }) => incident));
+  const earlier = before.news && groupIncidents(before.news.incidents);
   const zeroDays = (flaws: StoredCve[]): number => flaws.filter(({ zeroDay }) => zeroDay).length;
   return {
     period,

@@ -3,9 +3,9 @@ import { compact, countBy, groupBy } from "es-toolkit";
 import { formatProductName } from "../../briefings/compose/item-text";
 import { shorten } from "../../content/shorten";
 import type { StoredCve } from "../../vulnerabilities/stored-cve";
-import type { MonthMaterial } from "../read-month";
-import { LONGEST, MOST_ITEMS, type Flaw } from "../report-text";
-import { counted, dayInWords, listInWords } from "../wording";
+import type { ReportInput } from "../report-input";
+import { MAX_LENGTH, MAX_SECTION_ITEMS, type Flaw } from "../report-text";
+import { formatCount, formatDay, formatList } from "../format";
 import { weightiestFirst } from "./month-events";
 
 /** Press coverage stands in for how widely a product is used, which no catalog says. */
@@ -20,7 +20,7 @@ const SCORE_IF_UNSCORED = 7;
 const MOST_IDS_NAMED = 3;
 
 /** One row a product, under its most pressing flaw. */
-export function chooseFlaws({ exploited, articles }: MonthMaterial): Flaw[] {
+export function chooseFlaws({ exploited, articles }: ReportInput): Flaw[] {
   const mentions = countBy(
     articles.flatMap(({ cveIds }) => cveIds),
     (id) => id,
@@ -39,7 +39,7 @@ export function chooseFlaws({ exploited, articles }: MonthMaterial): Flaw[] {
       : [],
   );
   return weightiestFirst(products)
-    .slice(0, MOST_ITEMS)
+    .slice(0, MAX_SECTION_ITEMS)
     .map(({ flaw }) => flaw);
 }
 
@@ -65,17 +65,17 @@ function toFlaw(cve: StoredCve, otherIds: string[]): Flaw {
   const agency = kevDateAdded === exploitedSince ? "US agency CISA" : "EU agency ENISA";
   const others =
     otherIds.length > MOST_IDS_NAMED
-      ? counted(otherIds.length, "other flaw")
-      : listInWords(otherIds);
+      ? formatCount(otherIds.length, "other flaw")
+      : formatList(otherIds);
   const evidence = compact([
-    exploitedSince && `The ${agency} listed it as exploited on ${dayInWords(exploitedSince)}.`,
+    exploitedSince && `The ${agency} listed it as exploited on ${formatDay(exploitedSince)}.`,
     cve.zeroDay && "It was a zero-day.",
     cve.kevRansomware && "Ransomware gangs use it.",
     others && `Also under attack: ${others}.`,
   ]);
   return {
     cveId: id,
-    name: shorten(formatProductName(cve) ?? "Product not stated", LONGEST.productName),
+    name: shorten(formatProductName(cve) ?? "Product not stated", MAX_LENGTH.productName),
     cvssScore,
     evidence: evidence.join(" "),
   };

@@ -1,8 +1,8 @@
 import { compact } from "es-toolkit";
 import { endsSentence } from "../../news/sentences";
-import { coverageCaveat, type ReportFigures, type Tally, type Trend } from "../report-figures";
-import { MOST_ITEMS, type Flaw, type KeyEvent } from "../report-text";
-import { changeInWords, counted, listInWords } from "../wording";
+import { getCoverageCaveat, type ReportFigures, type Tally, type Trend } from "../report-figures";
+import { MAX_SECTION_ITEMS, type Flaw, type KeyEvent } from "../report-text";
+import { formatChange, formatCount, formatList } from "../format";
 
 const PRODUCTS_NAMED = 2;
 
@@ -17,7 +17,7 @@ export function writeHighlights(
   const counts = [
     [
       `${were(exploited, "software flaw")} newly confirmed as under attack${change(exploited)}.`,
-      products.length > 0 && `Fix ${listInWords(products)} first.`,
+      products.length > 0 && `Fix ${formatList(products)} first.`,
     ],
     [
       `${were(ransomware, "ransomware incident")} reported or claimed${change(ransomware)}.`,
@@ -28,9 +28,9 @@ export function writeHighlights(
       mostHit(figures.breachesBySector),
     ],
   ].map((sentences) => compact(sentences).join(" "));
-  const rest = compact([...counts, coverageCaveat(figures)]);
+  const rest = compact([...counts, getCoverageCaveat(figures)]);
   const events = keyEvents
-    .slice(0, MOST_ITEMS - rest.length)
+    .slice(0, MAX_SECTION_ITEMS - rest.length)
     .map(
       ({ title }, index) =>
         `${index === 0 ? "Leading event" : "Also of note"}: ${title}${endsSentence(title) ? "" : "."}`,
@@ -39,11 +39,11 @@ export function writeHighlights(
 }
 
 function were({ count }: Trend, one: string, many?: string): string {
-  return `${counted(count, one, many).replace(/^0/, "No")} ${count === 1 ? "was" : "were"}`;
+  return `${formatCount(count, one, many).replace(/^0/, "No")} ${count === 1 ? "was" : "were"}`;
 }
 
 function change({ count, previous }: Trend): string {
-  return previous === null ? "" : `, ${changeInWords(count, previous)} the month before`;
+  return previous === null ? "" : `, ${formatChange(count, previous)} the month before`;
 }
 
 /** Only a clear lead is worth a sentence. */

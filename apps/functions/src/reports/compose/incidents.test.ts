@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
-import { sortIncidents } from "./incidents";
+import { groupIncidents } from "./incidents";
 
 test("a victim counts once, and as ransomware if any story says so", () => {
-  const { ransomware, breaches } = sortIncidents([
+  const { ransomware, breaches } = groupIncidents([
     { id: "outage", category: "breach", companies: ["Halden"] },
     { id: "claim", category: "ransomware", companies: ["Halden"] },
     { id: "leak", category: "ransomware", companies: ["Halden", "Ostra"] },

@@ -8,7 +8,7 @@ export type Incident = Pick<StoredArticle, (typeof INCIDENT_FIELDS)[number]>;
  * Each victim once. Over a month one attack makes several stories (the outage, the gang's claim,
  * the notice to customers), and a breach that turns out to be extortion counts as ransomware.
  */
-export function sortIncidents(leads: Incident[]): Record<"ransomware" | "breaches", Incident[]> {
+export function groupIncidents(leads: Incident[]): Record<"ransomware" | "breaches", Incident[]> {
   const isRansomware = ({ category }: Incident): boolean => category === "ransomware";
   const isBreach = ({ category }: Incident): boolean => category === "breach";
   const distinct = uniqBy(

@@ -1,9 +1,9 @@
 import { SEVERITY_LABELS } from "@dawnwatch/shared/severity";
 import { compact, sortBy } from "es-toolkit";
 import { selectBestExcerpt } from "../../briefings/stories/best-excerpt";
-import { MOST_ITEMS, MOST_RELATED, type KeyEvent } from "../report-text";
-import { counted } from "../wording";
-import { headlineOf, type ToldEvent } from "./headlines";
+import { MAX_SECTION_ITEMS, MAX_RELATED_ARTICLES, type KeyEvent } from "../report-text";
+import { formatCount } from "../format";
+import { headlineOf, type ToldEvent } from "./briefs";
 import type { MonthEvents } from "./month-events";
 import { PLAYBOOK } from "./playbook";
 import type { Topic } from "./topics";
@@ -22,7 +22,7 @@ export function chooseKeyEvents(told: ToldEvent[], { distinct }: MonthEvents): C
   const isAboutFlaw = ({ story }: ChosenEvent): boolean => story.category === "vulnerability";
   const chosen: ChosenEvent[] = [];
   for (const event of candidates) {
-    if (chosen.length === MOST_ITEMS) break;
+    if (chosen.length === MAX_SECTION_ITEMS) break;
     if (chosen.some(({ topic }) => topic === event.topic)) continue;
     if (isAboutFlaw(event) && chosen.filter(isAboutFlaw).length === MOST_ABOUT_FLAWS) continue;
     chosen.push(...distinct([event], 1, chosen));
@@ -39,14 +39,14 @@ export function toKeyEvent(event: ChosenEvent, { news }: MonthEvents): KeyEvent 
   const alike = news.filter(({ topics }) => topics.includes(topic));
   return {
     ...brief,
-    related: sortBy(others.slice(0, MOST_RELATED), ["publishedAt"]).map(headlineOf),
+    related: sortBy(others.slice(0, MAX_RELATED_ARTICLES), ["publishedAt"]).map(headlineOf),
     effect: PLAYBOOK[topic].effect,
     question: PLAYBOOK[topic].question,
     facts: compact([
       { label: "Kind of threat", value: topic },
-      { label: "Of this kind", value: counted(alike.length, "story", "stories") },
+      { label: "Of this kind", value: formatCount(alike.length, "story", "stories") },
       story.severity && { label: "Severity", value: SEVERITY_LABELS[story.severity] },
-      { label: "Reported by", value: counted(story.sourceCount, "source") },
+      { label: "Reported by", value: formatCount(story.sourceCount, "source") },
     ]),
   };
 }

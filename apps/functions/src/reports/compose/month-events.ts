@@ -5,7 +5,7 @@ import { createEventMatcher } from "../../briefings/stories/same-event";
 import { gatherStories, createCveStory, type Story } from "../../briefings/stories/story";
 import { classifyArticle } from "../../news/classify/classify-article";
 import { THEMES, type Theme } from "../../news/classify/themes";
-import type { MonthMaterial } from "../read-month";
+import type { ReportInput } from "../report-input";
 import { topicsOf, type Topic } from "./topics";
 
 /** Only so many stories are searched for follow-ups, which keeps the work linear. */
@@ -29,7 +29,7 @@ export interface MonthEvents {
   distinct<Event extends MonthEvent>(events: Event[], count: number, told?: MonthEvent[]): Event[];
 }
 
-export function findEvents({ articles, cited, exploited }: MonthMaterial): MonthEvents {
+export function findEvents({ articles, cited, exploited }: ReportInput): MonthEvents {
   const stories = orderBy(gatherStories(articles, cited), [scoreImportance], ["desc"]);
   const sameEvent = createEventMatcher(stories);
   const news = stories.map((story, rank) =>

@@ -1,11 +1,18 @@
 import { FRAMEWORK_LABELS, FRAMEWORKS } from "@dawnwatch/shared/vocabulary";
 import { chunk, compact } from "es-toolkit";
-import { clauseName, clauseSubject, type ClauseRef } from "../clauses";
-import type { Advice } from "../report-text";
+import { formatClause, getClauseSubject, type ClauseRef } from "../clauses";
+import type { StoredRecommendation } from "../report-text";
 import type { ReportContent } from "../stored-report";
-import { counted } from "../wording";
+import { formatCount } from "../format";
 import type { Paragraph, Slide } from "./elements";
-import { card, paragraph, slide, splitAcross, splitDown, table } from "./parts";
+import {
+  createCard,
+  createParagraph,
+  createSlide,
+  splitAtWidth,
+  splitAtHeight,
+  createTable,
+} from "./create-elements";
 import { BODY, COLORS } from "./theme";
 
 const ACTIONS_PER_SLIDE = 3;
@@ -15,42 +22,42 @@ const BOARD_DUTIES: ClauseRef[] = [
   { framework: "DORA", clause: "Art. 5(2)" },
 ];
 
-const STANDING_QUESTIONS = [
+const DEFAULT_QUESTIONS = [
   "Which of the security actions that we agreed earlier are still open?",
   "When did we last rehearse a serious cyber incident, and what did we change afterwards?",
 ];
 
-function clauseTags(refs: ClauseRef[]): Paragraph[] {
+function createClauseTags(refs: ClauseRef[]): Paragraph[] {
   return FRAMEWORKS.flatMap((name) => {
     const clauses = refs.filter(({ framework }) => framework === name).map(({ clause }) => clause);
     if (clauses.length === 0) return [];
     return [
-      { ...paragraph("label", FRAMEWORK_LABELS[name]), color: COLORS.accent, gap: 4 },
-      { ...paragraph("note", clauses.join(", ")), color: COLORS.text, gap: 0 },
+      { ...createParagraph("label", FRAMEWORK_LABELS[name]), color: COLORS.accent, gap: 4 },
+      { ...createParagraph("note", clauses.join(", ")), color: COLORS.text, gap: 0 },
     ];
   });
 }
 
-function actionRow(advice: Advice, index: number): Paragraph[][] {
+function createActionRow(advice: StoredRecommendation, index: number): Paragraph[][] {
   return [
-    [paragraph("numeral", `${index + 1}`)],
+    [createParagraph("numeral", `${index + 1}`)],
     [
-      paragraph("strong", advice.text),
-      paragraph("small", advice.rationale),
-      ...advice.events.map(({ title }) => paragraph("note", `– ${title}`)),
+      createParagraph("strong", advice.text),
+      createParagraph("small", advice.rationale),
+      ...advice.events.map(({ title }) => createParagraph("note", `– ${title}`)),
     ],
-    [paragraph("strong", advice.timeFrame), paragraph("small", advice.owner)],
-    clauseTags(advice.clauses),
+    [createParagraph("strong", advice.timeFrame), createParagraph("small", advice.owner)],
+    createClauseTags(advice.clauses),
   ];
 }
 
-export function recommendationSlides({ recommendations }: ReportContent): Slide[] {
-  return chunk(recommendations.map(actionRow), ACTIONS_PER_SLIDE).map((rows, index, all) =>
-    slide(
+export function buildRecommendationSlides({ recommendations }: ReportContent): Slide[] {
+  return chunk(recommendations.map(createActionRow), ACTIONS_PER_SLIDE).map((rows, index, all) =>
+    createSlide(
       `Recommendations${all.length > 1 ? `, part ${index + 1} of ${all.length}` : ""}`,
-      `This month’s events call for ${counted(recommendations.length, "action")}`,
+      `This month’s events call for ${formatCount(recommendations.length, "action")}`,
       [
-        table(
+        createTable(
           BODY,
           [
             ["No.", 1.1],
@@ -66,15 +73,15 @@ export function recommendationSlides({ recommendations }: ReportContent): Slide[
 }
 
 /** We see public events only, so how they bear on the reader's organisation is left blank. */
-export function exposureSlide({ flawsToFix }: ReportContent): Slide {
+export function buildExposureSlide({ flawsToFix }: ReportContent): Slide {
   const subjects = [
     ...flawsToFix.map(({ name }) => name),
     "Suppliers named in this report",
     "Our own incidents this month",
   ];
-  const blank = [paragraph("body", "")];
-  return slide("To be completed by the security team", "Our exposure", [
-    table(
+  const blank = [createParagraph("body", "")];
+  return createSlide("To be completed by the security team", "Our exposure", [
+    createTable(
       BODY,
       [
         ["Subject", 8],
@@ -83,45 +90,48 @@ export function exposureSlide({ flawsToFix }: ReportContent): Slide {
         ["Owner", 2.5],
         ["Due", 1.5],
       ],
-      subjects.map((subject) => [[paragraph("strong", subject)], blank, blank, blank, blank]),
+      subjects.map((subject) => [[createParagraph("strong", subject)], blank, blank, blank, blank]),
     ),
   ]);
 }
 
-export function boardSlide({ recommendations }: ReportContent): Slide {
+export function buildBoardSlide({ recommendations }: ReportContent): Slide {
   const asked = compact(recommendations.map(({ question }) => question));
   const decisions =
     recommendations.length > 0
       ? [
-          `Approve the ${counted(recommendations.length, "recommended action")}, with owners and time frames.`,
+          `Approve the ${formatCount(recommendations.length, "recommended action")}, with owners and time frames.`,
           "Ask for a report on progress at the next meeting.",
           "Record any risk that is accepted instead.",
         ]
       : ["Take note of this report. It asks for no new decision."];
-  const [left, right] = splitAcross(BODY, 520);
-  const [upper, lower] = splitDown(right, 174);
-  return slide("For the board", "Questions to ask and decisions to take", [
-    table(
+  const [left, right] = splitAtWidth(BODY, 520);
+  const [upper, lower] = splitAtHeight(right, 174);
+  return createSlide("For the board", "Questions to ask and decisions to take", [
+    createTable(
       left,
       [
         ["No.", 1],
         ["Question for management", 12],
       ],
-      (asked.length > 0 ? asked : STANDING_QUESTIONS).map((question, index) => [
-        [paragraph("numeral", `${index + 1}`)],
-        [paragraph("lead", question)],
+      (asked.length > 0 ? asked : DEFAULT_QUESTIONS).map((question, index) => [
+        [createParagraph("numeral", `${index + 1}`)],
+        [createParagraph("lead", question)],
       ]),
     ),
-    ...card(
+    ...createCard(
       upper,
-      [paragraph("heading", "Decisions"), ...decisions.map((text) => paragraph("body", text))],
+      [
+        createParagraph("heading", "Decisions"),
+        ...decisions.map((text) => createParagraph("body", text)),
+      ],
       COLORS.tint,
     ),
-    ...card(lower, [
-      paragraph("heading", "The board’s duty, where these laws apply"),
+    ...createCard(lower, [
+      createParagraph("heading", "The board’s duty, where these laws apply"),
       ...BOARD_DUTIES.flatMap((ref) => [
-        { ...paragraph("strong", clauseName(ref)), gap: 10 },
-        paragraph("small", `${clauseSubject(ref)}.`),
+        { ...createParagraph("strong", formatClause(ref)), gap: 10 },
+        createParagraph("small", `${getClauseSubject(ref)}.`),
       ]),
     ]),
   ]);

@@ -1,13 +1,21 @@
 import { FRAMEWORK_LABELS, FRAMEWORKS, type Framework } from "@dawnwatch/shared/vocabulary";
 import { chunk, groupBy } from "es-toolkit";
-import { clauseSubject } from "../clauses";
+import { getClauseSubject } from "../clauses";
 import type { ReportContent } from "../stored-report";
-import { listInWords } from "../wording";
+import { formatList } from "../format";
 import type { Paragraph, Slide } from "./elements";
-import { card, column, paragraph, slide, splitDown, table, textBox } from "./parts";
+import {
+  createCard,
+  getColumn,
+  createParagraph,
+  createSlide,
+  splitAtHeight,
+  createTable,
+  createTextBox,
+} from "./create-elements";
 import { BODY } from "./theme";
 
-const MOST_CLAUSES_PER_SLIDE = 17;
+const MAX_CLAUSES_PER_SLIDE = 17;
 
 const DEADLINES = [
   [
@@ -42,7 +50,10 @@ const METHOD = [
 const DISCLAIMER =
   "This report is not legal advice. A clause is cited because an action relates to it; taking the action does not establish compliance. Clause summaries are our own wording, and ISO 27001 references are to Annex A of the 2022 edition.";
 
-function clauseRows({ recommendations }: ReportContent, framework: Framework): Paragraph[][][] {
+function createClauseRows(
+  { recommendations }: ReportContent,
+  framework: Framework,
+): Paragraph[][][] {
   const citations = recommendations.flatMap(({ clauses }, index) =>
     clauses
       .filter((ref) => ref.framework === framework)
@@ -51,17 +62,17 @@ function clauseRows({ recommendations }: ReportContent, framework: Framework): P
   return Object.entries(groupBy(citations, ({ clause }) => clause))
     .sort(([a], [b]) => a.localeCompare(b, "en", { numeric: true }))
     .map(([clause, citing]) => [
-      [{ ...paragraph("small", clause), bold: true }],
-      [paragraph("small", clauseSubject({ framework, clause }))],
-      [paragraph("small", citing.map(({ action }) => action).join(", "))],
+      [{ ...createParagraph("small", clause), bold: true }],
+      [createParagraph("small", getClauseSubject({ framework, clause }))],
+      [createParagraph("small", citing.map(({ action }) => action).join(", "))],
     ]);
 }
 
-export function clauseSlides(report: ReportContent): Slide[] {
+export function buildClauseSlides(report: ReportContent): Slide[] {
   return FRAMEWORKS.flatMap((framework) =>
-    chunk(clauseRows(report, framework), MOST_CLAUSES_PER_SLIDE).map((rows) =>
-      slide("Annex", `${FRAMEWORK_LABELS[framework]}: the clauses cited, in plain words`, [
-        table(
+    chunk(createClauseRows(report, framework), MAX_CLAUSES_PER_SLIDE).map((rows) =>
+      createSlide("Annex", `${FRAMEWORK_LABELS[framework]}: the clauses cited, in plain words`, [
+        createTable(
           BODY,
           [
             ["Clause", 1.5],
@@ -75,10 +86,10 @@ export function clauseSlides(report: ReportContent): Slide[] {
   );
 }
 
-export function deadlineSlide(): Slide {
-  const [upper, lower] = splitDown(BODY, 210);
-  return slide("Annex", "If it happens to us: the deadlines for reporting", [
-    table(
+export function buildDeadlineSlide(): Slide {
+  const [upper, lower] = splitAtHeight(BODY, 210);
+  return createSlide("Annex", "If it happens to us: the deadlines for reporting", [
+    createTable(
       upper,
       [
         ["Report", 1],
@@ -86,33 +97,33 @@ export function deadlineSlide(): Slide {
         ["DORA Art. 19(4): a major incident", 4],
       ],
       DEADLINES.map((row) =>
-        row.map((text, index) => [paragraph(index ? "body" : "strong", text)]),
+        row.map((text, index) => [createParagraph(index ? "body" : "strong", text)]),
       ),
     ),
-    ...card(
+    ...createCard(
       lower,
-      DEADLINE_NOTES.map((text) => paragraph("body", text)),
+      DEADLINE_NOTES.map((text) => createParagraph("body", text)),
     ),
   ]);
 }
 
-export function methodSlide({ figures: { sourceNames } }: ReportContent): Slide {
-  return slide("Annex", "Method, sources and limits", [
-    textBox(column(BODY, 0, 2), [
-      paragraph("heading", "Method"),
-      ...METHOD.map((text) => paragraph("body", text)),
-      paragraph("heading", "Not legal advice"),
-      paragraph("body", DISCLAIMER),
+export function buildMethodSlide({ figures: { sourceNames } }: ReportContent): Slide {
+  return createSlide("Annex", "Method, sources and limits", [
+    createTextBox(getColumn(BODY, 0, 2), [
+      createParagraph("heading", "Method"),
+      ...METHOD.map((text) => createParagraph("body", text)),
+      createParagraph("heading", "Not legal advice"),
+      createParagraph("body", DISCLAIMER),
     ]),
-    ...card(column(BODY, 1, 2), [
-      paragraph("heading", "News sources"),
-      paragraph("body", `${listInWords(sourceNames) || "None in this period"}.`),
-      paragraph("heading", "Vulnerability data"),
-      paragraph(
+    ...createCard(getColumn(BODY, 1, 2), [
+      createParagraph("heading", "News sources"),
+      createParagraph("body", `${formatList(sourceNames) || "None in this period"}.`),
+      createParagraph("heading", "Vulnerability data"),
+      createParagraph(
         "body",
         "The Known Exploited Vulnerabilities catalog of CISA, the US cyber agency; the EU Vulnerability Database of ENISA, the EU cyber agency; NIST’s National Vulnerability Database (NVD); and FIRST’s EPSS scores.",
       ),
-      paragraph(
+      createParagraph(
         "note",
         "This product uses data from the NVD API but is not endorsed or certified by the NVD.",
       ),

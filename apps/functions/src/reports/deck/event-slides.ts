@@ -2,67 +2,69 @@ import { SEVERITY_LABELS, severityOfScore } from "@dawnwatch/shared/severity";
 import type { Tally } from "../report-figures";
 import type { Brief } from "../report-text";
 import type { ReportContent } from "../stored-report";
-import { counted, listInWords } from "../wording";
-import { barChart } from "./bar-chart";
+import { formatCount, formatList } from "../format";
+import { createBarChart } from "./bar-chart";
 import type { Element, Paragraph, Slide } from "./elements";
 import {
-  card,
-  column,
-  paragraph,
-  slide,
-  sourceLink,
-  splitAcross,
-  splitDown,
-  table,
-  textBox,
-} from "./parts";
+  createCard,
+  getColumn,
+  createParagraph,
+  createSlide,
+  createSourceLink,
+  splitAtWidth,
+  splitAtHeight,
+  createTable,
+  createTextBox,
+} from "./create-elements";
 import { BODY, COLORS } from "./theme";
 
-const OVERLAP = "An incident can touch more than one sector.";
+const SECTOR_OVERLAP_NOTE = "An incident can touch more than one sector.";
 
-function briefList(heading: string, briefs: Brief[]): Paragraph[] {
+function createBriefList(heading: string, briefs: Brief[]): Paragraph[] {
   const items = briefs.flatMap((item) => [
-    paragraph("headline", item.title),
-    paragraph("small", item.text),
-    sourceLink(item),
+    createParagraph("headline", item.title),
+    createParagraph("small", item.text),
+    createSourceLink(item),
   ]);
   return [
-    paragraph("heading", heading),
-    ...(items.length > 0 ? items : [paragraph("body", "Nothing further of note this month.")]),
+    createParagraph("heading", heading),
+    ...(items.length > 0
+      ? items
+      : [createParagraph("body", "Nothing further of note this month.")]),
   ];
 }
 
-function sectorsAndCases(
+function createIncidentElements(
   name: string,
   sectors: Tally[],
   notes: Paragraph[],
   cases: Brief[],
 ): Element[] {
-  const [left, right] = splitAcross(BODY, 380);
-  const [chart, foot] = splitDown(left, 280);
+  const [left, right] = splitAtWidth(BODY, 380);
+  const [chart, foot] = splitAtHeight(left, 280);
   return [
-    ...barChart(chart, name, sectors),
-    textBox(foot, notes),
-    ...card(right, briefList("Notable cases", cases)),
+    ...createBarChart(chart, name, sectors),
+    createTextBox(foot, notes),
+    ...createCard(right, createBriefList("Notable cases", cases)),
   ];
 }
 
-export function ransomwareSlides({ figures, notableRansomware }: ReportContent): Slide[] {
+export function buildRansomwareSlides({ figures, notableRansomware }: ReportContent): Slide[] {
   const { ransomware, ransomwareBySector, ransomwareGroups } = figures;
   if (ransomware.count === 0) return [];
-  const groups = listInWords(ransomwareGroups.map(({ label, count }) => `${label} (${count})`));
+  const groups = formatList(ransomwareGroups.map(({ label, count }) => `${label} (${count})`));
   const notes = [
-    ...(groups ? [paragraph("small", `Groups named in the most stories: ${groups}.`)] : []),
-    paragraph(
+    ...(groups ? [createParagraph("small", `Groups named in the most stories: ${groups}.`)] : []),
+    createParagraph(
       "note",
-      `Includes criminals’ own claims, which victims may not have confirmed. ${OVERLAP}`,
+      `Includes criminals’ own claims, which victims may not have confirmed. ${SECTOR_OVERLAP_NOTE}`,
     ),
   ];
   return [
-    slide(
+    createSlide(
       "Ransomware and breaches",
-      `${counted(ransomware.count, "ransomware incident")} reported or claimed`,
-      sectorsAndCases(
+      `${formatCount(ransomware.count, "ransomware incident")} reported or claimed`,
+      createIncidentElements(
         "Ransomware incidents by sector",
         ransomwareBySector,
         notes,
@@ -72,44 +74,44 @@ export function ransomwareSlides({ figures, notableRansomware }: ReportContent):
   ];
 }
 
-export function breachSlides({ figures, notableBreaches }: ReportContent): Slide[] {
+export function buildBreachSlides({ figures, notableBreaches }: ReportContent): Slide[] {
   const { breaches, breachesBySector } = figures;
   if (breaches.count === 0) return [];
-  const note = paragraph(
+  const note = createParagraph(
     "note",
-    `Includes unconfirmed claims; cases with a ransom demand count as ransomware. ${OVERLAP}`,
+    `Includes unconfirmed claims; cases with a ransom demand count as ransomware. ${SECTOR_OVERLAP_NOTE}`,
   );
   return [
-    slide(
+    createSlide(
       "Ransomware and breaches",
-      `${counted(breaches.count, "data breach", "data breaches")} reported`,
-      sectorsAndCases("Data breaches by sector", breachesBySector, [note], notableBreaches),
+      `${formatCount(breaches.count, "data breach", "data breaches")} reported`,
+      createIncidentElements("Data breaches by sector", breachesBySector, [note], notableBreaches),
     ),
   ];
 }
 
-function rating(score: number | null): Paragraph[] {
+function createSeverityCell(score: number | null): Paragraph[] {
   const severity = severityOfScore(score);
-  if (!severity) return [paragraph("body", "Not scored yet")];
+  if (!severity) return [createParagraph("body", "Not scored yet")];
   return [
-    { ...paragraph("strong", SEVERITY_LABELS[severity]), color: COLORS[severity] },
-    paragraph("note", `${score} out of 10`),
+    { ...createParagraph("strong", SEVERITY_LABELS[severity]), color: COLORS[severity] },
+    createParagraph("note", `${score} out of 10`),
   ];
 }
 
-export function flawSlides({ flawsToFix }: ReportContent): Slide[] {
+export function buildFlawSlides({ flawsToFix }: ReportContent): Slide[] {
   if (flawsToFix.length === 0) return [];
   const rows = flawsToFix.map(({ name, cveId, cvssScore, evidence }) => [
     [
-      paragraph("strong", name),
-      paragraph("link", cveId, `https://nvd.nist.gov/vuln/detail/${cveId}`),
+      createParagraph("strong", name),
+      createParagraph("link", cveId, `https://nvd.nist.gov/vuln/detail/${cveId}`),
     ],
-    rating(cvssScore),
-    [paragraph("body", evidence)],
+    createSeverityCell(cvssScore),
+    [createParagraph("body", evidence)],
   ]);
   return [
-    slide("Flaws to fix first", "If we run these products, they need patching now", [
-      table(
+    createSlide("Flaws to fix first", "If we run these products, they need patching now", [
+      createTable(
         BODY,
         [
           ["Product", 6],
@@ -122,12 +124,12 @@ export function flawSlides({ flawsToFix }: ReportContent): Slide[] {
   ];
 }
 
-export function policySlides({ policy, lawEnforcement }: ReportContent): Slide[] {
+export function buildPolicySlides({ policy, lawEnforcement }: ReportContent): Slide[] {
   if (policy.length + lawEnforcement.length === 0) return [];
   return [
-    slide("Policy and law enforcement", "What governments, regulators and police did", [
-      ...card(column(BODY, 0, 2), briefList("Policy and regulation", policy)),
-      ...card(column(BODY, 1, 2), briefList("Law enforcement", lawEnforcement)),
+    createSlide("Policy and law enforcement", "What governments, regulators and police did", [
+      ...createCard(getColumn(BODY, 0, 2), createBriefList("Policy and regulation", policy)),
+      ...createCard(getColumn(BODY, 1, 2), createBriefList("Law enforcement", lawEnforcement)),
     ]),
   ];
 }

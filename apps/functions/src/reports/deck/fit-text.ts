@@ -38,7 +38,7 @@ function lineCount({ text, size, bold }: Paragraph, width: number): number {
   return lines;
 }
 
-export function heightOf(paragraphs: Paragraph[], width: number): number {
+export function estimateHeight(paragraphs: Paragraph[], width: number): number {
   return sumBy(paragraphs, (each) => each.gap + lineCount(each, width) * each.size * LINE_HEIGHT);
 }
 
@@ -65,5 +65,5 @@ export function gentlestSqueeze(fits: (squeezed: Squeeze) => boolean): Squeeze {
 }
 
 export function fitText(paragraphs: Paragraph[], { w, h }: Frame): Paragraph[] {
-  return gentlestSqueeze((squeezed) => heightOf(squeezed(paragraphs), w) <= h)(paragraphs);
+  return gentlestSqueeze((squeezed) => estimateHeight(squeezed(paragraphs), w) <= h)(paragraphs);
 }

@@ -2,35 +2,35 @@ import type { KeyEvent } from "../report-text";
 import type { ReportContent } from "../stored-report";
 import type { Frame, Paragraph, Slide, Table } from "./elements";
 import {
-  card,
-  paragraph,
-  slide,
-  sourceLink,
-  splitAcross,
-  splitDown,
-  table,
-  textBox,
-} from "./parts";
+  createCard,
+  createParagraph,
+  createSlide,
+  createSourceLink,
+  splitAtWidth,
+  splitAtHeight,
+  createTable,
+  createTextBox,
+} from "./create-elements";
 import { BODY, COLORS } from "./theme";
 
-function account(event: KeyEvent): Paragraph[] {
+function createEventText(event: KeyEvent): Paragraph[] {
   const related = event.related.flatMap((item) => [
-    { ...paragraph("small", item.title), gap: 6 },
-    sourceLink(item),
+    { ...createParagraph("small", item.title), gap: 6 },
+    createSourceLink(item),
   ]);
   return [
-    paragraph("heading", "What happened"),
-    paragraph("lead", event.text),
-    { ...sourceLink(event), gap: 6 },
-    ...(related.length > 0 ? [paragraph("heading", "Related reports"), ...related] : []),
+    createParagraph("heading", "What happened"),
+    createParagraph("lead", event.text),
+    { ...createSourceLink(event), gap: 6 },
+    ...(related.length > 0 ? [createParagraph("heading", "Related reports"), ...related] : []),
   ];
 }
 
-function factsTable(frame: Frame, { facts }: KeyEvent): Table[] {
+function createFactsTable(frame: Frame, { facts }: KeyEvent): Table[] {
   if (facts.length === 0) return [];
-  const values = facts.map(({ value }) => [paragraph("strong", value)]);
+  const values = facts.map(({ value }) => [createParagraph("strong", value)]);
   return [
-    table(
+    createTable(
       frame,
       facts.map(({ label }) => [label, 1]),
       [values],
@@ -38,23 +38,26 @@ function factsTable(frame: Frame, { facts }: KeyEvent): Table[] {
   ];
 }
 
-export function keyEventSlides({ keyEvents }: ReportContent): Slide[] {
-  const [top, bottom] = splitDown(BODY, 296);
-  const [left, right] = splitAcross(top, 490);
-  const [upper, lower] = splitDown(right, 150);
+export function buildKeyEventSlides({ keyEvents }: ReportContent): Slide[] {
+  const [top, bottom] = splitAtHeight(BODY, 296);
+  const [left, right] = splitAtWidth(top, 490);
+  const [upper, lower] = splitAtHeight(right, 150);
   return keyEvents.map((event, index) =>
-    slide(`Key event ${index + 1} of ${keyEvents.length}`, event.title, [
-      textBox(left, account(event)),
-      ...card(upper, [
-        paragraph("heading", "Why it matters to a business"),
-        paragraph("body", event.effect),
+    createSlide(`Key event ${index + 1} of ${keyEvents.length}`, event.title, [
+      createTextBox(left, createEventText(event)),
+      ...createCard(upper, [
+        createParagraph("heading", "Why it matters to a business"),
+        createParagraph("body", event.effect),
       ]),
-      ...card(
+      ...createCard(
         lower,
-        [paragraph("heading", "Question for management"), paragraph("strong", event.question)],
+        [
+          createParagraph("heading", "Question for management"),
+          createParagraph("strong", event.question),
+        ],
         COLORS.tint,
       ),
-      ...factsTable(bottom, event),
+      ...createFactsTable(bottom, event),
     ]),
   );
 }

@@ -13,11 +13,11 @@ export interface Master {
 const HORIZON = 410;
 const SUN_X = 800;
 
-function block(frame: Frame, color: string): Shape {
+function createRectangle(frame: Frame, color: string): Shape {
   return { kind: "shape", frame, color, radius: 0 };
 }
 
-function discOnHorizon(radius: number, color: string): Shape {
+function createCoverCircle(radius: number, color: string): Shape {
   const frame = { x: SUN_X - radius, y: HORIZON - radius, w: 2 * radius, h: 2 * radius };
   return { kind: "shape", frame, color, radius };
 }
@@ -26,16 +26,16 @@ export const MASTERS: Record<Slide["master"], Master> = {
   cover: {
     background: COLORS.sky,
     shapes: [
-      discOnHorizon(130, COLORS.haze),
-      discOnHorizon(100, COLORS.accent),
-      discOnHorizon(70, COLORS.sun),
-      block({ x: 0, y: HORIZON, w: PAGE.w, h: PAGE.h - HORIZON }, COLORS.ground),
+      createCoverCircle(130, COLORS.haze),
+      createCoverCircle(100, COLORS.accent),
+      createCoverCircle(70, COLORS.sun),
+      createRectangle({ x: 0, y: HORIZON, w: PAGE.w, h: PAGE.h - HORIZON }, COLORS.ground),
     ],
     title: { frame: { x: BODY.x, y: 196, w: 620, h: 180 }, style: TYPE.coverTitle },
   },
   content: {
     background: COLORS.white,
-    shapes: [block({ x: 0, y: 0, w: PAGE.w, h: 6 }, COLORS.accent)],
+    shapes: [createRectangle({ x: 0, y: 0, w: PAGE.w, h: 6 }, COLORS.accent)],
     title: { frame: { ...BODY, y: 50, h: 62 }, style: TYPE.title },
     footer: { ...BODY, y: 510, h: 14 },
   },

@@ -1,117 +1,128 @@
 import { upperFirst } from "es-toolkit";
-import { monthBefore } from "../months";
-import { coverageCaveat, headlineNumbers } from "../report-figures";
+import { getPreviousMonth } from "../months";
+import { getCoverageCaveat, getHeadlineNumbers } from "../report-figures";
 import type { ReportContent } from "../stored-report";
-import { changeInWords, counted, dayInWords, monthInWords, periodInWords } from "../wording";
-import { barChart } from "./bar-chart";
+import { formatChange, formatCount, formatDay, formatMonth, formatPeriod } from "../format";
+import { createBarChart } from "./bar-chart";
 import type { Slide } from "./elements";
 import { MASTERS } from "./masters";
-import { card, column, paragraph, slide, splitAcross, splitDown, table, textBox } from "./parts";
+import {
+  createCard,
+  getColumn,
+  createParagraph,
+  createSlide,
+  splitAtWidth,
+  splitAtHeight,
+  createTable,
+  createTextBox,
+} from "./create-elements";
 import { BODY, COLORS } from "./theme";
 
 export const SHARING_LABEL = "Internal use only";
 
-export function coverSlide({ title, figures }: ReportContent): Slide {
+export function buildCoverSlide({ title, figures }: ReportContent): Slide {
   const details = Object.entries({
     "Prepared for": "Executive committee",
-    Period: periodInWords(figures.period),
-    "Data cut-off": dayInWords(figures.period.to),
+    Period: formatPeriod(figures.period),
+    "Data cut-off": formatDay(figures.period.to),
     Sharing: SHARING_LABEL,
   });
   return {
     master: "cover",
-    title: textBox(MASTERS.cover.title.frame, [paragraph("coverTitle", title)]),
+    title: createTextBox(MASTERS.cover.title.frame, [createParagraph("coverTitle", title)]),
     elements: [
-      textBox({ ...BODY, y: 44, h: 30 }, [
-        { ...paragraph("coverLead", "Dawnwatch"), color: COLORS.white },
+      createTextBox({ ...BODY, y: 44, h: 30 }, [
+        { ...createParagraph("coverLead", "Dawnwatch"), color: COLORS.white },
       ]),
-      textBox({ ...BODY, y: 164, h: 30 }, [paragraph("coverLead", "Monthly cyber threat report")]),
+      createTextBox({ ...BODY, y: 164, h: 30 }, [
+        createParagraph("coverLead", "Monthly cyber threat report"),
+      ]),
       ...details.map(([label, value], index) =>
-        textBox(column({ ...BODY, y: 452, h: 60 }, index, details.length), [
-          paragraph("coverLabel", label),
-          paragraph("coverText", value),
+        createTextBox(getColumn({ ...BODY, y: 452, h: 60 }, index, details.length), [
+          createParagraph("coverLabel", label),
+          createParagraph("coverText", value),
         ]),
       ),
     ],
   };
 }
 
-export function summarySlide(report: ReportContent): Slide {
+export function buildSummarySlide(report: ReportContent): Slide {
   const { articleCount, sourceNames, stories } = report.figures;
   const [first] = report.recommendations;
-  const [left, right] = splitAcross(BODY, 600);
-  const [upper, lower] = splitDown(right, 200);
-  return slide("Summary", `${monthInWords(report.month)} in brief`, [
-    table(
+  const [left, right] = splitAtWidth(BODY, 600);
+  const [upper, lower] = splitAtHeight(right, 200);
+  return createSlide("Summary", `${formatMonth(report.month)} in brief`, [
+    createTable(
       left,
       [
         ["No.", 1],
         ["Takeaway", 14],
       ],
       report.highlights.map((text, index) => [
-        [paragraph("numeral", `${index + 1}`)],
-        [paragraph("lead", text)],
+        [createParagraph("numeral", `${index + 1}`)],
+        [createParagraph("lead", text)],
       ]),
     ),
-    ...card(
+    ...createCard(
       upper,
       [
-        paragraph("heading", "First action"),
+        createParagraph("heading", "First action"),
         ...(first
           ? [
-              paragraph("strongLead", first.text),
-              paragraph("body", first.owner),
-              { ...paragraph("body", first.timeFrame), gap: 0 },
+              createParagraph("strongLead", first.text),
+              createParagraph("body", first.owner),
+              { ...createParagraph("body", first.timeFrame), gap: 0 },
             ]
-          : [paragraph("body", "No new action is recommended this month.")]),
+          : [createParagraph("body", "No new action is recommended this month.")]),
       ],
       COLORS.tint,
     ),
-    ...card(lower, [
-      paragraph("heading", "Basis"),
-      paragraph(
+    ...createCard(lower, [
+      createParagraph("heading", "Basis"),
+      createParagraph(
         "body",
-        `${counted(articleCount, "public article")} from ${counted(sourceNames.length, "source")}, grouped into ${counted(stories.count, "story", "stories")}, and the US and EU lists of exploited flaws.`,
+        `${formatCount(articleCount, "public article")} from ${formatCount(sourceNames.length, "source")}, grouped into ${formatCount(stories.count, "story", "stories")}, and the US and EU lists of exploited flaws.`,
       ),
     ]),
   ]);
 }
 
-export function numbersSlide({ month, figures }: ReportContent): Slide {
-  const before = monthInWords(monthBefore(month));
+export function buildNumbersSlide({ month, figures }: ReportContent): Slide {
+  const before = formatMonth(getPreviousMonth(month));
   const { count, previous } = figures.stories;
-  const [top, rest] = splitDown(BODY, 124);
-  const [left, right] = splitAcross(rest, column(rest, 0, 2).w);
-  const numbers = headlineNumbers(figures);
-  const title = `${monthInWords(month)}${previous === null ? " in numbers" : ` against ${before}`}`;
-  return slide("The month in numbers", title, [
+  const [top, rest] = splitAtHeight(BODY, 124);
+  const [left, right] = splitAtWidth(rest, getColumn(rest, 0, 2).w);
+  const numbers = getHeadlineNumbers(figures);
+  const title = `${formatMonth(month)}${previous === null ? " in numbers" : ` against ${before}`}`;
+  return createSlide("The month in numbers", title, [
     ...numbers.flatMap((number, index) =>
-      card(column(top, index, numbers.length), [
-        paragraph("strong", number.label),
-        paragraph("figure", `${number.count}`),
-        paragraph(
+      createCard(getColumn(top, index, numbers.length), [
+        createParagraph("strong", number.label),
+        createParagraph("figure", `${number.count}`),
+        createParagraph(
           "note",
           number.previous === null
             ? "No full month to compare"
-            : `${upperFirst(changeInWords(number.count, number.previous))} in ${before}`,
+            : `${upperFirst(formatChange(number.count, number.previous))} in ${before}`,
         ),
       ]),
     ),
-    ...barChart(left, "Stories by kind of threat", figures.topics),
-    ...card(right, [
-      paragraph("heading", "How to read these numbers"),
-      paragraph(
+    ...createBarChart(left, "Stories by kind of threat", figures.topics),
+    ...createCard(right, [
+      createParagraph("heading", "How to read these numbers"),
+      createParagraph(
         "body",
         "They count what was publicly reported, each victim once. Many attacks are never made public.",
       ),
-      paragraph(
+      createParagraph(
         "body",
         previous === null
-          ? (coverageCaveat(figures) ??
+          ? (getCoverageCaveat(figures) ??
               "Incidents are compared only when the news of both months was collected in full.")
-          : `They also move with press coverage: we analysed ${counted(count, "story", "stories")}, ${changeInWords(count, previous)} the month before.`,
+          : `They also move with press coverage: we analysed ${formatCount(count, "story", "stories")}, ${formatChange(count, previous)} the month before.`,
       ),
-      paragraph(
+      createParagraph(
         "body",
         "A newly exploited flaw is a software weakness that US or EU authorities confirmed attackers are using. A zero-day was in use by the day it was disclosed.",
       ),

@@ -2,7 +2,7 @@ import { sum, sumBy } from "es-toolkit";
 import type { Content } from "pdfmake";
 import type { BarChart, Element, Frame, Paragraph, Table } from "../deck/elements";
 import { CELL_SPACING, COLORS, LINE_HEIGHT, TYPE } from "../deck/theme";
-import { drawable, ROBOTO_LINE_HEIGHT } from "./pdf-font";
+import { replaceMissingGlyphs, ROBOTO_LINE_HEIGHT } from "./pdf-font";
 
 const CHART = { labelWidth: 160, valueWidth: 40, spacing: 8, barShare: 0.62 };
 
@@ -12,7 +12,7 @@ export function drawText(
   alignment: "left" | "right" = "left",
 ): Content {
   const stack = paragraphs.map(({ text, size, color, bold, gap, link }): Content => ({
-    text: drawable(text),
+    text: replaceMissingGlyphs(text),
     fontSize: size,
     lineHeight: LINE_HEIGHT / ROBOTO_LINE_HEIGHT,
     margin: [0, gap, 0, 0],

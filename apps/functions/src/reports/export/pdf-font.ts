@@ -18,7 +18,7 @@ const OMISSION = "[…]";
 const ARROWS: Record<string, string> = { "→": "->", "←": "<-" };
 
 /** Roboto has Latin, Greek and Cyrillic. Other scripts are marked as left out, not drawn as boxes. */
-export function drawable(text: string): string {
+export function replaceMissingGlyphs(text: string): string {
   return text
     .replace(/\P{ASCII}/gu, (sign) => {
       if (font.hasGlyphForCodePoint(sign.codePointAt(0) ?? 0)) return sign;

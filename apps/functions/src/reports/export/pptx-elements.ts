@@ -15,25 +15,25 @@ import { CELL_SPACING, COLORS, LINE_HEIGHT, TYPE } from "../deck/theme";
 export const FONT = "Arial";
 const SINGLE_SPACING = 1.2;
 
-const inches = (points: number): number => points / 72;
+const toInches = (points: number): number => points / 72;
 
-export function placed(frame: Frame): Frame {
-  return mapValues(frame, inches);
+export function toPosition(frame: Frame): Frame {
+  return mapValues(frame, toInches);
 }
 
-export function textFrame(frame: Frame): Frame & { margin: 0; valign: "top"; align: "left" } {
-  return { ...placed(frame), margin: 0, valign: "top", align: "left" };
+export function toTextPosition(frame: Frame): Frame & { margin: 0; valign: "top"; align: "left" } {
+  return { ...toPosition(frame), margin: 0, valign: "top", align: "left" };
 }
 
-export function styled({ size, color, bold }: TextStyle): PptxGenJS.TextBaseProps {
+export function toFontOptions({ size, color, bold }: TextStyle): PptxGenJS.TextBaseProps {
   return { fontSize: size, color, bold, lang: "en-GB" };
 }
 
-export function runs(paragraphs: Paragraph[]): PptxGenJS.TextProps[] {
+export function toTextRuns(paragraphs: Paragraph[]): PptxGenJS.TextProps[] {
   return paragraphs.map(({ text, link, ...style }) => ({
     text,
     options: {
-      ...styled(style),
+      ...toFontOptions(style),
       breakLine: true,
       paraSpaceBefore: style.gap,
       lineSpacingMultiple: LINE_HEIGHT / SINGLE_SPACING,
@@ -42,33 +42,33 @@ export function runs(paragraphs: Paragraph[]): PptxGenJS.TextProps[] {
   }));
 }
 
-export function shaped({
+export function toShapeOptions({
   frame,
   color,
   radius,
 }: Shape): PptxGenJS.ShapeProps & { shape: PptxGenJS.SHAPE_NAME } {
   const shape = radius > 0 ? "roundRect" : "rect";
-  return { ...placed(frame), shape, fill: { color }, rectRadius: inches(radius) };
+  return { ...toPosition(frame), shape, fill: { color }, rectRadius: toInches(radius) };
 }
 
 function addTable(page: PptxGenJS.Slide, { frame, widths, padding, rows }: Table): void {
   const none = { type: "none" } as const;
   const cell = (paragraphs: Paragraph[]): PptxGenJS.TableCell => ({
-    text: runs(paragraphs),
+    text: toTextRuns(paragraphs),
     options: {
       // What is typed into an empty cell takes this size.
       fontSize: paragraphs.at(-1)?.size,
       valign: "top",
-      margin: [inches(padding), inches(CELL_SPACING), inches(padding), 0],
+      margin: [toInches(padding), toInches(CELL_SPACING), toInches(padding), 0],
       border: [none, none, { pt: 0.75, color: COLORS.line }, none],
     },
   });
   page.addTable(
     rows.map(({ cells }) => cells.map(cell)),
     {
-      ...placed({ ...frame, h: sumBy(rows, ({ height }) => height) }),
-      colW: widths.map(inches),
-      rowH: rows.map(({ height }) => inches(height)),
+      ...toPosition({ ...frame, h: sumBy(rows, ({ height }) => height) }),
+      colW: widths.map(toInches),
+      rowH: rows.map(({ height }) => toInches(height)),
     },
   );
 }
@@ -77,7 +77,7 @@ function addChart(page: PptxGenJS.Slide, { frame, name, bars }: BarChart): void 
   const labels = bars.map(({ label }) => label);
   const values = bars.map(({ count }) => count);
   page.addChart("bar", [{ name, labels, values }], {
-    ...placed(frame),
+    ...toPosition(frame),
     altText: `${name}: ${bars.map(({ label, count }) => `${label} ${count}`).join(", ")}`,
     barDir: "bar",
     barGapWidthPct: 60,
@@ -101,10 +101,13 @@ function addChart(page: PptxGenJS.Slide, { frame, name, bars }: BarChart): void 
 export function addElement(page: PptxGenJS.Slide, element: Element): void {
   switch (element.kind) {
     case "text":
-      page.addText(runs(element.paragraphs), { ...textFrame(element.frame), isTextBox: true });
+      page.addText(toTextRuns(element.paragraphs), {
+        ...toTextPosition(element.frame),
+        isTextBox: true,
+      });
       return;
     case "shape": {
-      const { shape, ...options } = shaped(element);
+      const { shape, ...options } = toShapeOptions(element);
       page.addShape(shape, options);
       return;
     }

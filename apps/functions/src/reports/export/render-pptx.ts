@@ -1,34 +1,48 @@
 import PptxGenJS from "pptxgenjs";
 import { buildDeck } from "../deck/build-deck";
 import { MASTERS, type Master } from "../deck/masters";
-import { splitAcross } from "../deck/parts";
+import { splitAtWidth } from "../deck/parts";
 import { TYPE } from "../deck/theme";
 import type { ReportContent } from "../stored-report";
-import { addElement, FONT, runs, shaped, styled, textFrame } from "./pptx-elements";
+import {
+  addElement,
+  FONT,
+  toTextRuns,
+  toShapeOptions,
+  toFontOptions,
+  toTextPosition,
+} from "./pptx-elements";
 
 const TITLE = "title";
 const PAGE_NUMBER_WIDTH = 80;
 
-function slideMaster(name: string, master: Master, footerText: string): PptxGenJS.SlideMasterProps {
+function toSlideMaster(
+  name: string,
+  master: Master,
+  footerText: string,
+): PptxGenJS.SlideMasterProps {
   const { frame, style } = master.title;
   const objects: PptxGenJS.SlideMasterProps["objects"] = [
     // A master takes a rounded shape only as a text box.
-    ...master.shapes.map((shape) => ({ text: { text: "", options: shaped(shape) } })),
+    ...master.shapes.map((shape) => ({ text: { text: "", options: toShapeOptions(shape) } })),
     {
       placeholder: {
-        options: { name: TITLE, type: "title", ...styled(style), ...textFrame(frame) },
+        options: { name: TITLE, type: "title", ...toFontOptions(style), ...toTextPosition(frame) },
         text: "Title",
       },
     },
   ];
   const plain = { title: name, background: { color: master.background }, objects };
   if (!master.footer) return plain;
-  const [left, right] = splitAcross(master.footer, master.footer.w - PAGE_NUMBER_WIDTH);
-  const footer = { text: footerText, options: { ...styled(TYPE.footer), ...textFrame(left) } };
+  const [left, right] = splitAtWidth(master.footer, master.footer.w - PAGE_NUMBER_WIDTH);
+  const footer = {
+    text: footerText,
+    options: { ...toFontOptions(TYPE.footer), ...toTextPosition(left) },
+  };
   return {
     ...plain,
     objects: [...objects, { text: footer }],
-    slideNumber: { ...styled(TYPE.footer), ...textFrame(right), align: "right" },
+    slideNumber: { ...toFontOptions(TYPE.footer), ...toTextPosition(right), align: "right" },
   };
 }
 
@@ -40,10 +54,10 @@ export async function renderPptx(report: ReportContent): Promise<Uint8Array<Arra
   pptx.title = pptx.subject = deck.title;
   pptx.author = pptx.company = "Dawnwatch";
   for (const [name, master] of Object.entries(MASTERS))
-    pptx.defineSlideMaster(slideMaster(name, master, deck.footer));
+    pptx.defineSlideMaster(toSlideMaster(name, master, deck.footer));
   for (const slide of deck.slides) {
     const page = pptx.addSlide({ masterName: slide.master });
-    page.addText(runs(slide.title.paragraphs), { placeholder: TITLE });
+    page.addText(toTextRuns(slide.title.paragraphs), { placeholder: TITLE });
     for (const element of slide.elements) addElement(page, element);
   }
   // `write` ignores `compression`.

@@ -13,7 +13,7 @@ import { refusal } from "../platform/refusals";
 import { readExploitedBetween } from "../vulnerabilities/exploited-between";
 import { cves, type StoredCve } from "../vulnerabilities/stored-cve";
 import { INCIDENT_FIELDS, type Incident } from "./compose/incidents";
-import { daysOf, monthBefore, type Period } from "./months";
+import { getMonthPeriod, getPreviousMonth, type Period } from "./months";
 
 const FIELDS = [...STORY_FIELDS, "lead", "feedSectors"] as const;
 type MonthArticle = Pick<StoredArticle, (typeof FIELDS)[number]>;
@@ -24,7 +24,7 @@ interface EarlierNews {
 }
 
 /** All that a report is made from. */
-export interface MonthMaterial {
+export interface ReportInput {
   month: string;
   period: Period;
   collectedSince: string | null;
@@ -36,14 +36,14 @@ export interface MonthMaterial {
   before: { news: EarlierNews | null; exploited: StoredCve[] | null };
 }
 
-export async function readMonth(ctx: Context, month: string): Promise<MonthMaterial> {
+export async function readReportInput(ctx: Context, month: string): Promise<ReportInput> {
   const today = utcDay(ctx.contentNow());
-  const { from, to } = daysOf(month);
+  const { from, to } = getMonthPeriod(month);
   if (from > today)
     throw refusal("invalid-argument", `month: ${month} has not begun`, { field: "month" });
   const isOver = to < today;
   const end = new Date(addDays(to, 1)).toISOString();
-  const earlier = daysOf(monthBefore(month));
+  const earlier = getMonthPeriod(getPreviousMonth(month));
   const collectedSince = await newsCollectedSince(ctx);
   const newsCompares = isOver && collectedSince !== null && collectedSince <= earlier.from;
 

@@ -3,8 +3,8 @@ import fc from "fast-check";
 import { openSync } from "fontkit";
 import { expect, test } from "vitest";
 import { ROBOTO } from "../export/pdf-font";
-import { heightOf } from "./fit-text";
-import { paragraph, slide, table } from "./parts";
+import { estimateHeight } from "./fit-text";
+import { createParagraph, createSlide, createTable } from "./create-elements";
 import { BODY, LINE_HEIGHT, TYPE } from "./theme";
 
 const word = fc.constantFrom(
@@ -26,7 +26,7 @@ const text = fc
 
 test("a title of the greatest length is set smaller and keeps every word", () => {
   const title = "Ransomware Gang Claims Attack on Łódź Water Works ".repeat(6).trim();
-  const [fitted] = slide("Key event", title, []).title.paragraphs;
+  const [fitted] = createSlide("Key event", title, []).title.paragraphs;
   expect(fitted.text).toBe(title);
   expect(fitted.size).toBeLessThan(TYPE.title.size);
 });
@@ -35,10 +35,10 @@ test("text that is estimated to fit a line does fit it in the PDF's font", () =>
   const fonts = { body: openSync(ROBOTO.normal), strong: openSync(ROBOTO.bold) };
   fc.assert(
     fc.property(word, fc.constantFrom("body", "strong"), (written, style) => {
-      const line = { ...paragraph(style, written), gap: 0 };
+      const line = { ...createParagraph(style, written), gap: 0 };
       const width =
         (fonts[style].layout(written).advanceWidth / fonts[style].unitsPerEm) * line.size;
-      expect(heightOf([line], width * 0.99)).toBeGreaterThan(line.size * LINE_HEIGHT);
+      expect(estimateHeight([line], width * 0.99)).toBeGreaterThan(line.size * LINE_HEIGHT);
     }),
   );
 });
@@ -46,8 +46,8 @@ test("text that is estimated to fit a line does fit it in the PDF's font", () =>
 test("a table stays inside its frame, whatever its cells hold", () => {
   fc.assert(
     fc.property(fc.array(fc.tuple(text, text), { minLength: 1, maxLength: 5 }), (rows) => {
-      const body = rows.map((cells) => cells.map((cell) => [paragraph("body", cell)]));
-      const laidOut = table(
+      const body = rows.map((cells) => cells.map((cell) => [createParagraph("body", cell)]));
+      const laidOut = createTable(
         BODY,
         [
           ["Product", 1],
