@@ -29,6 +29,7 @@ export async function addEdition({ ctx }, { date, items = range(6).map(() => ({}
       zeroDay: false,
       sourceName: "Wire Report",
       sourceUrl: `https://wire.example.test/${index + 1}`,
+      publishedAt: ctx.contentNow().toISOString(),
       sourceCount: 1,
       ...item,
     })),

@@ -4,26 +4,26 @@ import { z } from "zod";
 import { readEditionDate } from "../briefings/current-edition";
 import { draftEdition } from "../briefings/draft-edition";
 import { Rewrite, rewriteEdition, setEditionStatus } from "../briefings/edit-edition";
-import { Edition, editions, noEdition } from "../briefings/edition";
+import { Edition, editions, createNotFoundError } from "../briefings/edition";
 import { refusal } from "../platform/refusals";
 import { route, type AdminRoute } from "./route";
 
-const ofEdition = { params: z.object({ date: Day }), reply: Edition };
+const editionRoute = { params: z.object({ date: Day }), reply: Edition };
 
 export const briefingRoutes: AdminRoute[] = [
   route({
-    ...ofEdition,
+    ...editionRoute,
     method: "get",
     path: "/briefings/{date}",
     summary: "Read an edition, published or not",
     async handle(ctx, { params: { date } }) {
       const edition = (await editions(ctx).doc(date).get()).data();
-      if (!edition) throw noEdition(date);
+      if (!edition) throw createNotFoundError(date);
       return edition;
     },
   }),
   route({
-    ...ofEdition,
+    ...editionRoute,
     method: "put",
     path: "/briefings/{date}",
     summary: "Rewrite an edition; no job overwrites it afterwards",
@@ -31,7 +31,7 @@ export const briefingRoutes: AdminRoute[] = [
     handle: (ctx, { params, body }) => rewriteEdition(ctx, params.date, body),
   }),
   route({
-    ...ofEdition,
+    ...editionRoute,
     method: "post",
     path: "/briefings/{date}/draft",
     summary: "Draft an edition by rule; a rewritten one is kept unless discardRewrite is set",
@@ -48,14 +48,14 @@ export const briefingRoutes: AdminRoute[] = [
     },
   }),
   route({
-    ...ofEdition,
+    ...editionRoute,
     method: "post",
     path: "/briefings/{date}/publish",
     summary: "Publish an edition; readers see it once its day has begun",
     handle: (ctx, { params }) => setEditionStatus(ctx, params.date, "published"),
   }),
   route({
-    ...ofEdition,
+    ...editionRoute,
     method: "post",
     path: "/briefings/{date}/withdraw",
     summary: "Withdraw an edition until it is published again",

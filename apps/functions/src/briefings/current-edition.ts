@@ -1,15 +1,21 @@
 import type { Context } from "../platform/context";
 import { readSettings } from "../platform/settings";
 import { editions, type Edition } from "./edition";
-import { editionDateAt } from "./edition-day";
+import { getEditionDate } from "./edition-day";
 
 export async function readEditionDate(ctx: Context): Promise<string> {
-  return editionDateAt(ctx.contentNow(), await readSettings(ctx));
+  return getEditionDate(ctx.contentNow(), await readSettings(ctx));
 }
 
 /** Today's edition, or null while it is not published. */
 export async function readCurrentEdition(ctx: Context): Promise<Edition | null> {
   const today = await readEditionDate(ctx);
   const edition = (await editions(ctx).doc(today).get()).data();
+  return edition?.status === "published" ? edition : null;
+}
+
+/** The edition of `date`, or null while it is not published. */
+export async function readPublishedEdition(ctx: Context, date: string): Promise<Edition | null> {
+  const edition = (await editions(ctx).doc(date).get()).data();
   return edition?.status === "published" ? edition : null;
 }

@@ -6,9 +6,9 @@ import type { Context } from "../platform/context";
 import type { JobWork } from "../platform/jobs";
 import { readSettings, type Settings } from "../platform/settings";
 import { draftEdition } from "./draft-edition";
-import { EDITION_ITEMS, editions, statusOfNewEdition, type Edition } from "./edition";
-import { DRAFTING_LEAD_MS, draftingTimeOf, editionDateAt } from "./edition-day";
-import { countArticles } from "./edition-input";
+import { EDITION_ITEMS, editions, getInitialStatus, type Edition } from "./edition";
+import { DRAFTING_LEAD_MS, getDraftingTime, getEditionDate } from "./edition-day";
+import { countRecentArticles } from "./edition-input";
 
 /** After a first start or an outage, the sources need about this long to catch up. */
 const CATCH_UP_MS = HOUR_MS;
@@ -18,7 +18,7 @@ export const draftDueEditions: JobWork = async (ctx) => {
   const settings = await readSettings(ctx);
   const moments = [ctx.contentNow(), addMs(ctx.contentNow(), DRAFTING_LEAD_MS)];
   let drafted = 0;
-  for (const date of uniq(moments.map((moment) => editionDateAt(moment, settings)))) {
+  for (const date of uniq(moments.map((moment) => getEditionDate(moment, settings)))) {
     if (await draftIfDue(ctx, date, settings)) drafted++;
   }
   return { drafted };
@@ -32,7 +32,7 @@ async function draftIfDue(
 ): Promise<Edition | undefined> {
   const edition = (await editions(ctx).doc(date).get()).data();
   if (!edition) return draftEdition(ctx, date);
-  const operatorDecided = edition.rewritten || edition.status !== statusOfNewEdition(settings);
+  const operatorDecided = edition.rewritten || edition.status !== getInitialStatus(settings);
   if (operatorDecided) return undefined;
   if (await isProvisional(ctx, edition, settings)) return draftEdition(ctx, date);
   if (await citesHiddenArticle(ctx, edition))
@@ -43,12 +43,12 @@ async function draftIfDue(
 /** It is short, or was drafted before the store had filled. */
 async function isProvisional(ctx: Context, edition: Edition, settings: Settings): Promise<boolean> {
   if (edition.items.length < EDITION_ITEMS.min) return true;
-  const wasLate = editionDateAt(new Date(edition.draftedAt), settings) === edition.date;
+  const wasLate = getEditionDate(new Date(edition.draftedAt), settings) === edition.date;
   if (wasLate && ctx.contentNow() < addMs(edition.draftedAt, CATCH_UP_MS)) return true;
-  const dueAt = draftingTimeOf(edition.date, settings);
+  const dueAt = getDraftingTime(edition.date, settings);
   const wasPreview =
     new Date(edition.cutoff) < dueAt && ctx.contentNow() < addMs(dueAt, DRAFTING_LEAD_MS);
-  return wasPreview || (await countArticles(ctx, dueAt)) >= 2 * edition.articleCount;
+  return wasPreview || (await countRecentArticles(ctx, dueAt)) >= 2 * edition.articleCount;
 }
 
 async function citesHiddenArticle(ctx: Context, { items }: Edition): Promise<boolean> {

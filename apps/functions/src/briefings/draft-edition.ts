@@ -3,10 +3,10 @@ import type { Context } from "../platform/context";
 import { guardedWrite } from "../platform/guarded-write";
 import { readSettings } from "../platform/settings";
 import { composeEdition } from "./compose/compose-edition";
-import { editions, statusOfNewEdition, type Edition } from "./edition";
-import { draftingTimeOf, editionDateAt } from "./edition-day";
-import { readMaterial } from "./edition-input";
-import { readMinutesOf } from "./reading-time";
+import { editions, getInitialStatus, type Edition } from "./edition";
+import { getDraftingTime, getEditionDate } from "./edition-day";
+import { readEditionInput } from "./edition-input";
+import { estimateReadMinutes } from "./reading-time";
 
 interface DraftOptions {
   /** By default now or, for a past edition, its drafting time. */
@@ -25,23 +25,23 @@ export async function draftEdition(
 ): Promise<Edition | undefined> {
   const settings = await readSettings(ctx);
   const now = ctx.contentNow();
-  const dueAt = draftingTimeOf(date, settings);
-  const isPast = date < editionDateAt(now, settings);
+  const dueAt = getDraftingTime(date, settings);
+  const isPast = date < getEditionDate(now, settings);
   const cutoff = options.cutoff ?? (isPast ? dueAt : now).toISOString();
-  const material = await readMaterial(ctx, { date, dueAt, cutoff });
-  const text = composeEdition(material);
+  const input = await readEditionInput(ctx, { date, dueAt, cutoff });
+  const text = composeEdition(input);
   if (text.items.length === 0) return undefined;
 
   return guardedWrite(editions(ctx).doc(date), (current): Edition | undefined => {
     if (current?.rewritten && !options.discardRewrite) return undefined;
-    const drafted = { ...text, rewritten: false, articleCount: material.articles.length };
+    const drafted = { ...text, rewritten: false, articleCount: input.articles.length };
     if (current && isEqual({ ...current, ...drafted }, current)) return undefined;
     return {
       ...drafted,
       id: date,
       date,
-      readMinutes: readMinutesOf(text.title, text.items),
-      status: current?.status ?? statusOfNewEdition(settings),
+      readMinutes: estimateReadMinutes(text.title, text.items),
+      status: current?.status ?? getInitialStatus(settings),
       draftedAt: current?.draftedAt ?? now.toISOString(),
       cutoff,
     };

@@ -8,10 +8,10 @@ import { guardedWrite } from "../platform/guarded-write";
 import { refusal } from "../platform/refusals";
 import { readSettings } from "../platform/settings";
 import { cves } from "../vulnerabilities/stored-cve";
-import { badgesOf, creditOfArticle, creditOfRecord } from "./compose/item-text";
-import { EDITION_ITEMS, editions, noEdition, statusOfNewEdition, Edition } from "./edition";
-import { readMinutesOf } from "./reading-time";
-import { storyOf, createCveStory } from "./stories/story";
+import { getBadges, getArticleCredit, getCveCredit } from "./compose/item-text";
+import { EDITION_ITEMS, editions, createNotFoundError, getInitialStatus, Edition } from "./edition";
+import { estimateReadMinutes } from "./reading-time";
+import { createStory, createCveStory } from "./stories/story";
 
 const text = (max: number): z.ZodString => z.string().trim().min(1).max(max);
 
@@ -45,7 +45,7 @@ export async function rewriteEdition(
   const blank = {
     id: date,
     date,
-    status: statusOfNewEdition(settings),
+    status: getInitialStatus(settings),
     draftedAt: now,
     cutoff: now,
     articleCount: 0,
@@ -59,7 +59,7 @@ export async function rewriteEdition(
       ...current,
       title,
       items,
-      readMinutes: readMinutesOf(title, items),
+      readMinutes: estimateReadMinutes(title, items),
       rewritten: true,
     };
   });
@@ -86,14 +86,14 @@ async function toItem(
   if (!articleId) {
     if (!cveId) throw refuse("articleId", "Link the item to an article or a CVE");
     if (!cve) throw refuse("cveId", `There is no record of ${cveId}`);
-    return { ...creditOfRecord(cve), ...badgesOf(createCveStory(cve)), ...own };
+    return { ...getCveCredit(cve), ...getBadges(createCveStory(cve)), ...own };
   }
   const article = (await articles(ctx).doc(articleId).get()).data();
   if (!article?.visible) throw refuse("articleId", "Readers cannot open an article with this id");
-  const story = storyOf([article], new Map(cve && [[cve.id, cve]]));
+  const story = createStory([article], new Map(cve && [[cve.id, cve]]));
   return {
-    ...creditOfArticle(article),
-    ...badgesOf(story),
+    ...getArticleCredit(article),
+    ...getBadges(story),
     sourceCount: article.otherSourceCount + 1,
     ...own,
   };
@@ -105,7 +105,7 @@ export async function setEditionStatus(
   status: Edition["status"],
 ): Promise<Edition> {
   return guardedWrite(editions(ctx).doc(date), (current) => {
-    if (!current) throw noEdition(date);
+    if (!current) throw createNotFoundError(date);
     return { ...current, status };
   });
 }

@@ -6,10 +6,10 @@ export const DRAFTING_LEAD_MS = 15 * MINUTE_MS;
 type Schedule = Pick<Settings, "publishHourUtc">;
 
 /** An edition's day runs from one publishing hour to the next. */
-export function editionDateAt(moment: Date, { publishHourUtc }: Schedule): string {
+export function getEditionDate(moment: Date, { publishHourUtc }: Schedule): string {
   return utcDay(addMs(moment, -publishHourUtc * HOUR_MS));
 }
 
-export function draftingTimeOf(date: string, { publishHourUtc }: Schedule): Date {
+export function getDraftingTime(date: string, { publishHourUtc }: Schedule): Date {
   return addMs(date, publishHourUtc * HOUR_MS - DRAFTING_LEAD_MS);
 }

@@ -3,77 +3,86 @@ import type { Query } from "firebase-admin/firestore";
 import { articles, type StoredArticle } from "../news/stored-article";
 import { readAll, readByIds } from "../platform/collections";
 import type { Context } from "../platform/context";
+import { selectFields } from "../platform/select-fields";
 import { readExploitedBetween } from "../vulnerabilities/exploited-between";
 import { cves, type StoredCve } from "../vulnerabilities/stored-cve";
-import { visibleEditions, type Edition } from "./edition";
+import { queryPublishedEditions, type Edition } from "./edition";
 import { getPrimaryCveIds, STORY_FIELDS, type NewsItem } from "./stories/story";
 
-/** How far back an edition remembers what was told. */
-const MEMORY_DAYS = 10;
-const EXPLOITED_DAYS = 4;
-/** Ten times the usual volume. */
-const MAX_ARTICLES = 7000;
+/** Previous editions and their articles are checked for repeats this far back. */
+const HISTORY_DAYS = 14;
+const CATALOG_DAYS = 6;
+/** About ten times the usual volume. */
+const MAX_ARTICLES = 10_000;
 
-export interface Occasion {
+export interface EditionTimes {
   date: string;
-  /** The edition's scheduled drafting time, from which ages count. */
+  /** The scheduled drafting time, from which the ages of stories are measured. */
   dueAt: Date;
+  /** Nothing published later is used. */
   cutoff: string;
 }
 
-/** All that an edition is made from. */
-export interface Material extends Occasion {
+export interface EditionInput extends EditionTimes {
   articles: NewsItem[];
-  /** The newly exploited, and those that articles are about. */
+  /** By id: recent catalog additions, and the CVEs that articles and previous items are about. */
   cves: Map<string, StoredCve>;
-  earlier: Edition[];
+  /** Newest first. */
+  previousEditions: Edition[];
 }
 
-function recentArticles(ctx: Context, dueAt: Date): Query<StoredArticle> {
+function queryRecentArticles(ctx: Context, dueAt: Date): Query<StoredArticle> {
   return articles(ctx)
     .where("visible", "==", true)
-    .where("publishedAt", ">", addMs(dueAt, -MEMORY_DAYS * DAY_MS).toISOString())
+    .where("publishedAt", ">", addMs(dueAt, -HISTORY_DAYS * DAY_MS).toISOString())
     .orderBy("publishedAt", "desc")
     .limit(MAX_ARTICLES);
 }
 
-export async function countArticles(ctx: Context, dueAt: Date): Promise<number> {
-  return (await recentArticles(ctx, dueAt).count().get()).data().count;
+export async function countRecentArticles(ctx: Context, dueAt: Date): Promise<number> {
+  return (await queryRecentArticles(ctx, dueAt).count().get()).data().count;
 }
 
-export async function readMaterial(ctx: Context, occasion: Occasion): Promise<Material> {
-  const { date, dueAt, cutoff } = occasion;
-  const out = recentArticles(ctx, dueAt).where("publishedAt", "<=", cutoff);
-  const [news, exploited, earlier] = await Promise.all([
-    readAll(out.select(...STORY_FIELDS) as Query<NewsItem>),
-    readExploitedBetween(ctx, addDays(date, -EXPLOITED_DAYS), utcDay(cutoff)),
+export async function readEditionInput(ctx: Context, times: EditionTimes): Promise<EditionInput> {
+  const { date, dueAt, cutoff } = times;
+  const articleQuery = queryRecentArticles(ctx, dueAt).where("publishedAt", "<=", cutoff);
+  const [recentArticles, exploitedCves, previousEditions] = await Promise.all([
+    readAll(selectFields(articleQuery, STORY_FIELDS)),
+    readExploitedBetween(ctx, addDays(date, -CATALOG_DAYS), utcDay(cutoff)),
     readAll(
-      visibleEditions(ctx, addDays(date, -1))
-        .where("date", ">=", addDays(date, -MEMORY_DAYS))
+      queryPublishedEditions(ctx, addDays(date, -1))
+        .where("date", ">=", addDays(date, -HISTORY_DAYS))
         .orderBy("date", "desc"),
     ),
   ]);
-  const toldIds = earlier.flatMap(({ items }) => items.flatMap((item) => item.cveId ?? []));
-  const cited = await readByIds(cves(ctx), [...news.flatMap(getPrimaryCveIds), ...toldIds]);
-  const known = [...cited.values(), ...exploited]
+  const previousItems = previousEditions.flatMap((edition) => edition.items);
+  const citedCves = await readByIds(cves(ctx), [
+    ...recentArticles.flatMap(getPrimaryCveIds),
+    ...previousItems.flatMap((item) => item.cveId ?? []),
+  ]);
+  const knownCves = [...citedCves.values(), ...exploitedCves]
     .filter((cve) => !cve.rejected)
     .map((cve) => getCveAsOf(cve, cutoff))
     .filter((cve) => cve.publishedAt <= cutoff || cve.exploitedSince);
   return {
-    ...occasion,
-    articles: news,
-    cves: new Map(known.map((cve) => [cve.id, cve])),
-    earlier,
+    ...times,
+    articles: recentArticles,
+    cves: new Map(knownCves.map((cve) => [cve.id, cve])),
+    previousEditions,
   };
 }
 
-/** A past edition must not tell of a catalog entry that came after it. */
+/** `cve` without the catalog entries that were added after `cutoff`. */
 export function getCveAsOf(cve: StoredCve, cutoff: string): StoredCve {
-  const wasOut = (day: string | null): boolean =>
-    !day || day < utcDay(cutoff) || cve.updatedAt <= cutoff;
+  const isAfterCutoff = (day: string | null): boolean =>
+    day !== null && day >= utcDay(cutoff) && cve.updatedAt > cutoff;
   return {
     ...cve,
-    ...(!wasOut(cve.kevDateAdded) && { kev: false, kevRansomware: false, kevDateAdded: null }),
-    ...(!wasOut(cve.exploitedSince) && { exploitedSince: null, zeroDay: false }),
+    ...(isAfterCutoff(cve.kevDateAdded) && {
+      kev: false,
+      kevRansomware: false,
+      kevDateAdded: null,
+    }),
+    ...(isAfterCutoff(cve.exploitedSince) && { exploitedSince: null, zeroDay: false }),
   };
 }

@@ -27,14 +27,14 @@ export type Edition = z.infer<typeof Edition>;
 
 export const editions = collection<Edition>("briefings");
 
-export function visibleEditions(ctx: Context, today: string): Query<Edition> {
+export function queryPublishedEditions(ctx: Context, today: string): Query<Edition> {
   return editions(ctx).where("status", "==", "published").where("date", "<=", today);
 }
 
-export function statusOfNewEdition(settings: Settings): Edition["status"] {
+export function getInitialStatus(settings: Settings): Edition["status"] {
   return settings.autoPublishBriefings ? "published" : "draft";
 }
 
-export function noEdition(date: string): Error {
+export function createNotFoundError(date: string): Error {
   return refusal("not-found", `There is no briefing for ${date}`);
 }

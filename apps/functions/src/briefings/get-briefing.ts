@@ -5,17 +5,23 @@ import { readAll } from "../platform/collections";
 import type { Context } from "../platform/context";
 import { staleProviders } from "../vulnerabilities/provider-health";
 import { readEditionDate } from "./current-edition";
-import { noEdition, visibleEditions } from "./edition";
+import { createNotFoundError, queryPublishedEditions } from "./edition";
 import { editionForPlan, type ReadableEdition } from "./edition-for-plan";
 
 export const getBriefing: CallHandler<"getBriefing"> = async (ctx, input, { plan }) => {
   const [today, freshness] = await Promise.all([readEditionDate(ctx), readFreshness(ctx)]);
   const date = input.date ?? today;
   const [latest] =
-    date > today ? [] : await readAll(visibleEditions(ctx, date).orderBy("date", "desc").limit(1));
+    date > today
+      ? []
+      : await readAll(queryPublishedEditions(ctx, date).orderBy("date", "desc").limit(1));
   const preparing = latest?.date !== date;
-  if (preparing && date !== today) throw noEdition(date);
-  return { ...(latest ? editionForPlan(latest, plan) : emptyEdition(today)), preparing, freshness };
+  if (preparing && date !== today) throw createNotFoundError(date);
+  return {
+    ...(latest ? editionForPlan(latest, plan) : createEmptyEdition(today)),
+    preparing,
+    freshness,
+  };
 };
 
 async function readFreshness(ctx: Context): Promise<Freshness> {
@@ -23,6 +29,6 @@ async function readFreshness(ctx: Context): Promise<Freshness> {
   return { ...news, staleProviders: stale };
 }
 
-function emptyEdition(date: string): ReadableEdition {
+function createEmptyEdition(date: string): ReadableEdition {
   return { id: date, date, title: "", readMinutes: 0, items: [], lockedCount: 0 };
 }

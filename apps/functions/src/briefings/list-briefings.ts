@@ -3,10 +3,10 @@ import type { Query } from "firebase-admin/firestore";
 import type { CallHandler } from "../platform/calls";
 import { readPage } from "../platform/paging";
 import { readEditionDate } from "./current-edition";
-import { visibleEditions } from "./edition";
+import { queryPublishedEditions } from "./edition";
 
 export const listBriefings: CallHandler<"listBriefings"> = async (ctx, { cursor }) => {
   const today = await readEditionDate(ctx);
-  const rows = visibleEditions(ctx, today).select(...BriefingRow.keyof().options);
+  const rows = queryPublishedEditions(ctx, today).select(...BriefingRow.keyof().options);
   return readPage(rows as Query<BriefingRow>, "date", cursor);
 };

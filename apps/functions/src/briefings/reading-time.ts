@@ -3,7 +3,7 @@ import type { BriefingItem } from "@dawnwatch/shared/models/briefing";
 /** A little under the usual 240, for names and figures. */
 const WORDS_PER_MINUTE = 200;
 
-export function readMinutesOf(title: string, items: BriefingItem[]): number {
+export function estimateReadMinutes(title: string, items: BriefingItem[]): number {
   const texts = items.flatMap(({ headline, text, takeaway }) => [headline, text, takeaway ?? ""]);
   const words = [title, ...texts].join(" ").match(/\S+/g) ?? [];
   return Math.ceil(words.length / WORDS_PER_MINUTE);

@@ -21,6 +21,8 @@ export const BriefingItem = z.object({
   zeroDay: z.boolean(),
   sourceName: z.string(),
   sourceUrl: z.string(),
+  /** When the credited article or catalog entry was published. */
+  publishedAt: Moment,
   sourceCount: z.int(),
 });
 export type BriefingItem = z.infer<typeof BriefingItem>;

@@ -1,87 +1,100 @@
 import { DAY_MS } from "@dawnwatch/shared/time";
-import { getCveAsOf, type Material } from "../edition-input";
+import { pick } from "es-toolkit";
+import type { EditionInput } from "../edition-input";
+import { hasExploitationHeadline } from "../stories/exploitation";
 import { scoreImportance } from "../stories/importance";
-import { isSameEvent } from "../stories/same-event";
-import { storyOf, createCveStory, type Story } from "../stories/story";
-import { composeItemText, type Wording } from "./item-text";
+import { hasSharedId, type EventMatcher } from "../stories/same-event";
+import { createStory, getListingTime, getReportTimes, type Story } from "../stories/story";
+import { createCatalogStories, linkCatalogEntries } from "./catalog-entries";
+import { detectEscalation, type EscalationKind } from "./escalation";
+import { composeItemText, type ItemText } from "./item-text";
+import { coversStory, listPreviousCoverage, type Coverage } from "./previous-coverage";
 
-/** A quiet day reaches back this far for stories not yet told. */
-const REACH_DAYS = 6;
-const POINTS_LOST = { notFromLastDay: 1.5, eachDaySinceItBroke: 0.5, toldBefore: 1 };
+/** A quiet day uses unpublished stories up to this age. */
+const MAX_AGE_DAYS = 6;
+const NEW_CATALOG_ENTRY_BONUS = 1;
+const PENALTIES = { noReportInLastDay: 1, perDayOfAge: 0.6 };
 
 export interface Candidate {
   story: Story;
-  wording: Wording;
+  itemText: ItemText;
   score: number;
-  /** The date of the edition that told it before it escalated. */
-  toldOn: string | null;
+  /** Set if the edition of `previousDate` covered the story before it escalated. */
+  escalation: { kind: EscalationKind; previousDate: string } | null;
 }
 
-interface Told {
-  /** As it stood then. */
-  story: Story;
-  date: string;
-  cutoff: string;
-}
+/** The recent stories and catalog entries that no previous edition covered, or that escalated. */
+export function findCandidates(
+  input: EditionInput,
+  stories: Story[],
+  isSameEvent: EventMatcher,
+): Candidate[] {
+  const isRecent = (story: Story): boolean =>
+    getReportTimes(story).some((time) => getAgeDays(time, input) <= MAX_AGE_DAYS);
+  const catalogStories = createCatalogStories(input.cves.values()).filter(isRecent);
+  const allCoverage = listPreviousCoverage(input, stories);
 
-/** The stories and newly exploited flaws that could be items: new, or escalated since last told. */
-export function findCandidates(material: Material, stories: Story[]): Candidate[] {
-  const told = toldStories(material, stories);
-  const flaws = [...material.cves.values()].filter((cve) => cve.exploitedSince).map(createCveStory);
-  const daysOld = (moment: string | undefined): number =>
-    Math.max(0, (material.dueAt.getTime() - Date.parse(moment ?? "")) / DAY_MS);
-
-  return [...stories, ...flaws].flatMap((whole) => {
-    if (daysOld(momentsOf(whole).at(-1)) > REACH_DAYS) return [];
-    const tellings = told.filter((one) => isSameEvent(one.story, whole));
-    const story = tellings.length > 0 ? escalationOf(whole, tellings, material) : whole;
-    const wording = story && composeItemText(story);
-    if (!wording) return [];
-    const moments = momentsOf(story);
-    const score =
-      scoreImportance(story) -
-      (daysOld(moments.at(-1)) > 1 ? POINTS_LOST.notFromLastDay : 0) -
-      Math.floor(daysOld(moments[0])) * POINTS_LOST.eachDaySinceItBroke -
-      (tellings.length > 0 ? POINTS_LOST.toldBefore : 0);
-    return { story, wording, score, toldOn: tellings[0]?.date ?? null };
+  return [...stories.filter(isRecent), ...catalogStories].flatMap((unlinkedStory) => {
+    const story = linkCatalogEntries(unlinkedStory, catalogStories, isSameEvent);
+    const coverage = allCoverage.filter((previous) => coversStory(previous, story, isSameEvent));
+    const candidate =
+      coverage.length === 0
+        ? createCandidate(story, null, input)
+        : createUpdateCandidate(story, coverage, input);
+    return candidate ?? [];
   });
 }
 
-/** When it was in the news, oldest first. Catalogs give only a day, and add to it in the evening. */
-function momentsOf({ articles, cves }: Story): string[] {
-  return articles.length > 0
-    ? articles.map((article) => article.publishedAt)
-    : cves.map((cve) => `${cve.exploitedSince}T18:00:00.000Z`);
+/** A candidate from the articles that report an escalation of `story`, or null if there is none. */
+function createUpdateCandidate(
+  story: Story,
+  coverage: Coverage[],
+  input: EditionInput,
+): Candidate | null {
+  const escalation = detectEscalation(story, coverage);
+  if (!escalation) return null;
+  const { kind, articles } = escalation;
+  const update =
+    articles.length > 0
+      ? { ...createStory(articles, input.cves), ...pick(story, ["cves", "cveIds", "zeroDay"]) }
+      : story;
+  // A match by text similarity is too uncertain to cite the previous edition.
+  const previousDate = coverage.find((previous) => hasSharedId(previous.story, story))?.date;
+  return createCandidate(update, previousDate ? { kind, previousDate } : null, input);
 }
 
-/** Latest first. */
-function toldStories({ earlier, cves }: Material, stories: Story[]): Told[] {
-  const storyOfArticle = new Map(
-    stories.flatMap((story) => story.articles.map((article) => [article.id, story])),
+function createCandidate(
+  story: Story,
+  escalation: Candidate["escalation"],
+  input: EditionInput,
+): Candidate | null {
+  const itemText = composeItemText(story);
+  if (!itemText) return null;
+  return {
+    story,
+    itemText,
+    escalation,
+    score: scoreImportance(story) + scoreRecency(story, input),
+  };
+}
+
+function scoreRecency(story: Story, input: EditionInput): number {
+  const reportAges = getReportTimes(story).map((time) => getAgeDays(time, input));
+  // The first report of attacks makes an older vulnerability story new again.
+  const attackReport = story.exploited && story.articles.find(hasExploitationHeadline);
+  const ageDays = attackReport
+    ? getAgeDays(attackReport.publishedAt, input)
+    : Math.max(...reportAges);
+  const hasNewCatalogEntry = story.cves.some(
+    (cve) => cve.exploitedSince && getAgeDays(getListingTime(cve), input) <= MAX_AGE_DAYS,
   );
-  return earlier.flatMap(({ date, cutoff, items }) => {
-    const known = new Map(Array.from(cves, ([id, cve]) => [id, getCveAsOf(cve, cutoff)]));
-    return items.flatMap(({ articleId, cveId }) => {
-      const articles = storyOfArticle
-        .get(articleId ?? "")
-        ?.articles.filter(({ id, publishedAt }) => id === articleId || publishedAt <= cutoff);
-      if (articles) return { story: storyOf(articles, known), date, cutoff };
-      const cve = known.get(cveId ?? "");
-      return cve ? { story: createCveStory(cve), date, cutoff } : [];
-    });
-  });
+  return (
+    (hasNewCatalogEntry ? NEW_CATALOG_ENTRY_BONUS : 0) -
+    (Math.min(...reportAges) > 1 ? PENALTIES.noReportInLastDay : 0) -
+    Math.min(Math.floor(ageDays), MAX_AGE_DAYS) * PENALTIES.perDayOfAge
+  );
 }
 
-/** The story since it was last told, if attacks have begun, turned to ransomware or proved larger. */
-function escalationOf(whole: Story, tellings: Told[], { cves }: Material): Story | null {
-  const since = whole.articles.filter((one) => tellings.every((t) => one.publishedAt > t.cutoff));
-  if (since.length === 0 && whole.articles.length > 0) return null;
-  const now = since.length > 0 ? storyOf(since, cves) : whole;
-  const isNew = (holds: (story: Story) => boolean): boolean =>
-    holds(now) && !tellings.some(({ story }) => holds(story));
-  const escalated =
-    isNew((story) => story.exploited) ||
-    isNew((story) => story.exploited && story.category === "ransomware") ||
-    (now.incident && now.scale >= 2 && isNew((story) => story.scale >= now.scale));
-  return escalated ? now : null;
+function getAgeDays(time: string, { dueAt }: EditionInput): number {
+  return Math.max(0, (dueAt.getTime() - Date.parse(time)) / DAY_MS);
 }

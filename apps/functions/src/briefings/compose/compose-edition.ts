@@ -1,25 +1,36 @@
 import { FREE_BRIEFING_ITEMS } from "@dawnwatch/shared/plans";
 import type { Edition } from "../edition";
-import type { Material } from "../edition-input";
-import { learnNames } from "../stories/names";
+import type { EditionInput } from "../edition-input";
+import { createEventMatcher } from "../stories/same-event";
 import { gatherStories } from "../stories/story";
 import { findCandidates } from "./candidates";
-import { chooseItems } from "./choose";
-import { takeawayOf } from "./takeaway";
-import { titleOf } from "./title";
-import { badgesOf } from "./item-text";
+import { describeIncidentContext } from "./incident-context";
+import { getBadges } from "./item-text";
+import { selectItems } from "./select-items";
+import { capitaliseFirstWord, countLetterCase, toMidSentenceCase } from "./sentence-case";
+import { composeTakeaway } from "./takeaway";
+import { composeTitle } from "./title";
 
-export function composeEdition(material: Material): Pick<Edition, "title" | "items"> {
-  const stories = gatherStories(material.articles, material.cves);
-  const chosen = chooseItems(findCandidates(material, stories));
+export function composeEdition(input: EditionInput): Pick<Edition, "title" | "items"> {
+  const stories = gatherStories(input.articles, input.cves);
+  const isSameEvent = createEventMatcher(stories);
+  const caseCounts = countLetterCase(input.articles);
+  const candidates = findCandidates(input, stories, isSameEvent);
+  const selected = selectItems(candidates, isSameEvent).map((candidate) => {
+    const headline = toMidSentenceCase(candidate.itemText.headline, candidate.story, caseCounts);
+    return { ...candidate, itemText: { ...candidate.itemText, headline } };
+  });
   return {
-    // Free readers see the title, so it tells of their items alone.
-    title: titleOf(chosen.slice(0, FREE_BRIEFING_ITEMS), learnNames(material.articles)),
-    items: chosen.map((candidate, index) => ({
+    // Free readers see the title, so it uses only the items that they receive.
+    title: composeTitle(selected.slice(0, FREE_BRIEFING_ITEMS)),
+    items: selected.map((candidate, index) => ({
       order: index + 1,
-      ...candidate.wording,
-      ...badgesOf(candidate.story),
-      takeaway: takeawayOf(candidate, material.date),
+      ...candidate.itemText,
+      headline: capitaliseFirstWord(candidate.itemText.headline),
+      ...getBadges(candidate.story),
+      takeaway:
+        composeTakeaway(candidate, input.date) ??
+        describeIncidentContext(candidate.story, stories, { dueAt: input.dueAt, isSameEvent }),
     })),
   };
 }

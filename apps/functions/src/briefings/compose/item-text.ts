@@ -2,49 +2,65 @@ import type { BriefingItem } from "@dawnwatch/shared/models/briefing";
 import { splitWords } from "@dawnwatch/shared/words";
 import { pick } from "es-toolkit";
 import type { StoredCve } from "../../vulnerabilities/stored-cve";
-import { excerptOf } from "../stories/excerpt";
-import type { NewsItem, Story } from "../stories/story";
 import { selectBestExcerpt } from "../stories/best-excerpt";
+import { extractExcerpt } from "../stories/excerpt";
+import { getListingTime, type NewsItem, type Story } from "../stories/story";
 
-type Credit = Pick<BriefingItem, "articleId" | "isBlog" | "sourceName" | "sourceUrl">;
-export type Wording = Credit & Pick<BriefingItem, "headline" | "text">;
-type Badges = Omit<BriefingItem, keyof Wording | "order" | "takeaway">;
+const MAX_PRODUCT_LENGTH = 40;
 
-/** Null if no source has whole sentences on the story. */
-export function composeItemText(story: Story): Wording | null {
+type Credit = Pick<
+  BriefingItem,
+  "articleId" | "isBlog" | "sourceName" | "sourceUrl" | "publishedAt"
+>;
+export type ItemText = Credit & Pick<BriefingItem, "headline" | "text">;
+type Badges = Omit<BriefingItem, keyof ItemText | "order" | "takeaway">;
+
+/** Null if no source has complete sentences on the story. */
+export function composeItemText(story: Story): ItemText | null {
   const [cve] = story.cves;
-  if (story.articles.length === 0 && cve) {
-    return {
-      ...creditOfRecord(cve),
-      headline: `Attackers exploit ${cve.zeroDay ? "a zero-day" : "a flaw"} in ${formatProductName(cve) ?? cve.id}`,
-      text: excerptOf(cve.description) || `${cve.kevName ?? cve.id} is listed as exploited.`,
-    };
+  if (story.articles.length === 0 && cve) return composeCveText(cve, story.cves.length);
+  const excerpt = selectBestExcerpt(story);
+  if (!excerpt) return null;
+  const { article, text } = excerpt;
+  return { ...getArticleCredit(article), headline: article.title, text };
+}
+
+function composeCveText(cve: StoredCve, cveCount: number): ItemText {
+  const noun = cve.zeroDay ? "zero-day" : "flaw";
+  const subject = cveCount > 1 ? "flaws" : `a ${noun}`;
+  // CISA describes a vulnerability for defenders; NVD's text often starts with version ranges.
+  const description = cve.kev ? cve.facts.kev?.description : cve.description;
+  return {
+    ...getCveCredit(cve),
+    headline: `Attackers exploit ${subject} in ${formatProductName(cve) ?? cve.id}`,
+    text: extractExcerpt(description ?? "") || `${cve.kevName ?? cve.id} is listed as exploited.`,
+  };
+}
+
+export function getArticleCredit(article: NewsItem): Credit {
+  const source = pick(article, ["isBlog", "sourceName", "sourceUrl", "publishedAt"]);
+  return { ...source, articleId: article.id };
+}
+
+export function getCveCredit(cve: StoredCve): Credit {
+  // The listing time is an estimate, and the entry was certainly out when it was last stored.
+  const listingTime = getListingTime(cve);
+  const publishedAt = listingTime < cve.updatedAt ? listingTime : cve.updatedAt;
+  return { ...getCveSource(cve), articleId: null, isBlog: false, publishedAt };
+}
+
+function getCveSource(cve: StoredCve): Pick<Credit, "sourceName" | "sourceUrl"> {
+  if (cve.kev) {
+    const sourceUrl = `https://www.cisa.gov/known-exploited-vulnerabilities-catalog?field_cve=${cve.id}`;
+    return { sourceName: "CISA", sourceUrl };
   }
-  const telling = selectBestExcerpt(story);
-  return (
-    telling && {
-      ...creditOfArticle(telling.article),
-      headline: telling.article.title,
-      text: telling.text,
-    }
-  );
+  if (cve.record === "published")
+    return { sourceName: "NVD", sourceUrl: `https://nvd.nist.gov/vuln/detail/${cve.id}` };
+  const sourceUrl = `https://euvd.enisa.europa.eu/vulnerability/${cve.enisaId ?? cve.id}`;
+  return { sourceName: "ENISA", sourceUrl };
 }
 
-export function creditOfArticle(article: NewsItem): Credit {
-  return { articleId: article.id, ...pick(article, ["isBlog", "sourceName", "sourceUrl"]) };
-}
-
-export function creditOfRecord({ id, record, kev, enisaId }: StoredCve): Credit {
-  const [sourceName, sourceUrl] =
-    record === "published"
-      ? ["NVD", `https://nvd.nist.gov/vuln/detail/${id}`]
-      : kev
-        ? ["CISA", `https://www.cisa.gov/known-exploited-vulnerabilities-catalog?field_cve=${id}`]
-        : ["ENISA", `https://euvd.enisa.europa.eu/vulnerability/${enisaId ?? id}`];
-  return { articleId: null, isBlog: false, sourceName, sourceUrl };
-}
-
-export function badgesOf(story: Story): Badges {
+export function getBadges(story: Story): Badges {
   return {
     ...pick(story, ["category", "severity", "sector", "zeroDay", "sourceCount"]),
     cveId: story.cves[0]?.id ?? story.cveIds[0] ?? null,
@@ -52,9 +68,19 @@ export function badgesOf(story: Story): Badges {
   };
 }
 
-/** "Acme Gateway", without saying the vendor twice. */
+/** Such as "Acme Gateway", without repeating the vendor. */
 export function formatProductName({ vendor, product }: StoredCve): string | null {
-  const short = product?.replace(/ \([^)]*\)/g, "").trim();
-  if (!vendor || !short) return short ?? vendor;
-  return splitWords(short)[0] === splitWords(vendor)[0] ? short : `${vendor} ${short}`;
+  if (!product) return vendor;
+  const name = shortenProductName(product);
+  if (!vendor) return name;
+  if (/^multiple products$/i.test(name)) return `${vendor} products`;
+  return splitWords(name)[0] === splitWords(vendor)[0] ? name : `${vendor} ${name}`;
+}
+
+/** Removes parentheses. A long name that ends in an abbreviation is replaced by its abbreviations. */
+function shortenProductName(product: string): string {
+  const name = product.replace(/ \([^)]*\)/g, "").trim();
+  const abbreviations = product.match(/(?<=\()[A-Z]{2,}(?=\))/g);
+  const useAbbreviations = name.length > MAX_PRODUCT_LENGTH && product.endsWith(")");
+  return abbreviations && useAbbreviations ? abbreviations.join(" and ") : name;
 }

@@ -1,80 +1,82 @@
-import { SECTOR_LABELS } from "@dawnwatch/shared/vocabulary";
-import { splitWords } from "@dawnwatch/shared/words";
-import type { Theme } from "../../news/classify/themes";
-import { namesIn, type Name } from "../stories/names";
-import { namesPatchTuesday } from "../stories/patch-tuesday";
-import { commonestFirst, type Story } from "../stories/story";
-import type { Candidate } from "./candidates";
+import { containsPhrase, splitWords } from "@dawnwatch/shared/words";
+import { VULNERABILITY_TERM } from "../stories/exploitation";
+import { isPatchTuesdayRelease } from "../stories/patch-tuesday";
+import type { Story } from "../stories/story";
 import { formatProductName } from "./item-text";
+import { extractMainClause } from "./main-clause";
 
-const MAX_NAME_LENGTH = 26;
-const UNCONFIRMED = /\b(?:claim|alleg|prob(?:es|ing)|investigat|possibl|suspect|den(?:ies|y))/i;
-const DATA_LOST = /\b(?:breach|leak|stole|steal|theft|expos)/i;
-const SEVERAL_FLAWS = /\b(?:flaws|bugs|vulnerabilities|holes|CVEs|zero-days)\b/i;
-const KIND_OF_THREAT =
-  /^['’”"]?(?:-linked)? (?:ransomware|malware|botnet|backdoor|spyware|worm|rootkit|trojan|(?:info)?stealer|RAT|APT|hackers|phishing|(?:supply[- ]chain )?attacks?|campaign|scams?)\b/i;
-const THREATS: Partial<Record<Theme, string>> = {
-  "Law enforcement": "a cybercrime crackdown",
-  "Supply chain": "a supply chain attack",
-  Espionage: "a spying campaign",
-  Phishing: "a phishing campaign",
-  DDoS: "DDoS attacks",
-  OT: "a threat to industrial systems",
-  Fraud: "an online scam",
-  Malware: "a malware campaign",
-};
+const MAX_NAME_LENGTH = 28;
+const MAX_CLAUSE_LENGTH = 56;
+/** Consecutive words with an upper-case letter, such as "VMware vCenter". */
+const NAME = /(?<![\p{L}\d-])\p{Ll}*\p{Lu}[\p{L}\d.&+-]*(?: \p{Ll}*\p{Lu}[\p{L}\d.&+-]*)*/gu;
+const NAMED_THREAT = new RegExp(
+  `${NAME.source} (?:ransomware|malware|botnet|backdoor|spyware|worm|rootkit|trojan|(?:info)?stealer|(?:phishing |espionage )?campaign|supply[- ]chain attack)\\b`,
+  "u",
+);
+/** Capitalised words that are no part of a product's name. */
+const NON_NAME = /\b(?:CISA|FBI|KEV|CVE-[\d-]+|CVSS|RCE|PoC|DoS|SQLi?|XSS|SSRF|MFA|SYSTEM)\b/g;
+const UNCONFIRMED =
+  /\b(?:claim|alleg|prob(?:es|ing)|investigat|possibl|potential|suspect|reportedly|den(?:ies|y)|may\b|not?\b)/i;
+const DATA_LOSS = /\b(?:breach|leak|stole|steal|theft|expos)/i;
+const PLURAL_VULNERABILITY_TERM = /\b(?:flaws|bugs|vulnerabilities|holes|CVEs|zero-days)\b/i;
 
-/** An item in a few words, as they would stand in mid-sentence, or null if no phrase is safe. */
-export function topicOf({ story, wording }: Candidate, known: Map<string, string>): string | null {
-  const { headline } = wording;
-  const names = namesIn(headline, known).filter(({ text }) => isShort(text));
-  if (story.articles.some(namesPatchTuesday)) return "Patch Tuesday";
-  if (story.category === "vulnerability") return flawTopic(story, headline, names);
-  if (story.incident && story.category !== "threat") return incidentTopic(story, headline);
-  return story.category === "publication" ? null : threatTopic(story, names);
+/** An item in a few words, for use in mid-sentence. `headline` must be in mid-sentence case. */
+export function describeTopic(story: Story, headline: string): string {
+  if (isPatchTuesdayRelease(story)) return "Microsoft’s Patch Tuesday";
+  const topic = story.incident
+    ? describeIncident(story, headline)
+    : describeVulnerability(story, headline);
+  if (topic) return topic;
+  const clause = extractMainClause(headline);
+  return clause.length <= MAX_CLAUSE_LENGTH ? clause : (describeThreat(story, headline) ?? clause);
 }
 
-function isShort(name: string | null | undefined): name is string {
-  return Boolean(name && name.length <= MAX_NAME_LENGTH);
+function describeThreat({ category, articles }: Story, headline: string): string | null {
+  if (category === "publication" || category === "vulnerability") return null;
+  const namedThreat = NAMED_THREAT.exec(headline)?.[0];
+  if (namedThreat) return `the ${namedThreat}`;
+  const isSupplyChainAttack = articles.every(({ tags }) => tags.includes("Supply chain"));
+  return isSupplyChainAttack ? "a supply chain attack" : null;
 }
 
-function flawTopic(story: Story, headline: string, names: Name[]): string | null {
-  const [cve] = story.cves;
-  const own = new Set(splitWords([...story.companies, cve?.vendor, cve?.product].join(" ")));
-  const written = names.find(({ text }) => splitWords(text).some((word) => own.has(word)));
-  const recorded = cve && formatProductName(cve);
-  const choices = story.articles.length > 0 ? [written?.text, recorded] : [recorded];
-  const subject = [...choices, story.companies[0]].find(isShort);
-  if (!subject) return null;
+/** Null for an unconfirmed incident, which only the headline's own words describe accurately. */
+function describeIncident({ companies }: Story, headline: string): string | null {
+  const [victim] = companies;
+  if (!isShortName(victim) || UNCONFIRMED.test(headline)) return null;
+  if (!containsPhrase(splitWords(headline), splitWords(victim))) return null;
+  if (/\bransomware\b/i.test(headline)) return `ransomware at ${victim}`;
+  if (DATA_LOSS.test(headline)) return `a breach at ${victim}`;
+  return /\bcyberattack\b/i.test(headline) ? `a cyberattack on ${victim}` : null;
+}
 
-  const several = SEVERAL_FLAWS.test(headline);
-  if (story.zeroDay) return `a zero-day in ${subject}`;
-  // "Acme under attack" would be said of the company and not of its product.
-  if (story.exploited && !story.companies.includes(subject)) return `${subject} under attack`;
+function describeVulnerability(story: Story, headline: string): string | null {
+  if (!VULNERABILITY_TERM.test(headline)) return null;
+  if (story.category !== "vulnerability" && !story.exploited) return null;
+  const product = findProductName(story, headline);
+  if (!product) return null;
+
+  const isPlural = PLURAL_VULNERABILITY_TERM.test(headline);
+  if (story.exploited && /\bransomware\b/i.test(headline))
+    return `ransomware attacks through ${product}`;
+  if (/\b(?:zero|0)-day/i.test(headline))
+    return isPlural ? `zero-days in ${product}` : `a zero-day in ${product}`;
+  // "Acme under attack" would refer to the company instead of its product.
+  if (story.exploited && product.includes(" ") && !story.companies.includes(product))
+    return `${product} under attack`;
   if (story.exploited)
-    return several ? `exploited ${subject} flaws` : `an exploited ${subject} flaw`;
-  const grade = story.severity === "critical" || /\bcritical\b/i.test(headline) ? "critical " : "";
-  return several ? `${grade}flaws in ${subject}` : `a ${grade}flaw in ${subject}`;
+    return isPlural ? `exploited ${product} flaws` : `an exploited ${product} flaw`;
+  const severity = /\bcritical\b/i.test(headline) ? "critical " : "";
+  return isPlural ? `${severity}flaws in ${product}` : `a ${severity}flaw in ${product}`;
 }
 
-function incidentTopic({ category, companies, sector }: Story, headline: string): string {
-  const extortion = /ransomware/i.test(headline) ? "ransomware" : "extortion";
-  const intrusion = DATA_LOST.test(headline) ? "a breach" : "a cyberattack";
-  const event = category === "ransomware" ? extortion : intrusion;
-  const claimed = UNCONFIRMED.test(headline)
-    ? `claims of ${event === "extortion" ? "a breach" : event}`
-    : event;
-  if (isShort(companies[0])) return `${claimed} at ${companies[0]}`;
-  return sector ? `${claimed} in the ${SECTOR_LABELS[sector].toLowerCase()} sector` : claimed;
+/** The name in `headline` that shares a word with the story's vendor or product. */
+function findProductName({ companies, cves: [cve] }: Story, headline: string): string | undefined {
+  const knownWords = new Set(splitWords([...companies, cve?.vendor, cve?.product].join(" ")));
+  const names = headline.replace(NON_NAME, "|").match(NAME) ?? [];
+  const headlineName = names.find((name) => splitWords(name).some((word) => knownWords.has(word)));
+  return [headlineName, cve && formatProductName(cve), cve?.vendor].find(isShortName);
 }
 
-function threatTopic({ articles, category }: Story, names: Name[]): string | null {
-  for (const { text, rest } of names) {
-    const kind = KIND_OF_THREAT.exec(rest)?.[0].replace(/^['’”"]/, "");
-    if (kind) return text + kind.replace(/\p{Lu}\p{Ll}/gu, (start) => start.toLowerCase());
-  }
-  const [actor] = commonestFirst(articles.flatMap((article) => article.actors));
-  if (category === "ransomware") return actor ? `the ${actor} gang` : "ransomware";
-  const themes = commonestFirst(articles.flatMap((article) => article.tags));
-  return themes.map((theme) => THREATS[theme]).find(Boolean) ?? null;
+function isShortName(name: string | null | undefined): name is string {
+  return Boolean(name && name.length <= MAX_NAME_LENGTH);
 }

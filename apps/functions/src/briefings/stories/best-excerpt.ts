@@ -1,61 +1,79 @@
-import { maxBy, meanBy } from "es-toolkit";
-import { excerptOf, stemsOf } from "./excerpt";
-import { namesPatchTuesday } from "./patch-tuesday";
+import { DAY_MS } from "@dawnwatch/shared/time";
+import { maxBy, meanBy, sumBy } from "es-toolkit";
+import { extractExcerpt, extractStems } from "./excerpt";
+import { hasExploitationHeadline, reportsExploitation } from "./exploitation";
 import type { NewsItem, Story } from "./story";
 
-/** A text with fewer words that the headline lacks only says the headline again. */
+/** An excerpt that adds fewer words than this to its headline only restates it. */
 const MIN_NEW_WORDS = 3;
-const AMPLE_NEW_WORDS = 20;
+const TARGET_NEW_WORDS = 20;
 const HEADLINE_LENGTH = { min: 30, max: 100 };
-/** A question, advice, a column or a headline that the feed cut off. */
-const WEAK_HEADLINE = /\?|^(?:How|Why|What|When|Inside)\b|\b[Yy]our?\b| [—–|] |(?:…|\.\.\.)$/;
-/** The outlets write in English; a translated copy of a post is no use to the reader. */
-const OTHER_SCRIPT = /[^\p{Script=Latin}\P{L}]{4}/u;
+/** A question, advice, a column or a headline that the feed truncated. */
+const NON_NEWS_HEADLINE =
+  /\?|(?:^|: )(?:How|Why|What|When|Who|Inside)\b|\b[Yy]our?\b| [—–|] |(?:…|\.\.\.)$/;
+/** Wrong by the time that the edition is read. */
+const RELATIVE_DAY = /\b(?:today|yesterday|tomorrow)\b/i;
+/** Some blogs also publish translations of their posts. */
+const NON_LATIN_TEXT = /[^\p{Script=Latin}\P{L}]{4}/u;
 
-export interface Telling {
+export interface Excerpt {
   article: NewsItem;
-  /** The article's own sentences. */
+  /** Complete sentences from the article's summary. */
   text: string;
 }
 
-/** The article that best tells a story, or null if none has sentences that add to its headline. */
-export function selectBestExcerpt(story: Story): Telling | null {
-  const tellings = story.articles
-    .map((article) => ({ article, text: excerptOf(article.summary) }))
-    .filter((one) => newWordCount(one) >= MIN_NEW_WORDS && !OTHER_SCRIPT.test(one.article.title));
-  return maxBy(tellings, (telling) => meritOf(telling, story)) ?? null;
+/** The excerpt that best represents `story`, or null if no summary adds to its headline. */
+export function selectBestExcerpt(story: Story): Excerpt | null {
+  const excerpts = story.articles
+    .filter(isQuotable)
+    .map((article) => ({ article, text: extractExcerpt(article.summary) }))
+    .filter((excerpt) => countNewWords(excerpt) >= MIN_NEW_WORDS);
+  return maxBy(excerpts, (excerpt) => scoreExcerpt(excerpt, story)) ?? null;
 }
 
-function newWordCount({ article, text }: Telling): number {
-  const known = stemsOf(article.title);
-  return [...stemsOf(text)].filter((stem) => !known.has(stem)).length;
+export function isNewsHeadline(headline: string): boolean {
+  return !NON_NEWS_HEADLINE.test(headline);
 }
 
-function meritOf(telling: Telling, story: Story): number {
-  const { title, category, exploitation, scale } = telling.article;
-  const fits = title.length >= HEADLINE_LENGTH.min && title.length <= HEADLINE_LENGTH.max;
-  const merits: [points: number, share: number | boolean][] = [
-    [2, Math.min(1, newWordCount(telling) / AMPLE_NEW_WORDS)],
-    [3, agreementWith(story, telling.article)],
-    [2, story.exploited && exploitation],
-    [1, category === story.category],
-    [1, scale === story.scale],
-    [1, fits],
-    [2, !WEAK_HEADLINE.test(title)],
-    [2, namesPatchTuesday(telling.article)],
-    // Sentence case is easier to read, and is how the app writes.
-    [0.75, / \p{Ll}{5}/u.test(title)],
+/** The title of a templated advisory is only a product name. */
+function isQuotable({ title, category, signature }: NewsItem): boolean {
+  return !NON_LATIN_TEXT.test(title) && !(signature.formulaic && category === "vulnerability");
+}
+
+function countNewWords({ article, text }: Excerpt): number {
+  const titleStems = extractStems(article.title);
+  return [...extractStems(text)].filter((stem) => !titleStems.has(stem)).length;
+}
+
+function scoreExcerpt(excerpt: Excerpt, story: Story): number {
+  const { article, text } = excerpt;
+  const { title, publishedAt } = article;
+  const latestTime = Date.parse(story.articles.at(-1)?.publishedAt ?? publishedAt);
+  const criteria: [weight: number, value: number | boolean][] = [
+    [2, Math.min(1, countNewWords(excerpt) / TARGET_NEW_WORDS)],
+    [3, measureAgreement(article, story)],
+    [2, story.exploited && reportsExploitation(article)],
+    [1, story.exploited && hasExploitationHeadline(article)],
+    [1, article.category === story.category],
+    [0.5, article.scale === story.scale],
+    [1, latestTime - Date.parse(publishedAt) < DAY_MS],
+    [1, title.length >= HEADLINE_LENGTH.min && title.length <= HEADLINE_LENGTH.max],
+    [2, isNewsHeadline(title)],
+    [1, !RELATIVE_DAY.test(text)],
+    [2, article.signature.patchTuesday],
+    // A headline that is already in sentence case needs no conversion.
+    [0.5, / \p{Ll}{5}/u.test(title)],
   ];
-  return merits.reduce((sum, [points, share]) => sum + points * Number(share), 0);
+  return sumBy(criteria, ([weight, value]) => weight * Number(value));
 }
 
-/** The share of a headline that the other articles bear out: a side angle or a boast has less. */
-function agreementWith(story: Story, article: NewsItem): number {
-  const stems = [...stemsOf(article.title)];
-  const others = story.articles.filter((other) => other !== article);
-  const shareIn = ({ title, summary }: NewsItem): number => {
-    const theirs = stemsOf(`${title} ${summary}`);
-    return stems.filter((stem) => theirs.has(stem)).length / stems.length;
-  };
-  return meanBy(others, shareIn) || 0;
+/** The mean share of the headline's words that the other articles use. Low for a side angle. */
+function measureAgreement(article: NewsItem, story: Story): number {
+  const titleStems = [...extractStems(article.title)];
+  const otherArticles = story.articles.filter((other) => other !== article);
+  if (titleStems.length === 0 || otherArticles.length === 0) return 0;
+  return meanBy(otherArticles, ({ title, summary }) => {
+    const otherStems = extractStems(`${title} ${summary}`);
+    return titleStems.filter((stem) => otherStems.has(stem)).length / titleStems.length;
+  });
 }

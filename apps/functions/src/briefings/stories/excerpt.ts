@@ -1,30 +1,43 @@
 import { splitWords } from "@dawnwatch/shared/words";
-import { takeWhile } from "es-toolkit";
-import { wholeSentences } from "../../news/sentences";
+import { dropRightWhile, takeWhile } from "es-toolkit";
+import { findCompleteSentences } from "../../news/sentences";
 
-const MAX_SENTENCES = 3;
-const MAX_LENGTH = 440;
+const MAX_SENTENCES = 4;
+const MAX_LENGTH = 480;
 
-/** Sentences about the article rather than the event, and the remains of tables and lists. */
-const NOT_NEWS = [
+/** Sentences about the article instead of the event, and fragments of tables and lists. */
+const NON_NEWS_PATTERNS = [
   /^(?:Learn|Read|Discover|Find out|See|Explore|Join|Register|Download|Subscribe|Click|Here['’]s|Here (?:is|are)|Welcome)\b/,
   /\b(?:[Tt]his|[Oo]ur) (?:week['’]s |latest )?(?:article|post|blog|edition|episode|newsletter|podcast|webinar|guide|story)\b/,
   /\b(?:[Ww]e|I) (?:explain|explore|examine|provide|look|break down|discuss|share|cover)\b/,
-  /\?["'”’]?$|https?:\/\/|\s[|•]\s|[<>]=|\bfollowing\b[^.]{0,120}:/,
+  /\b(?:explains|explores|examines|details|outlines|breaks down|discusses) (?:how|why|what)\b/,
+  /\?["'”’]?$|https?:\/\/|\s[|•]\s|[<>]=/,
+  /\bfollowing\b[^.]{0,120}:|\b(?:as follows|listed below|is below)\b/,
 ];
+/** A name, a number or the patch status. */
+const CONCRETE_DETAIL = /\s["“‘(]?\p{Ll}*\p{Lu}|\d|patch|\bfix|\bexploited\b/u;
 
-/** The opening sentences of a summary, as far as they are whole and tell news. May be empty. */
-export function excerptOf(summary: string): string {
+/** The leading complete sentences of `summary` that report news. May be empty. */
+export function extractExcerpt(summary: string): string {
   const sentences = takeWhile(
-    wholeSentences(summary).slice(0, MAX_SENTENCES),
-    (sentence) => !NOT_NEWS.some((cue) => cue.test(sentence)),
+    findCompleteSentences(summary).slice(0, MAX_SENTENCES),
+    (sentence) => !NON_NEWS_PATTERNS.some((pattern) => pattern.test(sentence)),
   );
-  while (sentences.join(" ").length > MAX_LENGTH) sentences.pop();
-  return sentences.join(" ");
+  while (sentences.join(" ").length > MAX_LENGTH || hasOpenQuote(sentences.join(" ")))
+    sentences.pop();
+  // A last sentence with no concrete detail is a transition to text that the feed omits.
+  return dropRightWhile(
+    sentences,
+    (sentence, index) => index > 0 && !CONCRETE_DETAIL.test(sentence) && !sentence.includes(","),
+  ).join(" ");
 }
 
-/** Crude stems, by which "exploits" and "exploited" are one word and short words are none. */
-export function stemsOf(text: string): Set<string> {
-  const telling = splitWords(text).filter((word) => word.length > 3 || /\d/.test(word));
-  return new Set(telling.map((word) => word.replace(/s$/, "").slice(0, 6)));
+function hasOpenQuote(text: string): boolean {
+  return (text.match(/["“”]/g) ?? []).length % 2 === 1;
+}
+
+/** Approximate stems, so that "exploits" equals "exploited". Short words are skipped. */
+export function extractStems(text: string): Set<string> {
+  const contentWords = splitWords(text).filter((word) => word.length > 3 || /\d/.test(word));
+  return new Set(contentWords.map((word) => word.replace(/s$/, "").slice(0, 6)));
 }

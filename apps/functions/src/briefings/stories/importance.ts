@@ -1,26 +1,40 @@
 import { severityRank } from "@dawnwatch/shared/severity";
-import type { Story } from "./story";
+import { sumBy } from "es-toolkit";
+import type { Theme } from "../../news/classify/themes";
+import { isNewsHeadline } from "./best-excerpt";
+import { reportsExploitation } from "./exploitation";
+import type { NewsItem, Story } from "./story";
 
-const POINTS = {
-  eachDoublingOfOutlets: 2,
-  exploited: 2.5,
-  zeroDay: 0.5,
-  eachSeverityBand: 0.75,
-  eachStepOfScale: 0.6,
-  incident: 0.75,
-  ransomware: 0.5,
-};
+/** Attacks of these kinds reach many organisations at once. */
+const HIGH_EXPOSURE_THEMES: Theme[] = ["Edge device", "Supply chain", "OT"];
+const PRODUCT_NEWS =
+  /\b(?:launch(?:es)?|unveils|introduces|previews|rolls out|releases?|released|adds|expands|raises|acquires|to acquire|features?|outage)\b/i;
+/** Crime against individuals, which a security team cannot act on. */
+const PERSONAL_HARM =
+  /\b(?:sextortion|sexual|nudes?|explicit|girls|child(?:ren)?|teens?|romance|CSAM)\b/i;
 
-/** From about 1, for one outlet's opinion piece, to about 12, for a zero-day that all report. */
+/** From below 0 for a product announcement to about 13 for a zero-day that every outlet reports. */
 export function scoreImportance(story: Story): number {
-  return (
-    POINTS.eachDoublingOfOutlets * Math.log2(story.sourceCount) +
-    // An exploited flaw that has no score yet is taken as high.
-    POINTS.eachSeverityBand * severityRank(story.severity ?? "high") +
-    POINTS.eachStepOfScale * story.scale +
-    (story.exploited ? POINTS.exploited : 0) +
-    (story.zeroDay ? POINTS.zeroDay : 0) +
-    (story.incident ? POINTS.incident : 0) +
-    (story.category === "ransomware" ? POINTS.ransomware : 0)
-  );
+  const { articles, category } = story;
+  const holdsForMost = (predicate: (article: NewsItem) => boolean): boolean =>
+    articles.length > 0 && articles.filter(predicate).length >= articles.length / 2;
+  const isAboutExploitation = articles.length === 0 || articles.some(reportsExploitation);
+  const criteria: [weight: number, value: number | boolean][] = [
+    [2, Math.log2(story.sourceCount)],
+    // Only a catalog entry can lack a severity.
+    [0.75, severityRank(story.severity ?? "high")],
+    [1, story.exploited],
+    [2, story.exploited && isAboutExploitation],
+    [0.5, story.zeroDay],
+    [0.75, story.incident],
+    // Outside an incident, the scale is potential harm, such as a product's install base.
+    [story.incident ? 0.6 : 0.2, story.scale],
+    [0.5, category === "ransomware"],
+    [0.75, holdsForMost(({ tags }) => tags.some((tag) => HIGH_EXPOSURE_THEMES.includes(tag)))],
+    [-1, category === "publication" && !holdsForMost(({ tags }) => tags.includes("Policy"))],
+    [-2, category === "publication" && holdsForMost(({ title }) => PRODUCT_NEWS.test(title))],
+    [-2, !story.incident && holdsForMost(({ title }) => PERSONAL_HARM.test(title))],
+    [-1, articles.length > 0 && !articles.some(({ title }) => isNewsHeadline(title))],
+  ];
+  return sumBy(criteria, ([weight, value]) => weight * Number(value));
 }

@@ -1,27 +1,32 @@
 import { addMs, DAY_MS, HOUR_MS } from "@dawnwatch/shared/time";
-import type { NewsItem, Story } from "./story";
+import { getReportTimes, type Story } from "./story";
 
-/** Microsoft releases at 10:00 in Redmond, which is 17:00 or 18:00 UTC. */
-const RELEASE_MS = 17 * HOUR_MS;
-const AFTERMATH_MS = 3 * DAY_MS;
+const TUESDAY = 2;
+/** Microsoft releases at 10:00 Pacific time, which is 17:00 or 18:00 UTC. */
+const RELEASE_TIME_MS = 17 * HOUR_MS;
+const COVERAGE_WINDOW_MS = 3 * DAY_MS;
 
-export function namesPatchTuesday({ title }: NewsItem): boolean {
-  return /\bpatch tuesday\b/i.test(title);
+export function isPatchTuesdayRelease({ articles }: Story): boolean {
+  return articles.some((article) => article.signature.patchTuesday);
 }
 
-/** The release itself, or one of the Microsoft flaws that it fixed, which outlets write up singly. */
-export function isOfPatchTuesday(story: Story): boolean {
-  if (story.articles.some(namesPatchTuesday)) return true;
+/** The release, other vendors' releases under its name, or a single vulnerability that it fixed. */
+export function belongsToPatchTuesday(story: Story): boolean {
+  if (isPatchTuesdayRelease(story)) return true;
+  if (story.articles.some(({ title }) => /\bpatch tuesday\b/i.test(title))) return true;
   if (story.category !== "vulnerability" || story.companies[0] !== "Microsoft") return false;
+  const [firstReportTime] = getReportTimes(story);
+  if (!firstReportTime || !isInCoverageWindow(firstReportTime)) return false;
   const [cve] = story.cves;
-  const newsAt = story.articles[0]?.publishedAt ?? `${cve?.exploitedSince}T23:59:59Z`;
-  if (!followsRelease(newsAt)) return false;
-  return cve ? followsRelease(cve.publishedAt) : !story.exploited && story.sourceCount === 1;
+  if (cve?.record === "published") return isInCoverageWindow(cve.publishedAt);
+  return story.articles.length === 0 || (story.exploited ? story.zeroDay : story.sourceCount === 1);
 }
 
-function followsRelease(moment: string): boolean {
-  const eighth = new Date(`${moment.slice(0, 7)}-08`);
-  const daysToTuesday = (9 - eighth.getUTCDay()) % 7;
-  const elapsed = Date.parse(moment) - addMs(eighth, daysToTuesday * DAY_MS + RELEASE_MS).getTime();
-  return elapsed >= 0 && elapsed < AFTERMATH_MS;
+function isInCoverageWindow(time: string): boolean {
+  // The second Tuesday is the first one on or after the 8th.
+  const eighth = new Date(`${time.slice(0, 7)}-08`);
+  const daysToTuesday = (TUESDAY + 7 - eighth.getUTCDay()) % 7;
+  const releaseTime = addMs(eighth, daysToTuesday * DAY_MS + RELEASE_TIME_MS);
+  const elapsedMs = Date.parse(time) - releaseTime.getTime();
+  return elapsedMs >= 0 && elapsedMs < COVERAGE_WINDOW_MS;
 }

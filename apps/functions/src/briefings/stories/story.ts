@@ -1,11 +1,12 @@
 import { findCveIds } from "@dawnwatch/shared/cve-ids";
 import { severityRank, type Severity } from "@dawnwatch/shared/severity";
 import type { Category, Sector } from "@dawnwatch/shared/vocabulary";
-import { groupBy, maxBy, orderBy, sortBy, uniq } from "es-toolkit";
+import { countBy, groupBy, maxBy, orderBy, sortBy, uniq } from "es-toolkit";
 import type { StoredArticle } from "../../news/stored-article";
 import type { StoredCve } from "../../vulnerabilities/stored-cve";
+import { hasExploitationHeadline, reportsExploitation } from "./exploitation";
 
-/** Select these to read articles for `gatherStories`. */
+/** The article fields that `gatherStories` needs. */
 export const STORY_FIELDS = [
   "id",
   "storyId",
@@ -30,18 +31,18 @@ export const STORY_FIELDS = [
 ] as const;
 export type NewsItem = Pick<StoredArticle, (typeof STORY_FIELDS)[number]>;
 
-/** One event, as its articles and our records together describe it. */
+/** One event, aggregated from its articles and CVE records. */
 export interface Story {
-  /** Oldest first. None for a flaw that no outlet covered. */
+  /** Oldest first. Empty for a story that consists of CVE records only. */
   articles: NewsItem[];
   cveIds: string[];
-  /** The most pressing first. */
+  /** Most urgent first. */
   cves: StoredCve[];
   sourceCount: number;
   category: Category;
   severity: Severity | null;
   sector: Sector | null;
-  /** The most often named first. */
+  /** Most frequent first. */
   companies: string[];
   incident: boolean;
   scale: number;
@@ -49,53 +50,67 @@ export interface Story {
   zeroDay: boolean;
 }
 
-/** An id that only the body gives is often background, unless it is a flaw report's only one. */
+/** A label applies to a story if this share of its articles has it, so one mislabel is ignored. */
+const MIN_LABEL_SHARE = 1 / 3;
+/** Such as "Acme, Norvane, Ostra" or "Acme, Norvane and Ostra". */
+const NAME_LIST = /\p{Lu}\S*, (?:\S+ )?\S*\p{Lu}\S*(?:, | and )\S*\p{Lu}/u;
+
+/** An id that occurs only in the body is usually background, unless it is an advisory's only id. */
 export function getPrimaryCveIds({ title, summary, category, cveIds }: NewsItem): string[] {
-  const named = findCveIds(`${title} ${summary}`);
-  return named.length === 0 && category === "vulnerability" && cveIds.length === 1 ? cveIds : named;
+  const leadIds = findCveIds(`${title} ${summary}`).filter((id) => cveIds.includes(id));
+  const isSingleAdvisory = category === "vulnerability" && cveIds.length === 1;
+  return isSingleAdvisory ? cveIds : leadIds;
 }
 
-export function commonestFirst<Value extends string>(values: Value[]): Value[] {
-  const count = (value: Value): number => values.filter((other) => other === value).length;
-  return uniq(values).sort((a, b) => count(b) - count(a));
+/** The distinct values, most frequent first. */
+export function sortByFrequency<Value extends string>(values: Value[]): Value[] {
+  const counts = countBy(values, (value) => value);
+  return uniq(values).sort((a, b) => counts[b] - counts[a]);
 }
 
-/** Round-ups are left out. */
-export function gatherStories(articles: NewsItem[], records: Map<string, StoredCve>): Story[] {
-  const single = articles.filter((article) => !article.roundUp);
-  const groups = Object.values(groupBy(single, (article) => article.storyId));
-  return groups.map((group) => storyOf(group, records));
-}
-
-export function storyOf(group: NewsItem[], records: Map<string, StoredCve>): Story {
-  const articles = sortBy(group, ["publishedAt", "id"]);
-  const cveIds = commonestFirst(articles.flatMap(getPrimaryCveIds));
-  const cves = orderBy(
-    cveIds.flatMap((id) => records.get(id) ?? []),
-    [(cve) => cve.exploitedSince ?? "", (cve) => cve.likelyExploited, (cve) => cve.cvssScore ?? 0],
-    ["desc"],
+/** Groups `articles` by `storyId`, without the articles that cover several events. */
+export function gatherStories(articles: NewsItem[], cvesById: Map<string, StoredCve>): Story[] {
+  const singleEventArticles = articles.filter(
+    (article) => !article.roundUp && !isCatalogBulletin(article),
   );
-  // One outlet's wording, or one wrong label, should not speak for a widely covered story.
-  const isAgreed = (says: (article: NewsItem) => boolean): boolean =>
-    articles.filter(says).length >= articles.length / 3;
-  const exploited = isAgreed((one) => one.exploitation) || Boolean(cves[0]?.exploitedSince);
+  const groups = Object.values(groupBy(singleEventArticles, (article) => article.storyId));
+  return groups.map((group) => createStory(group, cvesById));
+}
+
+/** A list of one day's unrelated catalog additions. Each addition has its own CVE record. */
+function isCatalogBulletin(article: NewsItem): boolean {
+  if (article.category !== "vulnerability" || !article.exploitation) return false;
+  const citesCatalog = /\b(?:CISA|KEV)\b/.test(`${article.title} ${article.summary}`);
+  return citesCatalog && (article.signature.formulaic || NAME_LIST.test(article.title));
+}
+
+export function createStory(group: NewsItem[], cvesById: Map<string, StoredCve>): Story {
+  const articles = sortBy(group, ["publishedAt", "id"]);
+  const cveIds = sortByFrequency(articles.flatMap(getPrimaryCveIds));
+  const cves = sortByUrgency(cveIds.flatMap((id) => cvesById.get(id) ?? []));
+  const hasLabel = (predicate: (article: NewsItem) => boolean): boolean =>
+    articles.filter(predicate).length >= articles.length * MIN_LABEL_SHARE;
+  const category = sortByFrequency(articles.map((article) => article.category))[0] ?? "publication";
+  const exploited =
+    Boolean(cves[0]?.exploitedSince) ||
+    hasLabel(reportsExploitation) ||
+    // Attacks often start after most outlets have covered the patch.
+    (category === "vulnerability" && articles.some(hasExploitationHeadline));
+  const isReportedZeroDay = exploited && hasLabel((article) => article.tags.includes("Zero-day"));
+  const severities = articles.map((article) => article.severity);
   return {
     articles,
     cveIds,
     cves,
-    sourceCount: uniq(articles.map((one) => one.sourceName)).length,
-    category: commonestFirst(articles.map((one) => one.category))[0] ?? "publication",
-    severity:
-      maxBy(
-        articles.map((one) => one.severity),
-        severityRank,
-      ) ?? null,
-    sector: commonestFirst(articles.flatMap((one) => one.sectors))[0] ?? null,
-    companies: commonestFirst(articles.flatMap((one) => one.companies)),
-    incident: isAgreed((one) => one.incident),
-    scale: Math.max(...articles.map((one) => one.scale)),
+    sourceCount: uniq(articles.map((article) => article.sourceName)).length,
+    category,
+    severity: maxBy(severities, severityRank) ?? null,
+    sector: sortByFrequency(articles.flatMap((article) => article.sectors))[0] ?? null,
+    companies: sortByFrequency(articles.flatMap((article) => article.companies)),
+    incident: category !== "publication" && hasLabel((article) => article.incident),
+    scale: Math.max(...articles.map((article) => article.scale)),
     exploited,
-    zeroDay: cves[0]?.zeroDay || (exploited && isAgreed((one) => one.tags.includes("Zero-day"))),
+    zeroDay: Boolean(cves[0]?.zeroDay) || isReportedZeroDay,
   };
 }
 
@@ -114,4 +129,24 @@ export function createCveStory(cve: StoredCve): Story {
     exploited: cve.exploitedSince !== null,
     zeroDay: cve.zeroDay,
   };
+}
+
+export function sortByUrgency(cves: StoredCve[]): StoredCve[] {
+  return orderBy(
+    cves,
+    [(cve) => cve.exploitedSince ?? "", (cve) => cve.likelyExploited, (cve) => cve.cvssScore ?? 0],
+    ["desc"],
+  );
+}
+
+/** Catalogs record only the day of an addition, and are updated in US working hours. */
+export function getListingTime({ exploitedSince, publishedAt }: StoredCve): string {
+  return exploitedSince ? `${exploitedSince}T18:00:00.000Z` : publishedAt;
+}
+
+/** The times of the story's articles or, if it has none, of its catalog entries. */
+export function getReportTimes({ articles, cves }: Story): string[] {
+  return articles.length > 0
+    ? articles.map((article) => article.publishedAt)
+    : cves.map(getListingTime);
 }

@@ -1,0 +1,48 @@
+import type { BriefingItem } from "@dawnwatch/shared/models/briefing";
+import { getCveAsOf, type EditionInput } from "../edition-input";
+import { hasSharedId, type EventMatcher } from "../stories/same-event";
+import { createCveStory, createStory, type Story } from "../stories/story";
+
+/** An item of a previous edition. */
+export interface Coverage {
+  date: string;
+  cutoff: string;
+  item: BriefingItem;
+  /** The item's story with all that is known now, which identifies the event. */
+  story: Story;
+  /** The same story as of `cutoff`. */
+  storyAtCutoff: Story;
+}
+
+/** Newest edition first. */
+export function listPreviousCoverage(input: EditionInput, stories: Story[]): Coverage[] {
+  const storiesByArticleId = new Map(
+    stories.flatMap((story) => story.articles.map((article) => [article.id, story])),
+  );
+  return input.previousEditions.flatMap(({ date, cutoff, items }) => {
+    const cvesAtCutoff = new Map(
+      Array.from(input.cves, ([id, cve]) => [id, getCveAsOf(cve, cutoff)]),
+    );
+    return items.flatMap((item) => {
+      const story = storiesByArticleId.get(item.articleId ?? "");
+      if (story) {
+        const articles = story.articles.filter(
+          ({ id, publishedAt }) => id === item.articleId || publishedAt <= cutoff,
+        );
+        return { date, cutoff, item, story, storyAtCutoff: createStory(articles, cvesAtCutoff) };
+      }
+      const cve = cvesAtCutoff.get(item.cveId ?? "");
+      if (!cve) return [];
+      return { date, cutoff, item, story: createCveStory(cve), storyAtCutoff: createCveStory(cve) };
+    });
+  });
+}
+
+export function coversStory(coverage: Coverage, story: Story, isSameEvent: EventMatcher): boolean {
+  const { item } = coverage;
+  const [cve] = story.cves;
+  if (cve && `${item.cveId} ${item.text} ${item.takeaway}`.includes(cve.id)) return true;
+  // An item about another CVE must not suppress a catalog entry, even if their stories were merged.
+  if (story.articles.length === 0 && item.cveId) return false;
+  return hasSharedId(coverage.story, story) || isSameEvent(coverage.storyAtCutoff, story);
+}

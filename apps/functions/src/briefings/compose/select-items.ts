@@ -1,0 +1,52 @@
+import { maxBy, sumBy } from "es-toolkit";
+import { EDITION_ITEMS } from "../edition";
+import type { EventMatcher } from "../stories/same-event";
+import type { Story } from "../stories/story";
+import type { Candidate } from "./candidates";
+
+/** An edition that has its minimum of items takes only candidates with at least this score. */
+const MIN_OPTIONAL_ITEM_SCORE = 3.5;
+const PENALTIES = { sameCategory: 1.1, sameCategoryIfExploited: 0.6, sameCompany: 0.75 };
+
+/** Greedy selection, best first. Each selected item penalises similar ones, to mix categories. */
+export function selectItems(candidates: Candidate[], isSameEvent: EventMatcher): Candidate[] {
+  const selected: Candidate[] = [];
+  let remaining = candidates.filter((candidate) => !isCoveredByArticle(candidate, candidates));
+  while (selected.length < EDITION_ITEMS.max) {
+    if (selected.length === EDITION_ITEMS.min)
+      remaining = remaining.filter(({ score }) => score >= MIN_OPTIONAL_ITEM_SCORE);
+    const best = maxBy(
+      remaining,
+      ({ story, score }) => score - sumBy(selected, (item) => getPenalty(story, item.story)),
+    );
+    if (!best) break;
+    selected.push(best);
+    remaining = remaining.filter(
+      (candidate) => candidate !== best && !isSameEvent(best.story, candidate.story),
+    );
+  }
+  return selected;
+}
+
+/** An outlet's report on a catalog entry reads better than the CVE's description. */
+function isCoveredByArticle({ story }: Candidate, candidates: Candidate[]): boolean {
+  return (
+    story.articles.length === 0 &&
+    candidates.some(
+      ({ itemText, story: other }) =>
+        other.cves[0] === story.cves[0] &&
+        other.articles.some(({ id, exploitation }) => id === itemText.articleId && exploitation),
+    )
+  );
+}
+
+function getPenalty(story: Story, selectedStory: Story): number {
+  const [company] = story.companies;
+  const categoryPenalty = story.exploited
+    ? PENALTIES.sameCategoryIfExploited
+    : PENALTIES.sameCategory;
+  return (
+    (story.category === selectedStory.category ? categoryPenalty : 0) +
+    (company && company === selectedStory.companies[0] ? PENALTIES.sameCompany : 0)
+  );
+}

@@ -1,0 +1,77 @@
+import { escapeRegExp } from "es-toolkit";
+import { COMMON_WORDS } from "../../news/classify/text/common-words";
+import type { NewsItem, Story } from "../stories/story";
+
+const MID_SENTENCE_WORD = /(?<=[\p{L}\d,][ -])\p{L}+/gu;
+/** A word with only its first letter in upper case, unless it follows a colon or is part of an id. */
+const CAPITALISED_WORD =
+  /(?<=^|[^:.?!—–|] |\p{L}\.\p{L}\. |\S[-/])(?:\p{Lu}\p{Ll}+|A(?= ))(?![\p{L}\d]|\.\p{L})/gu;
+const QUOTATION = /(?<=^| )["“'‘][^"”]+?["”'’](?!\p{L})/gu;
+
+/** By lower-case word: its capitalised uses in mid-sentence minus its lower-case uses. */
+export type CaseCounts = Map<string, number>;
+
+export function countLetterCase(articles: NewsItem[]): CaseCounts {
+  const counts: CaseCounts = new Map();
+  for (const { summary } of articles) {
+    for (const word of summary.match(MID_SENTENCE_WORD) ?? []) {
+      const key = word.toLowerCase();
+      counts.set(key, (counts.get(key) ?? 0) + (word === key ? -1 : 1));
+    }
+  }
+  return counts;
+}
+
+/**
+ * `headline` as it would be written in mid-sentence, which gives outlets that use title case and
+ * those that do not one style. Quotations, unknown words and names keep their case.
+ */
+export function toMidSentenceCase(headline: string, story: Story, caseCounts: CaseCounts): string {
+  const storyText = story.articles
+    .flatMap(({ title, summary, actors }) => [isTitleCase(title) ? "" : title, summary, ...actors])
+    .join("\n");
+  const protectedWords = [...story.companies, ...(headline.match(QUOTATION) ?? [])].flatMap(
+    (text) => text.match(/\p{L}+/gu) ?? [],
+  );
+
+  const convertWord = (word: string, offset: number, text: string): string => {
+    if (offset > 0 && !isTitleCase(headline)) return word;
+    const lowerCaseWord = word.toLowerCase();
+    const count = caseCounts.get(lowerCaseWord) ?? 0;
+    const isOrdinaryWord = count < 0 || (count === 0 && looksOrdinary(lowerCaseWord));
+    const isName =
+      (!isTitleCase(headline) && count >= 0) ||
+      protectedWords.includes(word) ||
+      isOneWordName(word, storyText) ||
+      getCapitalisedPairs(word, offset, text).some((pair) => storyText.includes(pair));
+    return isOrdinaryWord && !isName ? lowerCaseWord : word;
+  };
+  return headline.replace(CAPITALISED_WORD, convertWord);
+}
+
+/** A first word such as "macOS" keeps its case. */
+export function capitaliseFirstWord(text: string): string {
+  return text.replace(/^\p{Ll}(?=\p{Ll}*(?!\p{L}))/u, (letter) => letter.toUpperCase());
+}
+
+/** Title case leaves only short function words in lower case. */
+function isTitleCase(headline: string): boolean {
+  return !/ \p{Ll}{5,}(?:\s|$)/u.test(headline);
+}
+
+function looksOrdinary(word: string): boolean {
+  return COMMON_WORDS.has(word) || /.{3}(?:ed|ing|ly|tions?|ments?|[iy][sz]es)$/.test(word);
+}
+
+function isOneWordName(word: string, storyText: string): boolean {
+  return new RegExp(` \\p{Ll}+,? ["“'‘]?${escapeRegExp(word)}\\b(?![ -]\\p{Lu})`, "u").test(
+    storyText,
+  );
+}
+
+/** The word at `offset` joined with each capitalised neighbour, such as "Safe Mode". */
+function getCapitalisedPairs(word: string, offset: number, text: string): string[] {
+  const previous = /\S*\p{Lu}\S*[ -]$/u.exec(text.slice(0, offset))?.[0];
+  const next = /^[ -]\S*\p{Lu}[\p{L}\d]*/u.exec(text.slice(offset + word.length))?.[0];
+  return [...(previous ? [previous + word] : []), ...(next ? [word + next] : [])];
+}

@@ -1,0 +1,69 @@
+import { DAY_MS } from "@dawnwatch/shared/time";
+import { intersection, mean } from "es-toolkit";
+import { sameStoryScore } from "../../news/stories/same-story";
+import type { Story } from "./story";
+import type { StoryProfile } from "./story-profile";
+
+const MIN_SIMILARITY = { default: 0.17, withSharedName: 0.12, withSharedRareName: 0.02 };
+/** A name is rare if at most this many stories have it in their headlines. */
+const MAX_RARE_NAME_STORIES = 4;
+/** Patch reports that start further apart describe different releases of the product. */
+const MAX_PATCH_REPORT_INTERVAL_MS = 5 * DAY_MS;
+
+/** Whether the text of two stories is similar enough for the names that they share. */
+export function hasSimilarText(
+  a: StoryProfile,
+  b: StoryProfile,
+  storyCountsByName: Record<string, number>,
+): boolean {
+  if (!sharesKey(a, b) && !sharesKey(b, a)) return false;
+  if (hasOwnSubject(a, b) && hasOwnSubject(b, a)) return false;
+  const sharedNames = intersection(a.specificNames, b.specificNames);
+  const sharesRareName = sharedNames.some(
+    (name) => (storyCountsByName[name] ?? 0) <= MAX_RARE_NAME_STORIES,
+  );
+  const similarity = measureSimilarity(a.story, b.story);
+  const stories = [a.story, b.story];
+
+  if (stories.every(({ cveIds }) => cveIds.length > 0)) {
+    // The ids differ. A named vulnerability can get a second id, but an attack is never dropped.
+    const isExploited = stories.some(({ exploited }) => exploited);
+    return sharesRareName && !isExploited && similarity >= MIN_SIMILARITY.default;
+  }
+  if (stories.some(({ category, exploited }) => category === "vulnerability" || exploited)) {
+    // All vulnerabilities are described in the same words, so the product must match.
+    if (sharedNames.length === 0 && (hasOwnSubject(a, b) || hasOwnSubject(b, a))) return false;
+    if (!stories.every(({ exploited }) => exploited))
+      return haveCloseStartTimes(a.story, b.story) && similarity >= MIN_SIMILARITY.default;
+  }
+  if (sharesRareName) return similarity >= MIN_SIMILARITY.withSharedRareName;
+  const sharesName = intersection(a.names, b.names).length > 0;
+  return similarity >= (sharesName ? MIN_SIMILARITY.withSharedName : MIN_SIMILARITY.default);
+}
+
+function sharesKey(profile: StoryProfile, other: StoryProfile): boolean {
+  return profile.keys.some((key) => other.terms.has(key));
+}
+
+/** Whether the headlines of `profile` name something that `other` never mentions. */
+function hasOwnSubject(profile: StoryProfile, other: StoryProfile): boolean {
+  return profile.names.some((name) => !other.terms.has(name));
+}
+
+function haveCloseStartTimes(a: Story, b: Story): boolean {
+  return Math.abs(getStartTime(a) - getStartTime(b)) <= MAX_PATCH_REPORT_INTERVAL_MS;
+}
+
+function getStartTime({ articles }: Story): number {
+  return Date.parse(articles[0]?.publishedAt ?? "");
+}
+
+function measureSimilarity(a: Story, b: Story): number {
+  const scores = a.articles.flatMap(({ signature }) =>
+    // Equal dates cancel the score's time decay, because a late article is still a repeat.
+    b.articles.map((other) =>
+      sameStoryScore(signature, { ...other.signature, publishedAt: signature.publishedAt }),
+    ),
+  );
+  return (Math.max(...scores) + mean(scores)) / 2;
+}
