@@ -17,7 +17,7 @@ export async function readReport(ctx: Context, month: string): Promise<StoredRep
   return requireReport((await storedReports(ctx).doc(month).get()).data(), month);
 }
 
-/** Drafts a month anew, for the operator to read before publishing it. */
+/** Creates or replaces the draft for `month`. Never publishes. */
 export function redraftReport(
   ctx: Context,
   month: string,
@@ -38,20 +38,19 @@ export function redraftReport(
   });
 }
 
-/** Replaces the parts given. What is not text may be sent back as it was read, but not changed. */
+/** `changes` may repeat READ_ONLY_FIELDS with their stored values, so a GET reply can be sent back. */
 export function rewriteReport(
   ctx: Context,
   month: string,
-  given: Partial<StoredReport>,
+  changes: Partial<StoredReport>,
 ): Promise<StoredReport> {
   return guardedWrite(storedReports(ctx).doc(month), (current) => {
     const report = requireReport(current, month);
     const field = READ_ONLY_FIELDS.find(
-      (name) => name in given && !isEqual(given[name], report[name]),
+      (name) => name in changes && !isEqual(changes[name], report[name]),
     );
-    if (field)
-      throw refusal("invalid-argument", `${field}: A rewrite cannot change this`, { field });
-    return { ...report, ...given, rewritten: true };
+    if (field) throw refusal("invalid-argument", `${field}: This field is read-only`, { field });
+    return { ...report, ...changes, rewritten: true };
   });
 }
 

@@ -6,8 +6,8 @@ export interface Period {
   to: string;
 }
 
-export function getMonth(moment: Date | string): string {
-  return utcDay(moment).slice(0, 7);
+export function getMonth(date: Date | string): string {
+  return utcDay(date).slice(0, 7);
 }
 
 export function getPreviousMonth(month: string): string {

@@ -1,7 +1,8 @@
 import { Day } from "@dawnwatch/shared/models/common";
 import type { Report } from "@dawnwatch/shared/models/report";
 import { z } from "zod";
-import { formatDay } from "./format";
+import { formatDay, formatPeriod } from "./format";
+import { getMonth, getMonthPeriod } from "./months";
 
 /** `previous` is null unless both months were collected whole. */
 const Trend = z.object({ count: z.int(), previous: z.int().nullable() });
@@ -10,12 +11,12 @@ export type Trend = z.infer<typeof Trend>;
 const Tally = z.object({
   label: z.string(),
   count: z.int(),
-  /** It gathers what the other rows leave over. */
+  /** True for a catch-all row, such as the unknown sector. */
   remainder: z.boolean().optional(),
 });
 export type Tally = z.infer<typeof Tally>;
 
-/** What was counted when the report was drafted. Nobody rewrites it. */
+/** The counts at drafting time. Read-only for the operator. */
 export const ReportFigures = z.object({
   /** The whole month, unless it was drafted early. */
   period: z.object({ from: Day, to: Day }),
@@ -35,12 +36,15 @@ export const ReportFigures = z.object({
 });
 export type ReportFigures = z.infer<typeof ReportFigures>;
 
-/** Tells a month that was not collected from a quiet one. */
+/** Null if the news of the whole month was collected. Distinguishes missing data from a count of 0. */
 export function getCoverageCaveat({ period, collectedSince }: ReportFigures): string | null {
   if (!collectedSince || collectedSince > period.to)
-    return "News was not being collected in this period, so the incident counts are incomplete.";
-  if (collectedSince <= period.from) return null;
-  return `News was collected only from ${formatDay(collectedSince)}, so the incident counts are incomplete.`;
+    return "News was not being collected in this period, so this report cannot say which incidents took place.";
+  if (collectedSince > period.from)
+    return `News was collected only from ${formatDay(collectedSince)}, so the incident counts are incomplete.`;
+  if (period.to < getMonthPeriod(getMonth(period.to)).to)
+    return `The month was not over: this report covers ${formatPeriod(period)}.`;
+  return null;
 }
 
 export function getHeadlineNumbers(figures: ReportFigures): Report["numbers"] {

@@ -10,74 +10,79 @@ import { articles, type StoredArticle } from "../news/stored-article";
 import { readAll, readByIds } from "../platform/collections";
 import type { Context } from "../platform/context";
 import { refusal } from "../platform/refusals";
+import { selectFields } from "../platform/select-fields";
 import { readExploitedBetween } from "../vulnerabilities/exploited-between";
 import { cves, type StoredCve } from "../vulnerabilities/stored-cve";
 import { INCIDENT_FIELDS, type Incident } from "./compose/incidents";
 import { getMonthPeriod, getPreviousMonth, type Period } from "./months";
 
-const FIELDS = [...STORY_FIELDS, "lead", "feedSectors"] as const;
-type MonthArticle = Pick<StoredArticle, (typeof FIELDS)[number]>;
+const ARTICLE_FIELDS = [...STORY_FIELDS, "lead", "feedSectors"] as const;
 
-interface EarlierNews {
+interface NewsTotals {
   storyCount: number;
   incidents: Incident[];
 }
 
-/** All that a report is made from. */
+/** The input of `composeReport`. */
 export interface ReportInput {
   month: string;
   period: Period;
   collectedSince: string | null;
-  articles: MonthArticle[];
-  exploited: StoredCve[];
-  /** The records that articles are about, as they stood when the period ended. */
-  cited: Map<string, StoredCve>;
-  /** The month before; each part only where two whole months can be compared. */
-  before: { news: EarlierNews | null; exploited: StoredCve[] | null };
+  articles: Pick<StoredArticle, (typeof ARTICLE_FIELDS)[number]>[];
+  /** The CVEs that entered their first exploitation catalog during `period`. */
+  exploitedCves: StoredCve[];
+  /** The CVEs that `articles` are about, as of the end of `period`. */
+  citedCves: Map<string, StoredCve>;
+  /** Null unless `month` has ended and the news of both months was collected in full. */
+  previousNews: NewsTotals | null;
+  /** Null unless `month` has ended. */
+  previousExploitedCves: StoredCve[] | null;
 }
 
 export async function readReportInput(ctx: Context, month: string): Promise<ReportInput> {
   const today = utcDay(ctx.contentNow());
   const { from, to } = getMonthPeriod(month);
   if (from > today)
-    throw refusal("invalid-argument", `month: ${month} has not begun`, { field: "month" });
-  const isOver = to < today;
-  const end = new Date(addDays(to, 1)).toISOString();
-  const earlier = getMonthPeriod(getPreviousMonth(month));
+    throw refusal("invalid-argument", `month: ${month} is in the future`, { field: "month" });
+  const hasEnded = to < today;
+  const endTime = new Date(addDays(to, 1)).toISOString();
+  const previousPeriod = getMonthPeriod(getPreviousMonth(month));
   const collectedSince = await newsCollectedSince(ctx);
-  const newsCompares = isOver && collectedSince !== null && collectedSince <= earlier.from;
+  const isNewsComparable =
+    hasEnded && collectedSince !== null && collectedSince <= previousPeriod.from;
 
-  const ofMonth = articles(ctx)
+  const monthQuery = articles(ctx)
     .where("visible", "==", true)
     .where("publishedAt", ">=", from)
-    .where("publishedAt", "<", end)
+    .where("publishedAt", "<", endTime)
     .orderBy("publishedAt", "desc");
-  const [news, exploited, newsBefore, exploitedBefore] = await Promise.all([
-    readAll(ofMonth.select(...FIELDS) as Query<MonthArticle>),
+  const [monthArticles, exploitedCves, previousNews, previousExploitedCves] = await Promise.all([
+    readAll(selectFields(monthQuery, ARTICLE_FIELDS)),
     readExploitedBetween(ctx, from, to),
-    newsCompares ? readEarlierNews(ctx, earlier) : null,
-    isOver ? readExploitedBetween(ctx, earlier.from, earlier.to) : null,
+    isNewsComparable ? readNewsTotals(ctx, previousPeriod) : null,
+    hasEnded ? readExploitedBetween(ctx, previousPeriod.from, previousPeriod.to) : null,
   ]);
-  const records = await readByIds(cves(ctx), news.flatMap(getPrimaryCveIds));
-  const standing = [...records.values()].filter((cve) => !cve.rejected);
+  const citedCves = await readByIds(cves(ctx), monthArticles.flatMap(getPrimaryCveIds));
+  const validCves = [...citedCves.values()].filter((cve) => !cve.rejected);
   return {
     month,
-    period: { from, to: isOver ? to : today },
+    period: { from, to: hasEnded ? to : today },
     collectedSince,
-    articles: news,
-    exploited,
-    cited: new Map(standing.map((cve) => [cve.id, getCveAsOf(cve, end)])),
-    before: { news: newsBefore, exploited: exploitedBefore },
+    articles: monthArticles,
+    exploitedCves,
+    citedCves: new Map(validCves.map((cve) => [cve.id, getCveAsOf(cve, endTime)])),
+    previousNews,
+    previousExploitedCves,
   };
 }
 
-async function readEarlierNews(ctx: Context, period: Period): Promise<EarlierNews> {
-  // In the Feed's order, so that the Feed's indexes serve.
-  const rows = (filters: ArticleFilters): Query<StoredArticle> =>
+async function readNewsTotals(ctx: Context, period: Period): Promise<NewsTotals> {
+  // Sorted like the Feed, to reuse its indexes.
+  const queryLeads = (filters: ArticleFilters): Query<StoredArticle> =>
     feedQuery(ctx, filters, leastPlanWith("reports")).orderBy("publishedAt", "desc");
-  const [stories, incidents] = await Promise.all([
-    rows(period).count().get(),
-    readAll(rows({ ...period, incident: true }).select(...INCIDENT_FIELDS) as Query<Incident>),
+  const [countSnapshot, incidents] = await Promise.all([
+    queryLeads(period).count().get(),
+    readAll(selectFields(queryLeads({ ...period, incident: true }), INCIDENT_FIELDS)),
   ]);
-  return { storyCount: stories.data().count, incidents };
+  return { storyCount: countSnapshot.data().count, incidents };
 }

@@ -9,21 +9,24 @@ export const draftLastMonth: JobWork = async (ctx) => {
   const thisMonth = getMonth(ctx.contentNow());
   const month = getPreviousMonth(thisMonth);
   if ((await storedReports(ctx).doc(month).get()).exists) return { drafted: 0, waiting: 0 };
-  if (!(await isCollectedUpTo(ctx, getMonthPeriod(thisMonth).from)))
-    return { drafted: 0, waiting: 1 };
+  if (!(await hasDataUpTo(ctx, getMonthPeriod(thisMonth).from))) return { drafted: 0, waiting: 1 };
   return { drafted: (await draftReport(ctx, month)) ? 1 : 0, waiting: 0 };
 };
 
 /**
- * A report is final, so it must not rest on a first start or an outage: the news must reach back
- * before `day`, and the feeds and the main exploitation catalog must have been read since it began.
+ * True if news collection began before `day`, and the feeds and KEV were polled on or after it. A
+ * report is never redrafted automatically, so it must wait for the end of an outage.
  */
-async function isCollectedUpTo(ctx: Context, day: string): Promise<boolean> {
-  const [since, { newsCheckedAt, sourceCount }, kev] = await Promise.all([
+async function hasDataUpTo(ctx: Context, day: string): Promise<boolean> {
+  const [collectedSince, { newsCheckedAt, sourceCount }, kev] = await Promise.all([
     newsCollectedSince(ctx),
     newsFreshness(ctx),
     jobRecords(ctx).doc("kev").get(),
   ]);
-  const readings = [kev.data()?.lastSuccessAt, ...(sourceCount > 0 ? [newsCheckedAt] : [])];
-  return since !== null && since < day && readings.every((moment) => moment && moment >= day);
+  const pollTimes = [kev.data()?.lastSuccessAt, ...(sourceCount > 0 ? [newsCheckedAt] : [])];
+  return (
+    collectedSince !== null &&
+    collectedSince < day &&
+    pollTimes.every((time) => time && time >= day)
+  );
 }

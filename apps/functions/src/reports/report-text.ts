@@ -4,22 +4,22 @@ import { isEqual, uniqWith } from "es-toolkit";
 import { z } from "zod";
 import { formatClause, findClause } from "./clauses";
 
-/** Of highlights, key events, flaws and recommendations: a committee takes in no more. */
+/** Applies to highlights, key events, flaws and recommendations. */
 export const MAX_SECTION_ITEMS = 5;
 export const MAX_HEADLINES = 3;
 export const MAX_RELATED_ARTICLES = 2;
-export const MAX_LENGTH = { title: 300, productName: 120 };
+export const MAX_LENGTH = { title: 300, productName: 70 };
 
-const createLineSchema = (longest: number): z.ZodString =>
+const createLineSchema = (maxLength: number): z.ZodString =>
   z
     .string()
     .overwrite((text) => text.replace(/\s+/g, " ").trim())
     .min(1)
-    .max(longest);
+    .max(maxLength);
 
 const Clause = z
   .object({
-    // Also as people write them: "ISO 27001:2022", "nis 2".
+    // Normalises spellings such as "ISO 27001:2022", "nis 2".
     framework: z
       .string()
       .overwrite((name) => name.toUpperCase().replace(/[\s-]|\/IEC|:2022/g, ""))
@@ -40,32 +40,34 @@ const Headline = z.object({
   sourceUrl: z.url({ protocol: /^https?$/, error: "Give an http or https address" }).max(2048),
   publishedAt: z
     .union([z.iso.datetime({ offset: true }), Day])
-    .overwrite((moment) => new Date(moment).toISOString()),
+    .overwrite((timestamp) => new Date(timestamp).toISOString()),
 });
 export type Headline = z.infer<typeof Headline>;
 
-/** `text` says what happened, in the source's own sentences. */
+/** `text` is an excerpt of the source article. */
 const Brief = Headline.extend({ text: createLineSchema(900) });
 export type Brief = z.infer<typeof Brief>;
 
 const KeyEvent = Brief.extend({
   related: z.array(Headline).max(MAX_RELATED_ARTICLES).default([]),
-  /** What events of this kind do to a business. */
+  /** The business impact of such events. */
   effect: createLineSchema(300),
   question: createLineSchema(200),
   facts: z
     .array(z.object({ label: createLineSchema(30), value: createLineSchema(80) }))
-    .max(4)
+    .max(5)
     .default([]),
 });
 export type KeyEvent = z.infer<typeof KeyEvent>;
 
 const Flaw = z.object({
   cveId: CveId,
-  /** The product's. */
+  /** The product name. */
   name: createLineSchema(MAX_LENGTH.productName),
   cvssScore: z.number().min(0).max(10).nullable().default(null),
-  /** That it is being exploited. */
+  /** What an attacker gains. */
+  impact: createLineSchema(100).nullable().default(null),
+  /** The evidence of exploitation. */
   evidence: createLineSchema(300),
 });
 export type Flaw = z.infer<typeof Flaw>;

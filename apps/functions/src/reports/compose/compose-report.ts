@@ -1,46 +1,31 @@
-import { wholeSentences } from "../../news/sentences";
-import type { ReportInput } from "../report-input";
-import { MAX_HEADLINES, type Brief } from "../report-text";
-import type { ReportContent } from "../stored-report";
 import { formatMonth } from "../format";
+import type { ReportInput } from "../report-input";
+import { MAX_SECTION_ITEMS } from "../report-text";
+import type { ReportContent } from "../stored-report";
+import { attachBriefs, selectBriefSections } from "./briefs";
 import { countFigures } from "./count-figures";
-import { chooseFlaws } from "./flaws-to-fix";
-import { withBriefs, type ToldEvent } from "./briefs";
-import { writeHighlights } from "./highlights";
-import { chooseKeyEvents, toKeyEvent } from "./key-events";
-import { findEvents } from "./month-events";
-import { recommend } from "./recommendations";
+import { rankExploitedProducts, toFlaw } from "./flaws-to-fix";
+import { composeHighlights } from "./highlights";
+import { selectKeyEvents, toKeyEvent } from "./key-events";
+import { createDistinctSelector, findNewsEvents } from "./month-events";
+import { selectRecommendations } from "./recommendations";
 
-export function composeReport(material: ReportInput): ReportContent {
-  const events = findEvents(material);
-  const told = withBriefs(events.news);
-  const chosen = chooseKeyEvents(told, events);
-  const keyEvents = chosen.map((event) => toKeyEvent(event, events));
-  const figures = countFigures(material, events);
-  const flawsToFix = chooseFlaws(material);
-
-  // No event is listed twice.
-  const listed: ToldEvent[] = [...chosen];
-  const list = (fits: (event: ToldEvent) => boolean): Brief[] => {
-    const fresh = events.distinct(told.filter(fits), MAX_HEADLINES, listed);
-    listed.push(...fresh);
-    return fresh.map(({ brief }) => ({
-      ...brief,
-      text: wholeSentences(brief.text)[0] ?? brief.text,
-    }));
-  };
-
+export function composeReport(input: ReportInput): ReportContent {
+  const events = findNewsEvents(input);
+  const takeDistinct = createDistinctSelector(events);
+  const eventsWithBriefs = attachBriefs(events);
+  const keyEvents = selectKeyEvents(eventsWithBriefs, takeDistinct);
+  const products = rankExploitedProducts(input);
+  const flawsToFix = products.slice(0, MAX_SECTION_ITEMS).map(toFlaw);
+  const figures = countFigures(input, events);
   return {
-    month: material.month,
-    title: formatMonth(material.month),
+    month: input.month,
+    title: formatMonth(input.month),
     figures,
-    highlights: writeHighlights(figures, keyEvents, flawsToFix),
-    keyEvents,
+    highlights: composeHighlights(figures, keyEvents, flawsToFix),
+    keyEvents: keyEvents.map((event) => toKeyEvent(event, events)),
     flawsToFix,
-    lawEnforcement: list(({ themes }) => themes.includes("Law enforcement")),
-    policy: list(({ themes }) => themes.includes("Policy")),
-    notableRansomware: list(({ story }) => story.incident && story.category === "ransomware"),
-    notableBreaches: list(({ story }) => story.incident && story.category === "breach"),
-    recommendations: recommend(events, chosen),
+    ...selectBriefSections(eventsWithBriefs, keyEvents, takeDistinct),
+    recommendations: selectRecommendations({ events, keyEvents, products }, takeDistinct),
   };
 }

@@ -2,44 +2,56 @@ import { SECTOR_LABELS, UNKNOWN_SECTOR } from "@dawnwatch/shared/vocabulary";
 import { orderBy, partition, sumBy, uniq } from "es-toolkit";
 import { countBySector } from "../../indicators/count-indicators";
 import type { StoredCve } from "../../vulnerabilities/stored-cve";
-import type { ReportInput } from "../report-input";
 import type { ReportFigures, Tally } from "../report-figures";
+import type { ReportInput } from "../report-input";
 import { groupIncidents, type Incident } from "./incidents";
-import type { MonthEvents } from "./month-events";
+import type { MonthEvent } from "./month-events";
 
-const MOST = { topics: 6, sectors: 8, groups: 4 };
+const MAX_ROWS = { topics: 6, sectors: 8, groups: 4 };
 
-/** Counts leads, as the Feed and the indicators do, so five outlets on one attack count once. */
-export function countFigures(material: ReportInput, { news }: MonthEvents): ReportFigures {
-  const { period, collectedSince, articles, exploited, before } = material;
+/** Counts lead articles, as the Feed does, so five outlets on one attack count once. */
+export function countFigures(input: ReportInput, events: MonthEvent[]): ReportFigures {
+  const { period, collectedSince, articles, exploitedCves, previousNews, previousExploitedCves } =
+    input;
   const leads = articles.filter(({ lead }) => lead);
   const { ransomware, breaches } = groupIncidents(leads.filter(({ incident }) => incident));
-  const earlier = before.news && groupIncidents(before.news.incidents);
-  const zeroDays = (flaws: StoredCve[]): number => flaws.filter(({ zeroDay }) => zeroDay).length;
+  const previousIncidents = previousNews && groupIncidents(previousNews.incidents);
+  const ransomwareActors = leads.flatMap(({ category, actors }) =>
+    category === "ransomware" ? actors : [],
+  );
   return {
     period,
     collectedSince,
-    sourceNames: tally(articles.map(({ sourceName }) => sourceName)).map(({ label }) => label),
+    sourceNames: countLabels(articles.map(({ sourceName }) => sourceName)).map(
+      ({ label }) => label,
+    ),
     articleCount: articles.length,
-    stories: { count: leads.length, previous: before.news?.storyCount ?? null },
-    ransomware: { count: ransomware.length, previous: earlier?.ransomware.length ?? null },
-    breaches: { count: breaches.length, previous: earlier?.breaches.length ?? null },
-    exploited: { count: exploited.length, previous: before.exploited?.length ?? null },
-    zeroDays: {
-      count: zeroDays(exploited),
-      previous: before.exploited && zeroDays(before.exploited),
+    stories: { count: leads.length, previous: previousNews?.storyCount ?? null },
+    ransomware: {
+      count: ransomware.length,
+      previous: previousIncidents?.ransomware.length ?? null,
     },
-    topics: tally(news.flatMap(({ topics }) => topics)).slice(0, MOST.topics),
-    ransomwareBySector: tallySectors(ransomware),
-    ransomwareGroups: tally(
-      leads.flatMap(({ category, actors }) => (category === "ransomware" ? actors : [])),
-    ).slice(0, MOST.groups),
-    breachesBySector: tallySectors(breaches),
+    breaches: { count: breaches.length, previous: previousIncidents?.breaches.length ?? null },
+    exploited: { count: exploitedCves.length, previous: previousExploitedCves?.length ?? null },
+    zeroDays: {
+      count: countZeroDays(exploitedCves),
+      previous: previousExploitedCves && countZeroDays(previousExploitedCves),
+    },
+    topics: countLabels(events.flatMap(({ topics }) => topics)).slice(0, MAX_ROWS.topics),
+    ransomwareBySector: countSectors(ransomware),
+    ransomwareGroups: countLabels(ransomwareActors)
+      .filter(({ count }) => count > 1)
+      .slice(0, MAX_ROWS.groups),
+    breachesBySector: countSectors(breaches),
   };
 }
 
-/** The commonest first. */
-function tally(labels: string[]): Tally[] {
+function countZeroDays(cves: StoredCve[]): number {
+  return cves.filter(({ zeroDay }) => zeroDay).length;
+}
+
+/** By descending count. */
+function countLabels(labels: string[]): Tally[] {
   const tallies = uniq(labels).map((label) => ({
     label,
     count: labels.filter((other) => other === label).length,
@@ -47,21 +59,20 @@ function tally(labels: string[]): Tally[] {
   return orderBy(tallies, ["count", "label"], ["desc", "asc"]);
 }
 
-function tallySectors(incidents: Incident[]): Tally[] {
-  const [unknown, known] = partition(
-    countBySector(incidents),
-    ({ sector }) => sector === UNKNOWN_SECTOR,
-  );
-  const labelled = (bars: typeof known): Tally[] =>
-    bars.map(({ sector, count }) => ({ label: SECTOR_LABELS[sector], count }));
-  const rest = known.slice(MOST.sectors);
-  const others = {
-    label: `${rest.length} other sectors`,
-    count: sumBy(rest, ({ count }) => count),
+/** Sectors beyond MAX_ROWS.sectors share one row, and the unknown sector comes last. */
+function countSectors(incidents: Incident[]): Tally[] {
+  const rows = countBySector(incidents).map(({ sector, count }) => ({
+    label: SECTOR_LABELS[sector],
+    count,
+    remainder: sector === UNKNOWN_SECTOR,
+  }));
+  const [unknownRows, knownRows] = partition(rows, ({ remainder }) => remainder);
+  const overflowRows = knownRows.slice(MAX_ROWS.sectors);
+  if (overflowRows.length <= 1) return rows;
+  const mergedRow = {
+    label: `${overflowRows.length} other sectors`,
+    count: sumBy(overflowRows, ({ count }) => count),
+    remainder: true,
   };
-  return [
-    ...labelled(known.slice(0, MOST.sectors)),
-    ...(rest.length > 1 ? [{ ...others, remainder: true }] : labelled(rest)),
-    ...labelled(unknown).map((bar) => ({ ...bar, remainder: true })),
-  ];
+  return [...knownRows.slice(0, MAX_ROWS.sectors), mergedRow, ...unknownRows];
 }

@@ -1,82 +1,88 @@
 import { splitWords } from "@dawnwatch/shared/words";
-import { compact, countBy, groupBy } from "es-toolkit";
+import { compact, countBy, groupBy, orderBy } from "es-toolkit";
 import { formatProductName } from "../../briefings/compose/item-text";
 import { shorten } from "../../content/shorten";
 import type { StoredCve } from "../../vulnerabilities/stored-cve";
-import type { ReportInput } from "../report-input";
-import { MAX_LENGTH, MAX_SECTION_ITEMS, type Flaw } from "../report-text";
 import { formatCount, formatDay, formatList } from "../format";
-import { weightiestFirst } from "./month-events";
+import type { ReportInput } from "../report-input";
+import { MAX_LENGTH, type Flaw } from "../report-text";
+import { describeImpact } from "./flaw-impact";
 
-/** Press coverage stands in for how widely a product is used, which no catalog says. */
-const POINTS = {
-  eachDoublingOfArticles: 1.5,
-  ransomware: 3,
-  zeroDay: 1,
-  eachCvssPoint: 0.3,
-  certainEpss: 1,
-};
-const SCORE_IF_UNSCORED = 7;
-const MOST_IDS_NAMED = 3;
+/** The article count is a proxy for a product's install base, which no catalog states. */
+const SCORE_WEIGHTS = { articleCountDoubling: 1.5, ransomware: 3, zeroDay: 1, cvss: 0.3, epss: 1 };
+const DEFAULT_CVSS_SCORE = 7;
+const MAX_LISTED_CVE_IDS = 3;
 
-/** One row a product, under its most pressing flaw. */
-export function chooseFlaws({ exploited, articles }: ReportInput): Flaw[] {
-  const mentions = countBy(
+/** A product's newly exploited CVEs. */
+export interface ExploitedProduct {
+  name: string | null;
+  /** The most urgent one. */
+  cve: StoredCve;
+  otherCves: StoredCve[];
+}
+
+/** By descending urgency. */
+export function rankExploitedProducts({
+  exploitedCves,
+  articles,
+}: ReportInput): ExploitedProduct[] {
+  const articleCounts = countBy(
     articles.flatMap(({ cveIds }) => cveIds),
     (id) => id,
   );
-  const flaws = exploited.map((cve) => ({ cve, weight: urgencyOf(cve, mentions[cve.id] ?? 0) }));
-  const byProduct = groupBy(weightiestFirst(flaws), ({ cve }) => productKey(cve));
-  const products = Object.values(byProduct).flatMap(([first, ...others]) =>
-    first
-      ? {
-          flaw: toFlaw(
-            first.cve,
-            others.map(({ cve }) => cve.id),
-          ),
-          weight: first.weight + Math.log2(1 + others.length),
-        }
-      : [],
+  const scoreCve = (cve: StoredCve): number => scoreUrgency(cve, articleCounts[cve.id] ?? 0);
+  const scoreProduct = ({ cve, otherCves }: ExploitedProduct): number =>
+    scoreCve(cve) + Math.log2(1 + otherCves.length);
+
+  const cvesByProduct = groupBy(orderBy(exploitedCves, [scoreCve], ["desc"]), getProductKey);
+  const products = Object.values(cvesByProduct).flatMap(([cve, ...otherCves]) =>
+    cve ? { name: getShortProductName(cve), cve, otherCves } : [],
   );
-  return weightiestFirst(products)
-    .slice(0, MAX_SECTION_ITEMS)
-    .map(({ flaw }) => flaw);
+  return orderBy(products, [scoreProduct], ["desc"]);
 }
 
-function urgencyOf(cve: StoredCve, articleCount: number): number {
+export function toFlaw(product: ExploitedProduct): Flaw {
+  return {
+    cveId: product.cve.id,
+    name: product.name ?? `The product affected by ${product.cve.id}`,
+    cvssScore: product.cve.cvssScore,
+    impact: describeImpact(product.cve),
+    evidence: describeExploitation(product),
+  };
+}
+
+function scoreUrgency(cve: StoredCve, articleCount: number): number {
   return (
-    POINTS.eachDoublingOfArticles * Math.log2(1 + articleCount) +
-    POINTS.eachCvssPoint * (cve.cvssScore ?? SCORE_IF_UNSCORED) +
-    POINTS.certainEpss * (cve.epss ?? 0) +
-    (cve.kevRansomware ? POINTS.ransomware : 0) +
-    (cve.zeroDay ? POINTS.zeroDay : 0)
+    SCORE_WEIGHTS.articleCountDoubling * Math.log2(1 + articleCount) +
+    SCORE_WEIGHTS.cvss * (cve.cvssScore ?? DEFAULT_CVSS_SCORE) +
+    SCORE_WEIGHTS.epss * (cve.epss ?? 0) +
+    (cve.kevRansomware ? SCORE_WEIGHTS.ransomware : 0) +
+    (cve.zeroDay ? SCORE_WEIGHTS.zeroDay : 0)
   );
 }
 
-/** Catalogs call one product both "Portal" and "Portal Server". */
-function productKey(cve: StoredCve): string {
-  return JSON.stringify(
-    splitWords(formatProductName(cve) ?? cve.id).filter((word) => word !== "server"),
-  );
+function getShortProductName(cve: StoredCve): string | null {
+  const name = formatProductName(cve);
+  return name && shorten(name, MAX_LENGTH.productName);
 }
 
-function toFlaw(cve: StoredCve, otherIds: string[]): Flaw {
-  const { id, cvssScore, exploitedSince, kevDateAdded } = cve;
+/** Ignores "server", since catalogs list one product as both "Portal" and "Portal Server". */
+function getProductKey(cve: StoredCve): string {
+  const words = splitWords(formatProductName(cve) ?? cve.id);
+  return JSON.stringify(words.filter((word) => word !== "server"));
+}
+
+function describeExploitation({ cve, otherCves }: ExploitedProduct): string {
+  const { exploitedSince, kevDateAdded } = cve;
   const agency = kevDateAdded === exploitedSince ? "US agency CISA" : "EU agency ENISA";
   const others =
-    otherIds.length > MOST_IDS_NAMED
-      ? formatCount(otherIds.length, "other flaw")
-      : formatList(otherIds);
-  const evidence = compact([
+    otherCves.length > MAX_LISTED_CVE_IDS
+      ? formatCount(otherCves.length, "other flaw")
+      : formatList(otherCves.map(({ id }) => id));
+  return compact([
     exploitedSince && `The ${agency} listed it as exploited on ${formatDay(exploitedSince)}.`,
     cve.zeroDay && "It was a zero-day.",
     cve.kevRansomware && "Ransomware gangs use it.",
     others && `Also under attack: ${others}.`,
-  ]);
-  return {
-    cveId: id,
-    name: shorten(formatProductName(cve) ?? "Product not stated", MAX_LENGTH.productName),
-    cvssScore,
-    evidence: evidence.join(" "),
-  };
+  ]).join(" ");
 }

@@ -5,8 +5,8 @@ export const INCIDENT_FIELDS = ["id", "category", "companies", "feedSectors"] as
 export type Incident = Pick<StoredArticle, (typeof INCIDENT_FIELDS)[number]>;
 
 /**
- * Each victim once. Over a month one attack makes several stories (the outage, the gang's claim,
- * the notice to customers), and a breach that turns out to be extortion counts as ransomware.
+ * Deduplicates by victim, since one attack yields several stories over a month. A victim with both
+ * a breach story and a ransomware story counts as ransomware.
  */
 export function groupIncidents(leads: Incident[]): Record<"ransomware" | "breaches", Incident[]> {
   const isRansomware = ({ category }: Incident): boolean => category === "ransomware";

@@ -1,52 +1,94 @@
 import { SEVERITY_LABELS } from "@dawnwatch/shared/severity";
-import { compact, sortBy } from "es-toolkit";
+import { compact, sortBy, uniqBy } from "es-toolkit";
 import { selectBestExcerpt } from "../../briefings/stories/best-excerpt";
-import { MAX_SECTION_ITEMS, MAX_RELATED_ARTICLES, type KeyEvent } from "../report-text";
 import { formatCount } from "../format";
-import { headlineOf, type ToldEvent } from "./briefs";
-import type { MonthEvents } from "./month-events";
+import {
+  MAX_RELATED_ARTICLES,
+  MAX_SECTION_ITEMS,
+  type Headline,
+  type KeyEvent,
+} from "../report-text";
+import { toHeadline, type EventWithBrief } from "./briefs";
+import { type DistinctSelector, type MonthEvent } from "./month-events";
 import { PLAYBOOK } from "./playbook";
 import type { Topic } from "./topics";
 
-const FEWEST = 3;
-/** Flaws have a slide of their own. */
-const MOST_ABOUT_FLAWS = 2;
+const MIN_KEY_EVENTS = 3;
+/** Vulnerabilities also have a slide of their own. */
+const MAX_VULNERABILITY_EVENTS = 2;
+const CLAIM_PATTERN = /\b(?:claim(?:s|ed|ing)|alleged(?:ly)?)\b/i;
 
-export type ChosenEvent = ToldEvent & { topic: Topic };
+export type SelectedEvent = EventWithBrief & { topic: Topic };
 
-/** The weightiest event of each kind; a kind comes twice only in a month with too few. */
-export function chooseKeyEvents(told: ToldEvent[], { distinct }: MonthEvents): ChosenEvent[] {
-  const candidates = told.flatMap((event) =>
-    event.topics.slice(0, 1).map((topic) => ({ ...event, topic })),
-  );
-  const isAboutFlaw = ({ story }: ChosenEvent): boolean => story.category === "vulnerability";
-  const chosen: ChosenEvent[] = [];
-  for (const event of candidates) {
-    if (chosen.length === MAX_SECTION_ITEMS) break;
-    if (chosen.some(({ topic }) => topic === event.topic)) continue;
-    if (isAboutFlaw(event) && chosen.filter(isAboutFlaw).length === MOST_ABOUT_FLAWS) continue;
-    chosen.push(...distinct([event], 1, chosen));
-  }
-  return [...chosen, ...distinct(candidates, Math.max(0, FEWEST - chosen.length), chosen)];
+export function isVulnerabilityEvent({ story }: MonthEvent): boolean {
+  return story.category === "vulnerability";
 }
 
-export function toKeyEvent(event: ChosenEvent, { news }: MonthEvents): KeyEvent {
-  const { story, topic, brief, related } = event;
-  const others = [
-    ...related.flatMap((other) => selectBestExcerpt(other)?.article ?? []),
-    ...story.articles.filter(({ id }) => id !== brief.articleId).reverse(),
-  ];
-  const alike = news.filter(({ topics }) => topics.includes(topic));
+/** The top event of each topic. A topic repeats only to reach MIN_KEY_EVENTS. */
+export function selectKeyEvents(
+  events: EventWithBrief[],
+  takeDistinct: DistinctSelector,
+): SelectedEvent[] {
+  const candidates = events.flatMap((event) => {
+    const [topic] = event.topics;
+    return topic ? { ...event, topic } : [];
+  });
+  const selected: SelectedEvent[] = [];
+  for (const event of candidates) {
+    if (selected.length === MAX_SECTION_ITEMS) break;
+    if (selected.some(({ topic }) => topic === event.topic)) continue;
+    if ([...selected, event].filter(isVulnerabilityEvent).length > MAX_VULNERABILITY_EVENTS)
+      continue;
+    selected.push(...takeDistinct([event], 1, selected));
+  }
+  return [...selected, ...takeDistinct(candidates, MIN_KEY_EVENTS - selected.length, selected)];
+}
+
+export function toKeyEvent(event: SelectedEvent, allEvents: MonthEvent[]): KeyEvent {
+  const { story, topic, brief } = event;
+  const { effect, question, likelihood } = PLAYBOOK[topic];
+  const topicEventCount = allEvents.filter(({ topics }) => topics.includes(topic)).length;
   return {
     ...brief,
-    related: sortBy(others.slice(0, MAX_RELATED_ARTICLES), ["publishedAt"]).map(headlineOf),
-    effect: PLAYBOOK[topic].effect,
-    question: PLAYBOOK[topic].question,
+    related: selectRelatedArticles(event),
+    effect,
+    question,
     facts: compact([
       { label: "Kind of threat", value: topic },
-      { label: "Of this kind", value: formatCount(alike.length, "story", "stories") },
-      story.severity && { label: "Severity", value: SEVERITY_LABELS[story.severity] },
-      { label: "Reported by", value: formatCount(story.sourceCount, "source") },
+      {
+        label: "Of this kind",
+        value: `${formatCount(topicEventCount, "story", "stories")} this month`,
+      },
+      { label: "General likelihood", value: likelihood },
+      story.severity && { label: "Impact of this event", value: SEVERITY_LABELS[story.severity] },
+      { label: "Evidence", value: describeEvidence(event) },
     ]),
   };
+}
+
+/**
+ * Prefers follow-ups, then the story's first article, then its latest. Requiring the same company
+ * as the quoted article filters out grouping errors.
+ */
+function selectRelatedArticles({ story, followUps, brief }: SelectedEvent): Headline[] {
+  const quotedArticle = story.articles.find(({ id }) => id === brief.articleId);
+  const candidates = [
+    ...followUps.flatMap((followUp) => selectBestExcerpt(followUp)?.article ?? []),
+    ...story.articles.slice(0, 1),
+    ...story.articles.toReversed(),
+  ].filter(
+    ({ title, category, companies }) =>
+      title !== brief.title &&
+      category !== "publication" &&
+      companies[0] === quotedArticle?.companies[0],
+  );
+  const selected = uniqBy(candidates, ({ title }) => title).slice(0, MAX_RELATED_ARTICLES);
+  return sortBy(selected, ["publishedAt"]).map(toHeadline);
+}
+
+function describeEvidence({ story, followUps, brief }: SelectedEvent): string {
+  const articles = [story, ...followUps].flatMap((each) => each.articles);
+  const sources = formatCount(uniqBy(articles, ({ sourceName }) => sourceName).length, "source");
+  const isClaim = story.incident && CLAIM_PATTERN.test(`${brief.title} ${brief.text}`);
+  return isClaim ? `${sources}; includes unverified claims` : sources;
 }

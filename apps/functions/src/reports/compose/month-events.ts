@@ -1,78 +1,95 @@
-import { orderBy } from "es-toolkit";
+import { groupBy, orderBy, sumBy, uniq } from "es-toolkit";
 import { formatProductName } from "../../briefings/compose/item-text";
 import { scoreImportance } from "../../briefings/stories/importance";
 import { createEventMatcher } from "../../briefings/stories/same-event";
-import { gatherStories, createCveStory, type Story } from "../../briefings/stories/story";
+import { createCveStory, gatherStories, type Story } from "../../briefings/stories/story";
 import { classifyArticle } from "../../news/classify/classify-article";
 import { THEMES, type Theme } from "../../news/classify/themes";
+import type { StoredCve } from "../../vulnerabilities/stored-cve";
 import type { ReportInput } from "../report-input";
-import { topicsOf, type Topic } from "./topics";
+import { findTopics, type Topic } from "./topics";
 
-/** Only so many stories are searched for follow-ups, which keeps the work linear. */
-const CONTENDERS = 40;
+/** Added to the daily briefing's score: a board weighs lasting coverage and real victims more. */
+const SCORE_WEIGHTS = { articleCountDoubling: 1.5, incident: 2 };
+/** A story has a theme if this share of its articles does. */
+const MIN_THEME_SHARE = 0.4;
 
+/** The stories about one victim or one CVE, which can be weeks apart. */
 export interface MonthEvent {
+  /** The most important story. */
   story: Story;
-  /** An event that stays in the news for weeks makes several stories. The weightiest first. */
-  related: Story[];
+  /** The other stories, by descending importance. */
+  followUps: Story[];
   themes: Theme[];
   topics: Topic[];
-  weight: number;
+  score: number;
 }
 
-export interface MonthEvents {
-  /** The stories, weightiest first. */
-  news: MonthEvent[];
-  /** The newly exploited flaws, weightiest first. */
-  flaws: MonthEvent[];
-  /** The first `count` of `events` that repeat neither each other nor one of `told`. */
-  distinct<Event extends MonthEvent>(events: Event[], count: number, told?: MonthEvent[]): Event[];
-}
-
-export function findEvents({ articles, cited, exploited }: ReportInput): MonthEvents {
-  const stories = orderBy(gatherStories(articles, cited), [scoreImportance], ["desc"]);
-  const sameEvent = createEventMatcher(stories);
-  const news = stories.map((story, rank) =>
-    eventOf(
-      story,
-      rank < CONTENDERS
-        ? stories.filter((other) => other !== story && sameEvent(story, other))
-        : [],
-    ),
+/** By descending score. */
+export function findNewsEvents({ articles, citedCves }: ReportInput): MonthEvent[] {
+  const stories = orderBy(gatherStories(articles, citedCves), [scoreImportance], ["desc"]);
+  const events = Object.values(groupBy(stories, getSubjectKey)).flatMap(([story, ...followUps]) =>
+    story ? createNewsEvent(story, followUps) : [],
   );
-  const flaws = exploited.map((cve) => eventOf(createCveStory(cve), []));
-  return {
-    news: weightiestFirst(news),
-    flaws: weightiestFirst(flaws),
-    distinct(events, count, told = []) {
-      const chosen: typeof events = [];
-      for (const event of events) {
-        if (chosen.length === count) break;
-        if (![...told, ...chosen].some(({ story }) => sameEvent(story, event.story)))
-          chosen.push(event);
-      }
-      return chosen;
-    },
+  return orderBy(events, ["score"], ["desc"]);
+}
+
+/** The event of a catalog entry. Its themes come from the CVE's description. */
+export function createCveEvent(cve: StoredCve): MonthEvent {
+  const story = createCveStory(cve);
+  const { tags: themes } = classifyArticle({
+    title: `${formatProductName(cve) ?? cve.id} vulnerability`,
+    summary: cve.description,
+    sourceName: "",
+    sourceUrl: "",
+  });
+  const topics = findTopics(story, themes);
+  return { story, followUps: [], themes, topics, score: scoreImportance(story) };
+}
+
+/** Returns the first `limit` of `events` that duplicate neither each other nor one of `excluded`. */
+export type DistinctSelector = <Event extends MonthEvent>(
+  events: Event[],
+  limit: number,
+  excluded?: MonthEvent[],
+) => Event[];
+
+export function createDistinctSelector(monthEvents: MonthEvent[]): DistinctSelector {
+  const isSameEvent = createEventMatcher(monthEvents.map(({ story }) => story));
+  return (events, limit, excluded = []) => {
+    const selected: typeof events = [];
+    for (const event of events) {
+      if (selected.length >= limit) break;
+      const isDuplicate = [...excluded, ...selected].some(({ story }) =>
+        isSameEvent(story, event.story),
+      );
+      if (!isDuplicate) selected.push(event);
+    }
+    return selected;
   };
 }
 
-export function weightiestFirst<Item extends { weight: number }>(items: Item[]): Item[] {
-  return orderBy(items, ["weight"], ["desc"]);
+function getSubjectKey({ incident, companies, category, cveIds, articles }: Story): string {
+  if (incident && companies[0]) return `victim:${companies[0]}`;
+  if (category === "vulnerability" && cveIds[0]) return `cve:${cveIds[0]}`;
+  return `story:${articles[0]?.storyId}`;
 }
 
-function eventOf(story: Story, related: Story[]): MonthEvent {
-  const themes = themesOf(story);
-  const weight = scoreImportance(story) + Math.log2(1 + related.length);
-  return { story, related, themes, topics: topicsOf(story, themes), weight };
+function createNewsEvent(story: Story, followUps: Story[]): MonthEvent {
+  const corroborated = followUps.filter(({ sourceCount }) => sourceCount > 1);
+  const themes = uniq([story, ...corroborated].flatMap(getStoryThemes));
+  const articleCount = sumBy([story, ...followUps], ({ articles }) => articles.length);
+  const score =
+    scoreImportance(story) +
+    SCORE_WEIGHTS.articleCountDoubling * Math.log2(articleCount) +
+    (story.incident ? SCORE_WEIGHTS.incident : 0);
+  return { story, followUps, themes, topics: findTopics(story, themes), score };
 }
 
-/** Those that half of a story's articles have. A bare flaw's record is read as an article would be. */
-function themesOf({ articles, cves: [cve] }: Story): Theme[] {
-  if (articles.length === 0 && cve) {
-    const title = `${formatProductName(cve) ?? cve.id} vulnerability`;
-    return classifyArticle({ title, summary: cve.description, sourceName: "", sourceUrl: "" }).tags;
-  }
+function getStoryThemes({ articles }: Story): Theme[] {
   return THEMES.filter(
-    (theme) => articles.filter(({ tags }) => tags.includes(theme)).length >= articles.length / 2,
+    (theme) =>
+      articles.filter(({ tags }) => tags.includes(theme)).length >=
+      articles.length * MIN_THEME_SHARE,
   );
 }

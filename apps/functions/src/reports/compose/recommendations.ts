@@ -1,78 +1,111 @@
 import { FRAMEWORKS } from "@dawnwatch/shared/vocabulary";
-import { compact, sortBy, sumBy } from "es-toolkit";
+import { compact, orderBy, sortBy, sumBy } from "es-toolkit";
 import { composeItemText } from "../../briefings/compose/item-text";
 import { shorten } from "../../content/shorten";
+import { formatCount, formatList } from "../format";
 import {
-  MAX_LENGTH,
   MAX_HEADLINES,
+  MAX_LENGTH,
   MAX_SECTION_ITEMS,
   type StoredRecommendation,
 } from "../report-text";
-import { formatCount, formatList } from "../format";
-import type { ChosenEvent } from "./key-events";
-import { weightiestFirst, type MonthEvent, type MonthEvents } from "./month-events";
+import type { ExploitedProduct } from "./flaws-to-fix";
+import type { SelectedEvent } from "./key-events";
+import { createCveEvent, type DistinctSelector, type MonthEvent } from "./month-events";
 import { PLAYBOOK } from "./playbook";
 import { TOPICS, type Topic } from "./topics";
 
-/** Worth a weighty event, so that what the board has just been shown tends to get its action. */
-const KEY_EVENT_POINTS = 8;
+const MAX_NAMED_PRODUCTS = 3;
 
-interface Case {
+interface MonthFindings {
+  events: MonthEvent[];
+  keyEvents: SelectedEvent[];
+  /** By descending urgency. */
+  products: ExploitedProduct[];
+}
+
+interface TopicEvidence {
   topic: Topic;
+  hasKeyEvent: boolean;
   storyCount: number;
-  flawCount: number;
-  chief: MonthEvent[];
-  weight: number;
+  products: ExploitedProduct[];
+  citedEvents: MonthEvent[];
 }
 
 /**
- * The actions with the strongest cases, most urgent first. A case rests on its few weightiest
- * events: by volume alone, phishing and ransomware would win every month.
+ * Every key event's topic gets its action, and the best-scoring other topics fill the list, which
+ * is then sorted by deadline.
  */
-export function recommend(events: MonthEvents, keyEvents: ChosenEvent[]): StoredRecommendation[] {
-  const cases = TOPICS.map((topic): Case => {
-    const fits = ({ topics }: MonthEvent): boolean => topics.includes(topic);
-    const [news, flaws] = [events.news.filter(fits), events.flaws.filter(fits)];
-    const shown = keyEvents.filter((event) => event.topic === topic);
-    // An event that is mainly of another kind makes its case there.
-    const own = weightiestFirst([...news, ...flaws]).filter(({ topics }) => topics[0] === topic);
-    const chief = events.distinct([...shown, ...own], MAX_HEADLINES);
-    const weight =
-      sumBy(chief, (event) => event.weight) + (shown.length > 0 ? KEY_EVENT_POINTS : 0);
-    return { topic, storyCount: news.length, flawCount: flaws.length, chief, weight };
-  });
-  const strongest = weightiestFirst(cases.filter(({ chief }) => chief.length > 0)).slice(
-    0,
-    MAX_SECTION_ITEMS,
+export function selectRecommendations(
+  findings: MonthFindings,
+  takeDistinct: DistinctSelector,
+): StoredRecommendation[] {
+  const candidates = collectEvidence(findings, takeDistinct).filter(
+    ({ citedEvents }) => citedEvents.length > 0,
   );
-  return sortBy(strongest, [({ topic }) => PLAYBOOK[topic].days]).map(toAdvice);
+  const ranked = orderBy(candidates, ["hasKeyEvent", scoreEvidence], ["desc"]);
+  const selected = ranked.slice(0, MAX_SECTION_ITEMS);
+  return sortBy(selected, [({ topic }) => PLAYBOOK[topic].deadlineDays]).map(toRecommendation);
 }
 
-function toAdvice({ topic, storyCount, flawCount, chief }: Case): StoredRecommendation {
-  const { action, owner, days, question, clauses } = PLAYBOOK[topic];
-  const grounds = compact([
-    storyCount > 0 && formatCount(storyCount, "story", "stories"),
-    flawCount > 0 && formatCount(flawCount, "newly exploited flaw"),
-  ]);
+function collectEvidence(
+  { events, keyEvents, products }: MonthFindings,
+  takeDistinct: DistinctSelector,
+): TopicEvidence[] {
+  const productEvents = products.map((product) => ({ ...createCveEvent(product.cve), product }));
+  const rankedEvents = orderBy([...events, ...productEvents], ["score"], ["desc"]);
+  return TOPICS.map((topic) => {
+    const hasPrimaryTopic = ({ topics }: MonthEvent): boolean => topics[0] === topic;
+    return {
+      topic,
+      hasKeyEvent: keyEvents.some(hasPrimaryTopic),
+      storyCount: events.filter(({ topics }) => topics.includes(topic)).length,
+      products: productEvents.filter(hasPrimaryTopic).map(({ product }) => product),
+      citedEvents: takeDistinct(
+        [...keyEvents, ...rankedEvents].filter(hasPrimaryTopic),
+        MAX_HEADLINES,
+      ),
+    };
+  });
+}
+
+/** Uses only the cited events: by story count, the same topics would win every month. */
+function scoreEvidence({ citedEvents }: TopicEvidence): number {
+  return sumBy(citedEvents, ({ score }) => score);
+}
+
+function toRecommendation(evidence: TopicEvidence): StoredRecommendation {
+  const { action, owner, deadlineDays, question, clauses } = PLAYBOOK[evidence.topic];
   return {
     text: action,
-    rationale: `Prompted by ${formatList(grounds)} this month.`,
+    rationale: composeRationale(evidence),
     owner,
-    timeFrame: `Within ${days} days`,
+    timeFrame: `Within ${deadlineDays} days`,
     question,
-    events: chief.map(toCitation),
+    events: evidence.citedEvents.map(toCitation),
     clauses: FRAMEWORKS.flatMap((framework) =>
       clauses[framework].map((clause) => ({ framework, clause })),
     ),
   };
 }
 
+function composeRationale({ storyCount, products }: TopicEvidence): string {
+  const cveCount = sumBy(products, ({ otherCves }) => 1 + otherCves.length);
+  const counts = compact([
+    storyCount > 0 && formatCount(storyCount, "story", "stories"),
+    cveCount > 0 && formatCount(cveCount, "newly exploited flaw"),
+  ]);
+  const productNames = compact(products.map(({ name }) => name)).slice(0, MAX_NAMED_PRODUCTS);
+  const reason = `Prompted by ${formatList(counts)} this month.`;
+  return productNames.length > 0 ? `${reason} Start with ${formatList(productNames)}.` : reason;
+}
+
 function toCitation({ story }: MonthEvent): StoredRecommendation["events"][number] {
-  const wording = composeItemText(story);
-  const [first] = story.articles;
+  const itemText = composeItemText(story);
+  const [firstArticle] = story.articles;
   return {
-    title: shorten(wording?.headline ?? first?.title ?? "", MAX_LENGTH.title),
-    articleId: wording?.articleId ?? first?.id ?? null,
+    title: shorten(itemText?.headline ?? firstArticle?.title ?? "", MAX_LENGTH.title),
+    articleId: itemText?.articleId ?? firstArticle?.id ?? null,
     cveId: story.cves[0]?.id ?? null,
   };
 }

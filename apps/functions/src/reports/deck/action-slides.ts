@@ -5,14 +5,8 @@ import type { StoredRecommendation } from "../report-text";
 import type { ReportContent } from "../stored-report";
 import { formatCount } from "../format";
 import type { Paragraph, Slide } from "./elements";
-import {
-  createCard,
-  createParagraph,
-  createSlide,
-  splitAtWidth,
-  splitAtHeight,
-  createTable,
-} from "./create-elements";
+import { createCard, createParagraph, createSlide, createTable } from "./create-elements";
+import { splitAtHeight, splitAtWidth } from "./frames";
 import { BODY, COLORS } from "./theme";
 
 const ACTIONS_PER_SLIDE = 3;
@@ -72,25 +66,32 @@ export function buildRecommendationSlides({ recommendations }: ReportContent): S
   );
 }
 
-/** We see public events only, so how they bear on the reader's organisation is left blank. */
+/** A template: the product has no data on the reader's organisation. */
 export function buildExposureSlide({ flawsToFix }: ReportContent): Slide {
   const subjects = [
     ...flawsToFix.map(({ name }) => name),
     "Suppliers named in this report",
     "Our own incidents this month",
   ];
-  const blank = [createParagraph("body", "")];
+  const choiceCell = [{ ...createParagraph("body", "Yes / No / Unknown"), color: COLORS.muted }];
+  const emptyCell = [createParagraph("body", "")];
   return createSlide("To be completed by the security team", "Our exposure", [
     createTable(
       BODY,
       [
-        ["Subject", 8],
-        ["Are we affected?", 3],
+        ["Subject", 7],
+        ["Are we affected?", 4],
         ["What has been done", 5],
         ["Owner", 2.5],
         ["Due", 1.5],
       ],
-      subjects.map((subject) => [[createParagraph("strong", subject)], blank, blank, blank, blank]),
+      subjects.map((subject) => [
+        [createParagraph("strong", subject)],
+        choiceCell,
+        emptyCell,
+        emptyCell,
+        emptyCell,
+      ]),
     ),
   ]);
 }

@@ -6,16 +6,17 @@ import { formatList } from "../format";
 import type { Paragraph, Slide } from "./elements";
 import {
   createCard,
-  getColumn,
   createParagraph,
   createSlide,
-  splitAtHeight,
   createTable,
   createTextBox,
 } from "./create-elements";
+import { getColumn, splitAtHeight } from "./frames";
 import { BODY } from "./theme";
 
 const MAX_CLAUSES_PER_SLIDE = 17;
+
+const FRAMEWORK_TITLES = { ...FRAMEWORK_LABELS, ISO27001: "ISO 27001:2022" };
 
 const DEADLINES = [
   [
@@ -36,14 +37,14 @@ const DEADLINES = [
 ];
 
 const DEADLINE_NOTES = [
-  "These are the latest moments allowed, and they concern an organisation’s own incidents, not the events in this report.",
+  "The first reports are due without delay; these are the latest moments allowed. They concern an organisation’s own incidents, not the events in this report.",
   "NIS 2 takes effect through national laws, which can be stricter. Financial entities follow DORA instead, whose time limits and their exceptions are set by Delegated Regulation 2025/301, Art. 5.",
-  "Where personal data is involved, GDPR Art. 33 adds a notification within 72 hours of becoming aware, unless a risk to people is unlikely.",
+  "Where personal data is involved, GDPR Art. 33 adds a notification within 72 hours of becoming aware where feasible, unless a risk to people is unlikely.",
 ];
 
 const METHOD = [
   "Articles on the same event are grouped into one story and counted once. Fixed rules, which can err, label the stories and rank them by coverage, exploitation, severity and scale.",
-  "Headlines and accounts come from the linked sources. Business effects, questions and actions are general guidance for that kind of event.",
+  "Headlines and accounts come from the linked sources. Business effects, likelihoods, questions and actions are general guidance for that kind of event.",
   "Dawnwatch sees public events only. It knows nothing of your systems and does not rate your risk.",
 ];
 
@@ -71,7 +72,7 @@ function createClauseRows(
 export function buildClauseSlides(report: ReportContent): Slide[] {
   return FRAMEWORKS.flatMap((framework) =>
     chunk(createClauseRows(report, framework), MAX_CLAUSES_PER_SLIDE).map((rows) =>
-      createSlide("Annex", `${FRAMEWORK_LABELS[framework]}: the clauses cited, in plain words`, [
+      createSlide("Annex", `The ${FRAMEWORK_TITLES[framework]} clauses cited, in plain words`, [
         createTable(
           BODY,
           [

@@ -1,14 +1,23 @@
 import { sumBy } from "es-toolkit";
-import type { Headline } from "../report-text";
 import { formatDay } from "../format";
+import type { Headline } from "../report-text";
 import type { Element, Frame, Paragraph, Slide, Table, TextBox } from "./elements";
-import { fitText, gentlestSqueeze, estimateHeight, type Squeeze } from "./fit-text";
+import {
+  estimateHeight,
+  findWeakestReduction,
+  fitText,
+  reduceText,
+  type Reduction,
+} from "./fit-text";
+import { insetFrame } from "./frames";
 import { MASTERS } from "./masters";
-import { BODY, CARD_PADDING, CELL_SPACING, COLORS, GUTTER, TYPE } from "./theme";
+import { BODY, CARD_PADDING, CELL_SPACING, COLORS, TYPE } from "./theme";
 
-const CELL_PADDING = { least: 3.5, most: 12 };
+const CELL_PADDING = { min: 3.5, max: 12 };
 
-/** Control characters and lone surrogates would make a PPTX's XML invalid. */
+type Row = Paragraph[][];
+
+/** Control characters and lone surrogates are invalid in XML, and bidi controls reorder text. */
 function removeControlCharacters(text: string): string {
   return text
     .normalize()
@@ -30,68 +39,50 @@ export function createTextBox(frame: Frame, paragraphs: Paragraph[]): TextBox {
 
 export function createCard(
   frame: Frame,
-  text: Paragraph[],
+  paragraphs: Paragraph[],
   color: string = COLORS.card,
 ): Element[] {
-  const inside = {
-    x: frame.x + CARD_PADDING,
-    y: frame.y + CARD_PADDING,
-    w: frame.w - 2 * CARD_PADDING,
-    h: frame.h - 2 * CARD_PADDING,
-  };
-  return [{ kind: "shape", frame, color, radius: 12 }, createTextBox(inside, text)];
+  return [
+    { kind: "shape", frame, color, radius: 12 },
+    createTextBox(insetFrame(frame, CARD_PADDING), paragraphs),
+  ];
 }
 
-/** `columns` gives each header its share of the width. Rows spread out where there is room. */
+/** Column widths are proportional to `weight`. Spare height becomes cell padding. */
 export function createTable(
   frame: Frame,
-  columns: [header: string, share: number][],
-  body: Paragraph[][][],
+  columns: [header: string, weight: number][],
+  bodyRows: Row[],
 ): Table {
-  const shares = sumBy(columns, ([, share]) => share);
-  const widths = columns.map(([, share]) => (frame.w * share) / shares);
-  const content = [columns.map(([header]) => [createParagraph("label", header)]), ...body];
-  const heightOfRow = (cells: Paragraph[][]): number =>
-    Math.max(...widths.map((w, index) => estimateHeight(cells[index] ?? [], w - CELL_SPACING)));
-  const paddingLeftBy = (squeezed: Squeeze): number =>
-    (frame.h - sumBy(content, (cells) => heightOfRow(cells.map(squeezed)))) / (2 * content.length);
-  const squeezed = gentlestSqueeze((candidate) => paddingLeftBy(candidate) >= CELL_PADDING.least);
-  const padding = Math.min(CELL_PADDING.most, paddingLeftBy(squeezed));
-  const rows = content
-    .map((cells) => cells.map(squeezed))
-    .map((cells) => ({ cells, height: heightOfRow(cells) + 2 * padding }));
+  const totalWeight = sumBy(columns, ([, weight]) => weight);
+  const widths = columns.map(([, weight]) => (frame.w * weight) / totalWeight);
+  const allRows = [columns.map(([header]) => [createParagraph("label", header)]), ...bodyRows];
+  const measureRow = (cells: Row): number =>
+    Math.max(
+      ...widths.map((width, index) => estimateHeight(cells[index] ?? [], width - CELL_SPACING)),
+    );
+  const getAvailablePadding = (rows: Row[]): number =>
+    (frame.h - sumBy(rows, measureRow)) / (2 * rows.length);
+  const reduceRows = (reduction: Reduction): Row[] =>
+    allRows.map((cells) => cells.map((cell) => reduceText(cell, reduction)));
+
+  const fittedRows = reduceRows(
+    findWeakestReduction(
+      (reduction) => getAvailablePadding(reduceRows(reduction)) >= CELL_PADDING.min,
+    ),
+  );
+  const padding = Math.min(CELL_PADDING.max, getAvailablePadding(fittedRows));
+  const rows = fittedRows.map((cells) => ({ cells, height: measureRow(cells) + 2 * padding }));
   return { kind: "table", frame, widths, padding, rows };
 }
 
-/** A frame of width `w` on the left, and what remains. */
-export function splitAtWidth(frame: Frame, w: number): [Frame, Frame] {
-  return [
-    { ...frame, w },
-    { ...frame, x: frame.x + w + GUTTER, w: frame.w - w - GUTTER },
-  ];
-}
-
-/** A frame of height `h` at the top, and what remains. */
-export function splitAtHeight(frame: Frame, h: number): [Frame, Frame] {
-  return [
-    { ...frame, h },
-    { ...frame, y: frame.y + h + GUTTER, h: frame.h - h - GUTTER },
-  ];
-}
-
-/** One of `count` equal columns. */
-export function getColumn(frame: Frame, index: number, count: number): Frame {
-  const w = (frame.w - (count - 1) * GUTTER) / count;
-  return { ...frame, x: frame.x + index * (w + GUTTER), w };
-}
-
-/** The section's name stands above the title, which says what to take from the slide. */
+/** `section` is printed above `title`. */
 export function createSlide(section: string, title: string, elements: Element[]): Slide {
   return {
     master: "content",
     title: createTextBox(MASTERS.content.title.frame, [createParagraph("title", title)]),
     elements: [
-      createTextBox({ ...BODY, y: 30, h: 18 }, [createParagraph("heading", section)]),
+      createTextBox({ ...BODY, y: 26, h: 18 }, [createParagraph("heading", section)]),
       ...elements,
     ],
   };

@@ -7,15 +7,13 @@ import { createBarChart } from "./bar-chart";
 import type { Element, Paragraph, Slide } from "./elements";
 import {
   createCard,
-  getColumn,
   createParagraph,
   createSlide,
   createSourceLink,
-  splitAtWidth,
-  splitAtHeight,
   createTable,
   createTextBox,
 } from "./create-elements";
+import { getColumn, splitAtHeight, splitAtWidth } from "./frames";
 import { BODY, COLORS } from "./theme";
 
 const SECTOR_OVERLAP_NOTE = "An incident can touch more than one sector.";
@@ -41,10 +39,10 @@ function createIncidentElements(
   cases: Brief[],
 ): Element[] {
   const [left, right] = splitAtWidth(BODY, 380);
-  const [chart, foot] = splitAtHeight(left, 280);
+  const [chartFrame, notesFrame] = splitAtHeight(left, 296);
   return [
-    ...createBarChart(chart, name, sectors),
-    createTextBox(foot, notes),
+    ...createBarChart(chartFrame, name, sectors),
+    createTextBox(notesFrame, notes),
     ...createCard(right, createBriefList("Notable cases", cases)),
   ];
 }
@@ -63,7 +61,7 @@ export function buildRansomwareSlides({ figures, notableRansomware }: ReportCont
   return [
     createSlide(
       "Ransomware and breaches",
-      `${formatCount(ransomware.count, "ransomware incident")} reported or claimed`,
+      `${formatCount(ransomware.count, "ransomware incident")} reported or claimed in the news`,
       createIncidentElements(
         "Ransomware incidents by sector",
         ransomwareBySector,
@@ -84,7 +82,7 @@ export function buildBreachSlides({ figures, notableBreaches }: ReportContent): 
   return [
     createSlide(
       "Ransomware and breaches",
-      `${formatCount(breaches.count, "data breach", "data breaches")} reported`,
+      `${formatCount(breaches.count, "data breach", "data breaches")} reported in the news`,
       createIncidentElements("Data breaches by sector", breachesBySector, [note], notableBreaches),
     ),
   ];
@@ -101,13 +99,14 @@ function createSeverityCell(score: number | null): Paragraph[] {
 
 export function buildFlawSlides({ flawsToFix }: ReportContent): Slide[] {
   if (flawsToFix.length === 0) return [];
-  const rows = flawsToFix.map(({ name, cveId, cvssScore, evidence }) => [
+  const rows = flawsToFix.map(({ name, cveId, cvssScore, impact, evidence }) => [
     [
       createParagraph("strong", name),
       createParagraph("link", cveId, `https://nvd.nist.gov/vuln/detail/${cveId}`),
     ],
     createSeverityCell(cvssScore),
-    [createParagraph("body", evidence)],
+    [createParagraph("small", impact ?? "See the linked record")],
+    [createParagraph("small", evidence)],
   ]);
   return [
     createSlide("Flaws to fix first", "If we run these products, they need patching now", [
@@ -115,8 +114,9 @@ export function buildFlawSlides({ flawsToFix }: ReportContent): Slide[] {
         BODY,
         [
           ["Product", 6],
-          ["Severity", 2.8],
-          ["Proof of exploitation", 11.5],
+          ["Severity", 2.6],
+          ["What attackers can do", 4],
+          ["Proof of exploitation", 8.5],
         ],
         rows,
       ),

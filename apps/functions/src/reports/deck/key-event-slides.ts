@@ -1,47 +1,21 @@
-import type { KeyEvent } from "../report-text";
+import type { KeyEvent, StoredRecommendation } from "../report-text";
 import type { ReportContent } from "../stored-report";
-import type { Frame, Paragraph, Slide, Table } from "./elements";
 import {
   createCard,
   createParagraph,
   createSlide,
   createSourceLink,
-  splitAtWidth,
-  splitAtHeight,
   createTable,
   createTextBox,
 } from "./create-elements";
+import type { Frame, Paragraph, Slide, Table } from "./elements";
+import { splitAtHeight, splitAtWidth } from "./frames";
 import { BODY, COLORS } from "./theme";
 
-function createEventText(event: KeyEvent): Paragraph[] {
-  const related = event.related.flatMap((item) => [
-    { ...createParagraph("small", item.title), gap: 6 },
-    createSourceLink(item),
-  ]);
-  return [
-    createParagraph("heading", "What happened"),
-    createParagraph("lead", event.text),
-    { ...createSourceLink(event), gap: 6 },
-    ...(related.length > 0 ? [createParagraph("heading", "Related reports"), ...related] : []),
-  ];
-}
-
-function createFactsTable(frame: Frame, { facts }: KeyEvent): Table[] {
-  if (facts.length === 0) return [];
-  const values = facts.map(({ value }) => [createParagraph("strong", value)]);
-  return [
-    createTable(
-      frame,
-      facts.map(({ label }) => [label, 1]),
-      [values],
-    ),
-  ];
-}
-
-export function buildKeyEventSlides({ keyEvents }: ReportContent): Slide[] {
-  const [top, bottom] = splitAtHeight(BODY, 296);
-  const [left, right] = splitAtWidth(top, 490);
-  const [upper, lower] = splitAtHeight(right, 150);
+export function buildKeyEventSlides({ keyEvents, recommendations }: ReportContent): Slide[] {
+  const [top, bottom] = splitAtHeight(BODY, 294);
+  const [left, right] = splitAtWidth(top, 460);
+  const [upper, lower] = splitAtHeight(right, 126);
   return keyEvents.map((event, index) =>
     createSlide(`Key event ${index + 1} of ${keyEvents.length}`, event.title, [
       createTextBox(left, createEventText(event)),
@@ -54,10 +28,49 @@ export function buildKeyEventSlides({ keyEvents }: ReportContent): Slide[] {
         [
           createParagraph("heading", "Question for management"),
           createParagraph("strong", event.question),
+          ...createActionReference(event, recommendations),
         ],
         COLORS.tint,
       ),
       ...createFactsTable(bottom, event),
     ]),
   );
+}
+
+function createEventText(event: KeyEvent): Paragraph[] {
+  const related = event.related.flatMap((article) => [
+    { ...createParagraph("small", article.title), gap: 6 },
+    createSourceLink(article),
+  ]);
+  return [
+    createParagraph("heading", "What happened"),
+    createParagraph("lead", event.text),
+    { ...createSourceLink(event), gap: 6 },
+    ...(related.length > 0 ? [createParagraph("heading", "Related reports"), ...related] : []),
+  ];
+}
+
+/** Empty if no recommendation cites the event. */
+function createActionReference(
+  { title }: KeyEvent,
+  recommendations: StoredRecommendation[],
+): Paragraph[] {
+  const index = recommendations.findIndex(({ events }) =>
+    events.some((cited) => cited.title === title),
+  );
+  const recommendation = recommendations[index];
+  if (!recommendation) return [];
+  return [{ ...createParagraph("small", `Action ${index + 1}: ${recommendation.text}`), gap: 8 }];
+}
+
+function createFactsTable(frame: Frame, { facts }: KeyEvent): Table[] {
+  if (facts.length === 0) return [];
+  const values = facts.map(({ value }) => [{ ...createParagraph("small", value), bold: true }]);
+  return [
+    createTable(
+      frame,
+      facts.map(({ label }) => [label, 1]),
+      [values],
+    ),
+  ];
 }

@@ -36,7 +36,7 @@ export const MASTERS: Record<Slide["master"], Master> = {
   content: {
     background: COLORS.white,
     shapes: [createRectangle({ x: 0, y: 0, w: PAGE.w, h: 6 }, COLORS.accent)],
-    title: { frame: { ...BODY, y: 50, h: 62 }, style: TYPE.title },
+    title: { frame: { ...BODY, y: 45, h: 56 }, style: TYPE.title },
     footer: { ...BODY, y: 510, h: 14 },
   },
 };

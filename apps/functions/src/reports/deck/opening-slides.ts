@@ -1,4 +1,5 @@
 import { upperFirst } from "es-toolkit";
+import { wholeSentences } from "../../news/sentences";
 import { getPreviousMonth } from "../months";
 import { getCoverageCaveat, getHeadlineNumbers } from "../report-figures";
 import type { ReportContent } from "../stored-report";
@@ -8,14 +9,12 @@ import type { Slide } from "./elements";
 import { MASTERS } from "./masters";
 import {
   createCard,
-  getColumn,
   createParagraph,
   createSlide,
-  splitAtWidth,
-  splitAtHeight,
   createTable,
   createTextBox,
 } from "./create-elements";
+import { getColumn, splitAtHeight, splitAtWidth } from "./frames";
 import { BODY, COLORS } from "./theme";
 
 export const SHARING_LABEL = "Internal use only";
@@ -50,7 +49,7 @@ export function buildCoverSlide({ title, figures }: ReportContent): Slide {
 export function buildSummarySlide(report: ReportContent): Slide {
   const { articleCount, sourceNames, stories } = report.figures;
   const [first] = report.recommendations;
-  const [left, right] = splitAtWidth(BODY, 600);
+  const [left, right] = splitAtWidth(BODY, 620);
   const [upper, lower] = splitAtHeight(right, 200);
   return createSlide("Summary", `${formatMonth(report.month)} in brief`, [
     createTable(
@@ -61,7 +60,7 @@ export function buildSummarySlide(report: ReportContent): Slide {
       ],
       report.highlights.map((text, index) => [
         [createParagraph("numeral", `${index + 1}`)],
-        [createParagraph("lead", text)],
+        createHighlightCell(text),
       ]),
     ),
     ...createCard(
@@ -88,6 +87,17 @@ export function buildSummarySlide(report: ReportContent): Slide {
   ]);
 }
 
+/** Sets the first sentence in bold. */
+function createHighlightCell(text: string): Paragraph[] {
+  const [firstSentence = text] = wholeSentences(text);
+  const boldLength = text.indexOf(firstSentence) + firstSentence.length;
+  const rest = text.slice(boldLength).trim();
+  return [
+    { ...createParagraph("strong", text.slice(0, boldLength)), size: 15 },
+    ...(rest ? [{ ...createParagraph("body", rest), gap: 2 }] : []),
+  ];
+}
+
 export function buildNumbersSlide({ month, figures }: ReportContent): Slide {
   const before = formatMonth(getPreviousMonth(month));
   const { count, previous } = figures.stories;
@@ -108,19 +118,19 @@ export function buildNumbersSlide({ month, figures }: ReportContent): Slide {
         ),
       ]),
     ),
-    ...createBarChart(left, "Stories by kind of threat", figures.topics),
+    ...createBarChart(left, "What the news covered most, in stories", figures.topics),
     ...createCard(right, [
       createParagraph("heading", "How to read these numbers"),
       createParagraph(
         "body",
-        "They count what was publicly reported, each victim once. Many attacks are never made public.",
+        "Incidents are those in the news that we follow, each victim once; many more go unreported. The chart also counts warnings and research.",
       ),
       createParagraph(
         "body",
         previous === null
           ? (getCoverageCaveat(figures) ??
               "Incidents are compared only when the news of both months was collected in full.")
-          : `They also move with press coverage: we analysed ${formatCount(count, "story", "stories")}, ${formatChange(count, previous)} the month before.`,
+          : `The counts move with press coverage: we analysed ${formatCount(count, "story", "stories")}, ${formatChange(count, previous)} the month before.`,
       ),
       createParagraph(
         "body",

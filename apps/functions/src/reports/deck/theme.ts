@@ -1,6 +1,6 @@
 import type { Frame, TextStyle } from "./elements";
 
-/** The app's light colours, and a dawn for the cover. */
+/** The app's light palette, plus the colours of the cover illustration. */
 export const COLORS = {
   text: "#000000",
   muted: "#5c5c66",
@@ -25,7 +25,7 @@ export const TYPE = {
   coverLead: { size: 20, color: COLORS.sun, bold: true, gap: 0 },
   coverLabel: { size: 12, color: COLORS.sun, bold: true, gap: 0 },
   coverText: { size: 16, color: COLORS.white, gap: 4 },
-  title: { size: 24, color: COLORS.text, bold: true, gap: 0 },
+  title: { size: 22, color: COLORS.text, bold: true, gap: 0 },
   figure: { size: 38, color: COLORS.accent, bold: true, gap: 2 },
   numeral: { size: 18, color: COLORS.accent, bold: true, gap: 0 },
   heading: { size: 13, color: COLORS.accent, bold: true, gap: 20 },
@@ -42,12 +42,12 @@ export const TYPE = {
   footer: { size: 9, color: COLORS.muted, gap: 0 },
 } satisfies Record<string, TextStyle>;
 
-/** As a multiple of the type size. */
+/** As a multiple of the font size. */
 export const LINE_HEIGHT = 1.25;
 
 /** PowerPoint's 16:9 page. */
 export const PAGE = { w: 960, h: 540 };
-export const BODY: Frame = { x: 48, y: 124, w: 864, h: 368 };
+export const BODY: Frame = { x: 48, y: 112, w: 864, h: 384 };
 export const GUTTER = 20;
-export const CARD_PADDING = 18;
+export const CARD_PADDING = 16;
 export const CELL_SPACING = 16;

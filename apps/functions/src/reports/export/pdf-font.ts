@@ -17,12 +17,12 @@ export const ROBOTO_LINE_HEIGHT = (font.ascent - font.descent) / font.unitsPerEm
 const OMISSION = "[…]";
 const ARROWS: Record<string, string> = { "→": "->", "←": "<-" };
 
-/** Roboto has Latin, Greek and Cyrillic. Other scripts are marked as left out, not drawn as boxes. */
+/** Roboto covers Latin, Greek and Cyrillic. Other scripts become OMISSION, and symbols are dropped. */
 export function replaceMissingGlyphs(text: string): string {
   return text
-    .replace(/\P{ASCII}/gu, (sign) => {
-      if (font.hasGlyphForCodePoint(sign.codePointAt(0) ?? 0)) return sign;
-      return ARROWS[sign] ?? (/[\p{So}\p{Sk}\p{M}\p{Cf}]/u.test(sign) ? "" : OMISSION);
+    .replace(/\P{ASCII}/gu, (character) => {
+      if (font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0)) return character;
+      return ARROWS[character] ?? (/[\p{So}\p{Sk}\p{M}\p{Cf}]/u.test(character) ? "" : OMISSION);
     })
     .replace(/\[…\](?: ?\[…\])+/g, OMISSION);
 }

@@ -11,7 +11,7 @@ import type {
 } from "../deck/elements";
 import { CELL_SPACING, COLORS, LINE_HEIGHT, TYPE } from "../deck/theme";
 
-/** On every computer that a deck is likely to be opened on. */
+/** Preinstalled on Windows and macOS; a PPTX does not embed its fonts. */
 export const FONT = "Arial";
 const SINGLE_SPACING = 1.2;
 
@@ -52,19 +52,19 @@ export function toShapeOptions({
 }
 
 function addTable(page: PptxGenJS.Slide, { frame, widths, padding, rows }: Table): void {
-  const none = { type: "none" } as const;
-  const cell = (paragraphs: Paragraph[]): PptxGenJS.TableCell => ({
+  const noBorder = { type: "none" } as const;
+  const toCell = (paragraphs: Paragraph[]): PptxGenJS.TableCell => ({
     text: toTextRuns(paragraphs),
     options: {
-      // What is typed into an empty cell takes this size.
+      // The default size for text that a user types into an empty cell.
       fontSize: paragraphs.at(-1)?.size,
       valign: "top",
       margin: [toInches(padding), toInches(CELL_SPACING), toInches(padding), 0],
-      border: [none, none, { pt: 0.75, color: COLORS.line }, none],
+      border: [noBorder, noBorder, { pt: 0.75, color: COLORS.line }, noBorder],
     },
   });
   page.addTable(
-    rows.map(({ cells }) => cells.map(cell)),
+    rows.map(({ cells }) => cells.map(toCell)),
     {
       ...toPosition({ ...frame, h: sumBy(rows, ({ height }) => height) }),
       colW: widths.map(toInches),
@@ -86,7 +86,6 @@ function addChart(page: PptxGenJS.Slide, { frame, name, bars }: BarChart): void 
     catAxisLineShow: false,
     catAxisLabelFontFace: FONT,
     catAxisLabelFontSize: TYPE.chart.size,
-    catAxisLabelFrequency: "1",
     valAxisHidden: true,
     valAxisMinVal: 0,
     valGridLine: { style: "none" },

@@ -15,7 +15,13 @@ function drawPage(deck: Deck, slide: Slide, index: number): Content[] {
   const { background, shapes, footer } = MASTERS[slide.master];
   const pageNumber = `${index + 1} / ${deck.slides.length}`;
   return [
-    { text: "", pageBreak: index > 0 ? "before" : undefined },
+    // An empty text node that starts the page and anchors its bookmark.
+    {
+      text: " ",
+      pageBreak: index > 0 ? "before" : undefined,
+      outline: true,
+      outlineText: slide.title.paragraphs[0]?.text,
+    },
     drawShape({ x: 0, y: 0, ...PAGE }, background),
     ...[...shapes, slide.title, ...slide.elements].flatMap(drawElement),
     ...(footer

@@ -1,7 +1,7 @@
 import PptxGenJS from "pptxgenjs";
 import { buildDeck } from "../deck/build-deck";
 import { MASTERS, type Master } from "../deck/masters";
-import { splitAtWidth } from "../deck/parts";
+import { splitAtWidth } from "../deck/frames";
 import { TYPE } from "../deck/theme";
 import type { ReportContent } from "../stored-report";
 import {
@@ -13,7 +13,7 @@ import {
   toTextPosition,
 } from "./pptx-elements";
 
-const TITLE = "title";
+const TITLE_PLACEHOLDER = "title";
 const PAGE_NUMBER_WIDTH = 80;
 
 function toSlideMaster(
@@ -27,20 +27,25 @@ function toSlideMaster(
     ...master.shapes.map((shape) => ({ text: { text: "", options: toShapeOptions(shape) } })),
     {
       placeholder: {
-        options: { name: TITLE, type: "title", ...toFontOptions(style), ...toTextPosition(frame) },
+        options: {
+          name: TITLE_PLACEHOLDER,
+          type: "title",
+          ...toFontOptions(style),
+          ...toTextPosition(frame),
+        },
         text: "Title",
       },
     },
   ];
-  const plain = { title: name, background: { color: master.background }, objects };
-  if (!master.footer) return plain;
+  const baseProps = { title: name, background: { color: master.background }, objects };
+  if (!master.footer) return baseProps;
   const [left, right] = splitAtWidth(master.footer, master.footer.w - PAGE_NUMBER_WIDTH);
   const footer = {
     text: footerText,
     options: { ...toFontOptions(TYPE.footer), ...toTextPosition(left) },
   };
   return {
-    ...plain,
+    ...baseProps,
     objects: [...objects, { text: footer }],
     slideNumber: { ...toFontOptions(TYPE.footer), ...toTextPosition(right), align: "right" },
   };
@@ -57,7 +62,7 @@ export async function renderPptx(report: ReportContent): Promise<Uint8Array<Arra
     pptx.defineSlideMaster(toSlideMaster(name, master, deck.footer));
   for (const slide of deck.slides) {
     const page = pptx.addSlide({ masterName: slide.master });
-    page.addText(toTextRuns(slide.title.paragraphs), { placeholder: TITLE });
+    page.addText(toTextRuns(slide.title.paragraphs), { placeholder: TITLE_PLACEHOLDER });
     for (const element of slide.elements) addElement(page, element);
   }
   // `write` ignores `compression`.
