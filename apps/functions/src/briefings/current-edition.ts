@@ -7,13 +7,6 @@ export async function readEditionDate(ctx: Context): Promise<string> {
   return getEditionDate(ctx.contentNow(), await readSettings(ctx));
 }
 
-/** Today's edition, or null while it is not published. */
-export async function readCurrentEdition(ctx: Context): Promise<Edition | null> {
-  const today = await readEditionDate(ctx);
-  const edition = (await editions(ctx).doc(today).get()).data();
-  return edition?.status === "published" ? edition : null;
-}
-
 /** The edition of `date`, or null while it is not published. */
 export async function readPublishedEdition(ctx: Context, date: string): Promise<Edition | null> {
   const edition = (await editions(ctx).doc(date).get()).data();

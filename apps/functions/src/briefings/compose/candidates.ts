@@ -1,10 +1,16 @@
 import { DAY_MS } from "@dawnwatch/shared/time";
-import { pick } from "es-toolkit";
+import { compact } from "es-toolkit";
 import type { EditionInput } from "../edition-input";
 import { hasExploitationHeadline } from "../stories/exploitation";
 import { scoreImportance } from "../stories/importance";
 import { hasSharedId, type EventMatcher } from "../stories/same-event";
-import { createStory, getListingTime, getReportTimes, type Story } from "../stories/story";
+import {
+  createStory,
+  getListingTime,
+  getReportTimes,
+  type NewsItem,
+  type Story,
+} from "../stories/story";
 import { createCatalogStories, linkCatalogEntries } from "./catalog-entries";
 import { detectEscalation, type EscalationKind } from "./escalation";
 import { composeItemText, type ItemText } from "./item-text";
@@ -13,7 +19,7 @@ import { coversStory, listPreviousCoverage, type Coverage } from "./previous-cov
 /** A quiet day uses unpublished stories up to this age. */
 const MAX_AGE_DAYS = 6;
 const NEW_CATALOG_ENTRY_BONUS = 1;
-const PENALTIES = { noReportInLastDay: 1, perDayOfAge: 0.6 };
+const PENALTIES = { noReportInLastDay: 1, perDayOfAge: 0.5 };
 
 export interface Candidate {
   story: Story;
@@ -34,33 +40,33 @@ export function findCandidates(
   const catalogStories = createCatalogStories(input.cves.values()).filter(isRecent);
   const allCoverage = listPreviousCoverage(input, stories);
 
-  return [...stories.filter(isRecent), ...catalogStories].flatMap((unlinkedStory) => {
-    const story = linkCatalogEntries(unlinkedStory, catalogStories, isSameEvent);
+  const linkEntries = (story: Story): Story =>
+    linkCatalogEntries(story, catalogStories, isSameEvent);
+
+  return [...stories.filter(isRecent), ...catalogStories].map(linkEntries).flatMap((story) => {
     const coverage = allCoverage.filter((previous) => coversStory(previous, story, isSameEvent));
-    const candidate =
-      coverage.length === 0
-        ? createCandidate(story, null, input)
-        : createUpdateCandidate(story, coverage, input);
-    return candidate ?? [];
+    if (coverage.length === 0) return createCandidate(story, null, input) ?? [];
+
+    const escalation = detectEscalation(story, coverage);
+    if (!escalation) return [];
+    const { kind, articles } = escalation;
+    // A match by text similarity is too uncertain to cite the previous item.
+    const cited = coverage.find((previous) => hasSharedId(previous.story, story));
+    const update = articles.length > 0 ? linkEntries(createUpdate(articles, cited, input)) : story;
+    return createCandidate(update, cited ? { kind, previousDate: cited.date } : null, input) ?? [];
   });
 }
 
-/** A candidate from the articles that report an escalation of `story`, or null if there is none. */
-function createUpdateCandidate(
-  story: Story,
-  coverage: Coverage[],
+/** The story of `articles`. If they cite no CVE, it keeps that of the `previous` item. */
+function createUpdate(
+  articles: NewsItem[],
+  previous: Coverage | undefined,
   input: EditionInput,
-): Candidate | null {
-  const escalation = detectEscalation(story, coverage);
-  if (!escalation) return null;
-  const { kind, articles } = escalation;
-  const update =
-    articles.length > 0
-      ? { ...createStory(articles, input.cves), ...pick(story, ["cves", "cveIds", "zeroDay"]) }
-      : story;
-  // A match by text similarity is too uncertain to cite the previous edition.
-  const previousDate = coverage.find((previous) => hasSharedId(previous.story, story))?.date;
-  return createCandidate(update, previousDate ? { kind, previousDate } : null, input);
+): Story {
+  const update = createStory(articles, input.cves);
+  const previousCveId = previous?.item.cveId;
+  if (update.cveIds.length > 0 || !previousCveId) return update;
+  return { ...update, cveIds: [previousCveId], cves: compact([input.cves.get(previousCveId)]) };
 }
 
 function createCandidate(

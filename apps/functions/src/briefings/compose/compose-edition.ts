@@ -6,6 +6,7 @@ import { gatherStories } from "../stories/story";
 import { findCandidates } from "./candidates";
 import { describeIncidentContext } from "./incident-context";
 import { getBadges } from "./item-text";
+import { orderItems } from "./order-items";
 import { selectItems } from "./select-items";
 import { capitaliseFirstWord, countLetterCase, toMidSentenceCase } from "./sentence-case";
 import { composeTakeaway } from "./takeaway";
@@ -16,7 +17,7 @@ export function composeEdition(input: EditionInput): Pick<Edition, "title" | "it
   const isSameEvent = createEventMatcher(stories);
   const caseCounts = countLetterCase(input.articles);
   const candidates = findCandidates(input, stories, isSameEvent);
-  const selected = selectItems(candidates, isSameEvent).map((candidate) => {
+  const selected = orderItems(selectItems(candidates, isSameEvent), stories).map((candidate) => {
     const headline = toMidSentenceCase(candidate.itemText.headline, candidate.story, caseCounts);
     return { ...candidate, itemText: { ...candidate.itemText, headline } };
   });

@@ -34,7 +34,12 @@ export function detectEscalation(story: Story, previous: Coverage[]): Escalation
 }
 
 function wasExploited(previous: Coverage[]): boolean {
-  return previous.some(({ item, storyAtCutoff }) => item.kev || storyAtCutoff.exploited);
+  return previous.some(
+    ({ item, storyAtCutoff: { exploited, articles } }) =>
+      item.kev ||
+      exploited ||
+      articles.some(({ id, exploitation }) => id === item.articleId && exploitation),
+  );
 }
 
 function findExploitationReports(articles: NewsItem[], previous: Coverage[]): NewsItem[] {

@@ -5,7 +5,7 @@ import type { EventMatcher } from "../stories/same-event";
 import type { Story } from "../stories/story";
 
 const WINDOW_DAYS = 7;
-const MIN_INCIDENT_COUNT = 3;
+const MIN_INCIDENT_COUNT = 4;
 
 /** Says whether an incident is one of several in its sector, counting distinct recent events. */
 export function describeIncidentContext(

@@ -1,12 +1,10 @@
 import type { BriefingItem } from "@dawnwatch/shared/models/briefing";
-import { splitWords } from "@dawnwatch/shared/words";
 import { pick } from "es-toolkit";
 import type { StoredCve } from "../../vulnerabilities/stored-cve";
+import { formatProductName } from "../product-name";
 import { selectBestExcerpt } from "../stories/best-excerpt";
 import { extractExcerpt } from "../stories/excerpt";
 import { getListingTime, type NewsItem, type Story } from "../stories/story";
-
-const MAX_PRODUCT_LENGTH = 40;
 
 type Credit = Pick<
   BriefingItem,
@@ -22,7 +20,11 @@ export function composeItemText(story: Story): ItemText | null {
   const excerpt = selectBestExcerpt(story);
   if (!excerpt) return null;
   const { article, text } = excerpt;
-  return { ...getArticleCredit(article), headline: article.title, text };
+  return {
+    ...getArticleCredit(article),
+    headline: article.title.replace(/(?<=\p{Ll}{3})\.$/u, ""),
+    text,
+  };
 }
 
 function composeCveText(cve: StoredCve, cveCount: number): ItemText {
@@ -66,21 +68,4 @@ export function getBadges(story: Story): Badges {
     cveId: story.cves[0]?.id ?? story.cveIds[0] ?? null,
     kev: story.cves[0]?.kev ?? false,
   };
-}
-
-/** Such as "Acme Gateway", without repeating the vendor. */
-export function formatProductName({ vendor, product }: StoredCve): string | null {
-  if (!product) return vendor;
-  const name = shortenProductName(product);
-  if (!vendor) return name;
-  if (/^multiple products$/i.test(name)) return `${vendor} products`;
-  return splitWords(name)[0] === splitWords(vendor)[0] ? name : `${vendor} ${name}`;
-}
-
-/** Removes parentheses. A long name that ends in an abbreviation is replaced by its abbreviations. */
-function shortenProductName(product: string): string {
-  const name = product.replace(/ \([^)]*\)/g, "").trim();
-  const abbreviations = product.match(/(?<=\()[A-Z]{2,}(?=\))/g);
-  const useAbbreviations = name.length > MAX_PRODUCT_LENGTH && product.endsWith(")");
-  return abbreviations && useAbbreviations ? abbreviations.join(" and ") : name;
 }

@@ -6,9 +6,14 @@ import type { Candidate } from "./candidates";
 
 /** An edition that has its minimum of items takes only candidates with at least this score. */
 const MIN_OPTIONAL_ITEM_SCORE = 3.5;
-const PENALTIES = { sameCategory: 1.1, sameCategoryIfExploited: 0.6, sameCompany: 0.75 };
+const PENALTIES = {
+  sameCategory: 1.1,
+  sameCategoryIfExploited: 0.6,
+  sameCompany: 0.75,
+  bothCatalogEntries: 1,
+};
 
-/** Greedy selection, best first. Each selected item penalises similar ones, to mix categories. */
+/** Greedy selection by score. Each selected item penalises similar ones, to mix the categories. */
 export function selectItems(candidates: Candidate[], isSameEvent: EventMatcher): Candidate[] {
   const selected: Candidate[] = [];
   let remaining = candidates.filter((candidate) => !isCoveredByArticle(candidate, candidates));
@@ -45,7 +50,9 @@ function getPenalty(story: Story, selectedStory: Story): number {
   const categoryPenalty = story.exploited
     ? PENALTIES.sameCategoryIfExploited
     : PENALTIES.sameCategory;
+  const areCatalogEntries = story.articles.length === 0 && selectedStory.articles.length === 0;
   return (
+    (areCatalogEntries ? PENALTIES.bothCatalogEntries : 0) +
     (story.category === selectedStory.category ? categoryPenalty : 0) +
     (company && company === selectedStory.companies[0] ? PENALTIES.sameCompany : 0)
   );

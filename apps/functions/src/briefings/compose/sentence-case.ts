@@ -2,10 +2,15 @@ import { escapeRegExp } from "es-toolkit";
 import { COMMON_WORDS } from "../../news/classify/text/common-words";
 import type { NewsItem, Story } from "../stories/story";
 
+const MIN_TITLE_CASE_SHARE = 0.68;
 const MID_SENTENCE_WORD = /(?<=[\p{L}\d,][ -])\p{L}+/gu;
 /** A word with only its first letter in upper case, unless it follows a colon or is part of an id. */
 const CAPITALISED_WORD =
   /(?<=^|[^:.?!—–|] |\p{L}\.\p{L}\. |\S[-/])(?:\p{Lu}\p{Ll}+|A(?= ))(?![\p{L}\d]|\.\p{L})/gu;
+const INFLECTED_WORD = /.{3}(?:ed|ing|ly|tions?|ments?|[iy][sz]es)$/;
+/** These often start a sentence directly before a name, and are no part of it. */
+const LEADING_ADJECTIVE =
+  /^(?:The|An?|New(?! (?:York|Zealand|Jersey))|Critical|Fake|Malicious|Multiple) /;
 const QUOTATION = /(?<=^| )["“'‘][^"”]+?["”'’](?!\p{L})/gu;
 
 /** By lower-case word: its capitalised uses in mid-sentence minus its lower-case uses. */
@@ -28,23 +33,22 @@ export function countLetterCase(articles: NewsItem[]): CaseCounts {
  */
 export function toMidSentenceCase(headline: string, story: Story, caseCounts: CaseCounts): string {
   const storyText = story.articles
-    .flatMap(({ title, summary, actors }) => [isTitleCase(title) ? "" : title, summary, ...actors])
+    .flatMap(({ title, summary }) => (isTitleCase(title) ? [summary] : [title, summary]))
     .join("\n");
-  const protectedWords = [...story.companies, ...(headline.match(QUOTATION) ?? [])].flatMap(
-    (text) => text.match(/\p{L}+/gu) ?? [],
-  );
+  const protectedWords = [
+    ...story.companies.filter((company) => story.incident || storyText.includes(company)),
+    ...story.articles.flatMap((article) => article.actors),
+    ...(headline.match(QUOTATION) ?? []),
+  ].flatMap((text) => text.match(/\p{L}+/gu) ?? []);
 
-  const convertWord = (word: string, offset: number, text: string): string => {
+  const convertWord = (word: string, offset: number): string => {
+    // In sentence case, only the first word can be capitalised without being a name.
     if (offset > 0 && !isTitleCase(headline)) return word;
-    const lowerCaseWord = word.toLowerCase();
-    const count = caseCounts.get(lowerCaseWord) ?? 0;
-    const isOrdinaryWord = count < 0 || (count === 0 && looksOrdinary(lowerCaseWord));
     const isName =
-      (!isTitleCase(headline) && count >= 0) ||
       protectedWords.includes(word) ||
       isOneWordName(word, storyText) ||
-      getCapitalisedPairs(word, offset, text).some((pair) => storyText.includes(pair));
-    return isOrdinaryWord && !isName ? lowerCaseWord : word;
+      getCapitalisedPairs(word, offset, headline).some((pair) => isTwoWordName(pair, storyText));
+    return !isName && isOrdinaryWord(word.toLowerCase(), caseCounts) ? word.toLowerCase() : word;
   };
   return headline.replace(CAPITALISED_WORD, convertWord);
 }
@@ -54,13 +58,19 @@ export function capitaliseFirstWord(text: string): string {
   return text.replace(/^\p{Ll}(?=\p{Ll}*(?!\p{L}))/u, (letter) => letter.toUpperCase());
 }
 
-/** Title case leaves only short function words in lower case. */
 function isTitleCase(headline: string): boolean {
-  return !/ \p{Ll}{5,}(?:\s|$)/u.test(headline);
+  const longWords = headline.split(" ").filter((word) => /^\p{L}{4}/u.test(word));
+  const capitalisedWords = longWords.filter((word) => /\p{Lu}/u.test(word));
+  return capitalisedWords.length >= longWords.length * MIN_TITLE_CASE_SHARE;
 }
 
-function looksOrdinary(word: string): boolean {
-  return COMMON_WORDS.has(word) || /.{3}(?:ed|ing|ly|tions?|ments?|[iy][sz]es)$/.test(word);
+function isOrdinaryWord(word: string, caseCounts: CaseCounts): boolean {
+  const count = caseCounts.get(word) ?? 0;
+  return count === 0 ? COMMON_WORDS.has(word) || INFLECTED_WORD.test(word) : count < 0;
+}
+
+function isTwoWordName(pair: string, storyText: string): boolean {
+  return storyText.includes(pair) && !LEADING_ADJECTIVE.test(pair);
 }
 
 function isOneWordName(word: string, storyText: string): boolean {

@@ -55,7 +55,7 @@ function describeUrgency(cve: StoredCve, story: Story, date: string): string {
 }
 
 function describeReportedAttacks(cveLabel: string): string {
-  return `Check your exposure now: attacks on ${cveLabel} are reported, though no catalog lists it yet.`;
+  return `Check your exposure now: ${cveLabel} is reported as exploited, though no catalog lists it yet.`;
 }
 
 function describeUnrecordedExploitation({ exploited, incident, cveIds }: Story): string | null {
@@ -63,7 +63,7 @@ function describeUnrecordedExploitation({ exploited, incident, cveIds }: Story):
   const [cveId] = cveIds;
   return cveId && cveIds.length === 1
     ? describeReportedAttacks(cveId)
-    : "Check your exposure now: attacks are reported.";
+    : "Check your exposure now: exploitation is reported.";
 }
 
 function describeAttackVector({ cvssVector }: StoredCve): string | null {

@@ -1,23 +1,29 @@
-import { containsPhrase, splitWords } from "@dawnwatch/shared/words";
+import { splitWords } from "@dawnwatch/shared/words";
+import { formatProductName } from "../product-name";
 import { VULNERABILITY_TERM } from "../stories/exploitation";
 import { isPatchTuesdayRelease } from "../stories/patch-tuesday";
 import type { Story } from "../stories/story";
-import { formatProductName } from "./item-text";
 import { extractMainClause } from "./main-clause";
 
-const MAX_NAME_LENGTH = 28;
+export const UNDER_ATTACK = " under attack";
+
+const MAX_NAME_LENGTH = 30;
 const MAX_CLAUSE_LENGTH = 56;
 /** Consecutive words with an upper-case letter, such as "VMware vCenter". */
-const NAME = /(?<![\p{L}\d-])\p{Ll}*\p{Lu}[\p{L}\d.&+-]*(?: \p{Ll}*\p{Lu}[\p{L}\d.&+-]*)*/gu;
+const NAME =
+  /(?<![\p{L}\d-])\p{Ll}*\p{Lu}[\p{L}\d.&+-]*(?: \p{Ll}*\p{Lu}[\p{L}\d.&+-]*)*(?: plugin)?/gu;
 const NAMED_THREAT = new RegExp(
   `${NAME.source} (?:ransomware|malware|botnet|backdoor|spyware|worm|rootkit|trojan|(?:info)?stealer|(?:phishing |espionage )?campaign|supply[- ]chain attack)\\b`,
+  "u",
+);
+const PACKAGE_NAME = new RegExp(
+  `(?:${NAME.source}|npm) (?:packages?|crates?|releases|plugins?|extensions?)\\b`,
   "u",
 );
 /** Capitalised words that are no part of a product's name. */
 const NON_NAME = /\b(?:CISA|FBI|KEV|CVE-[\d-]+|CVSS|RCE|PoC|DoS|SQLi?|XSS|SSRF|MFA|SYSTEM)\b/g;
 const UNCONFIRMED =
   /\b(?:claim|alleg|prob(?:es|ing)|investigat|possibl|potential|suspect|reportedly|den(?:ies|y)|may\b|not?\b)/i;
-const DATA_LOSS = /\b(?:breach|leak|stole|steal|theft|expos)/i;
 const PLURAL_VULNERABILITY_TERM = /\b(?:flaws|bugs|vulnerabilities|holes|CVEs|zero-days)\b/i;
 
 /** An item in a few words, for use in mid-sentence. `headline` must be in mid-sentence case. */
@@ -33,19 +39,21 @@ export function describeTopic(story: Story, headline: string): string {
 
 function describeThreat({ category, articles }: Story, headline: string): string | null {
   if (category === "publication" || category === "vulnerability") return null;
-  const namedThreat = NAMED_THREAT.exec(headline)?.[0];
+  const namedThreat = NAMED_THREAT.exec(headline.replace(NON_NAME, "|"))?.[0];
   if (namedThreat) return `the ${namedThreat}`;
   const isSupplyChainAttack = articles.every(({ tags }) => tags.includes("Supply chain"));
-  return isSupplyChainAttack ? "a supply chain attack" : null;
+  const target = PACKAGE_NAME.exec(headline)?.[0];
+  if (!isSupplyChainAttack) return null;
+  return target ? `a supply chain attack on ${target}` : "a supply chain attack";
 }
 
 /** Null for an unconfirmed incident, which only the headline's own words describe accurately. */
-function describeIncident({ companies }: Story, headline: string): string | null {
-  const [victim] = companies;
+function describeIncident({ companies: [victim] }: Story, headline: string): string | null {
   if (!isShortName(victim) || UNCONFIRMED.test(headline)) return null;
-  if (!containsPhrase(splitWords(headline), splitWords(victim))) return null;
+  // A company that is named after another one may be the supplier or the attacker.
+  if (!findNames(headline)[0]?.includes(victim)) return null;
   if (/\bransomware\b/i.test(headline)) return `ransomware at ${victim}`;
-  if (DATA_LOSS.test(headline)) return `a breach at ${victim}`;
+  if (/\bbreach/i.test(headline)) return `a breach at ${victim}`;
   return /\bcyberattack\b/i.test(headline) ? `a cyberattack on ${victim}` : null;
 }
 
@@ -57,24 +65,35 @@ function describeVulnerability(story: Story, headline: string): string | null {
 
   const isPlural = PLURAL_VULNERABILITY_TERM.test(headline);
   if (story.exploited && /\bransomware\b/i.test(headline))
-    return `ransomware attacks through ${product}`;
-  if (/\b(?:zero|0)-day/i.test(headline))
-    return isPlural ? `zero-days in ${product}` : `a zero-day in ${product}`;
+    return `ransomware through ${inflectPhrase(`${product} flaw`, isPlural)}`;
+  if (/\b(?:zero|0)-day/i.test(headline)) return inflectPhrase(`${product} zero-day`, isPlural);
   // "Acme under attack" would refer to the company instead of its product.
   if (story.exploited && product.includes(" ") && !story.companies.includes(product))
-    return `${product} under attack`;
-  if (story.exploited)
-    return isPlural ? `exploited ${product} flaws` : `an exploited ${product} flaw`;
-  const severity = /\bcritical\b/i.test(headline) ? "critical " : "";
-  return isPlural ? `${severity}flaws in ${product}` : `a ${severity}flaw in ${product}`;
+    return product + UNDER_ATTACK;
+  if (story.exploited) return inflectPhrase(`exploited ${product} flaw`, isPlural);
+  const adjective = /\bcritical\b/i.test(headline) ? "critical" : "new";
+  return inflectPhrase(`${adjective} ${product} flaw`, isPlural);
 }
 
-/** The name in `headline` that shares a word with the story's vendor or product. */
+function inflectPhrase(nounPhrase: string, isPlural: boolean): string {
+  if (isPlural) return `${nounPhrase}s`;
+  return `${/^(?:[aeio]|[FHLMNRSX][A-Z\d]|[AEIO])/.test(nounPhrase) ? "an" : "a"} ${nounPhrase}`;
+}
+
+/** The name in `headline` that matches the story's vendor or product, or that precedes "flaw". */
 function findProductName({ companies, cves: [cve] }: Story, headline: string): string | undefined {
   const knownWords = new Set(splitWords([...companies, cve?.vendor, cve?.product].join(" ")));
-  const names = headline.replace(NON_NAME, "|").match(NAME) ?? [];
-  const headlineName = names.find((name) => splitWords(name).some((word) => knownWords.has(word)));
-  return [headlineName, cve && formatProductName(cve), cve?.vendor].find(isShortName);
+  const names = findNames(headline);
+  return [
+    names.find((name) => splitWords(name).some((word) => knownWords.has(word))),
+    names.find((name) => /^ (?:flaw|bug|vulnerabilit)/.test(headline.split(name)[1] ?? "")),
+    cve && formatProductName(cve),
+    cve?.vendor,
+  ].find(isShortName);
+}
+
+function findNames(headline: string): string[] {
+  return headline.replace(NON_NAME, "|").match(NAME) ?? [];
 }
 
 function isShortName(name: string | null | undefined): name is string {

@@ -13,6 +13,8 @@ const NON_NEWS_HEADLINE =
   /\?|(?:^|: )(?:How|Why|What|When|Who|Inside)\b|\b[Yy]our?\b| [—–|] |(?:…|\.\.\.)$/;
 /** Wrong by the time that the edition is read. */
 const RELATIVE_DAY = /\b(?:today|yesterday|tomorrow)\b/i;
+/** In an edition, "we" would be read as the briefing's author. */
+const FIRST_PERSON = /\b(?:we|our)\b/i;
 /** Some blogs also publish translations of their posts. */
 const NON_LATIN_TEXT = /[^\p{Script=Latin}\P{L}]{4}/u;
 
@@ -45,6 +47,11 @@ function countNewWords({ article, text }: Excerpt): number {
   return [...extractStems(text)].filter((stem) => !titleStems.has(stem)).length;
 }
 
+/** Whether the text repeats a name from the headline, and so can be understood without it. */
+function namesSubject({ article, text }: Excerpt): boolean {
+  return article.signature.titleNames.some((name) => text.toLowerCase().includes(name));
+}
+
 function scoreExcerpt(excerpt: Excerpt, story: Story): number {
   const { article, text } = excerpt;
   const { title, publishedAt } = article;
@@ -54,12 +61,14 @@ function scoreExcerpt(excerpt: Excerpt, story: Story): number {
     [3, measureAgreement(article, story)],
     [2, story.exploited && reportsExploitation(article)],
     [1, story.exploited && hasExploitationHeadline(article)],
-    [1, article.category === story.category],
+    [0.5, article.category === story.category],
+    [0.75, namesSubject(excerpt)],
     [0.5, article.scale === story.scale],
     [1, latestTime - Date.parse(publishedAt) < DAY_MS],
     [1, title.length >= HEADLINE_LENGTH.min && title.length <= HEADLINE_LENGTH.max],
     [2, isNewsHeadline(title)],
     [1, !RELATIVE_DAY.test(text)],
+    [1.5, !FIRST_PERSON.test(text)],
     [2, article.signature.patchTuesday],
     // A headline that is already in sentence case needs no conversion.
     [0.5, / \p{Ll}{5}/u.test(title)],

@@ -2,7 +2,7 @@ import { splitWords } from "@dawnwatch/shared/words";
 import { dropRightWhile, takeWhile } from "es-toolkit";
 import { findCompleteSentences } from "../../news/sentences";
 
-const MAX_SENTENCES = 4;
+const MAX_SENTENCES = 3;
 const MAX_LENGTH = 480;
 
 /** Sentences about the article instead of the event, and fragments of tables and lists. */
@@ -15,7 +15,7 @@ const NON_NEWS_PATTERNS = [
   /\bfollowing\b[^.]{0,120}:|\b(?:as follows|listed below|is below)\b/,
 ];
 /** A name, a number or the patch status. */
-const CONCRETE_DETAIL = /\s["“‘(]?\p{Ll}*\p{Lu}|\d|patch|\bfix|\bexploited\b/u;
+const CONCRETE_DETAIL = /\s["“‘(]?\p{Ll}*\p{Lu}|\d|patched|\bfix|\bexploited\b/u;
 
 /** The leading complete sentences of `summary` that report news. May be empty. */
 export function extractExcerpt(summary: string): string {

@@ -107,7 +107,8 @@ export function createStory(group: NewsItem[], cvesById: Map<string, StoredCve>)
     severity: maxBy(severities, severityRank) ?? null,
     sector: sortByFrequency(articles.flatMap((article) => article.sectors))[0] ?? null,
     companies: sortByFrequency(articles.flatMap((article) => article.companies)),
-    incident: category !== "publication" && hasLabel((article) => article.incident),
+    incident:
+      ["breach", "ransomware"].includes(category) && hasLabel((article) => article.incident),
     scale: Math.max(...articles.map((article) => article.scale)),
     exploited,
     zeroDay: Boolean(cves[0]?.zeroDay) || isReportedZeroDay,
