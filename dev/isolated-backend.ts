@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { USER_DEFAULTS } from "@dawnwatch/functions/accounts/ensure-user";
 import { users } from "@dawnwatch/functions/platform/callers";
 import { answerCall } from "@dawnwatch/functions/platform/calls";
 import { createContext, type Context } from "@dawnwatch/functions/platform/context";
@@ -27,7 +28,7 @@ export interface IsolatedBackend {
   mails: MailMessage[];
   pushes: PushMessage[];
   queued: { queue: string; payload: unknown }[];
-  setTime(moment: Date | string): void;
+  setTime(time: Date | string): void;
   advance(ms: number): void;
   /** Calls as `user`, or signed out. */
   call<Name extends CallName>(
@@ -55,7 +56,8 @@ const NO_PROVIDERS: Providers = {
 
 /**
  * The real server on the Firestore and Auth emulators, in a project of its own, for tests and
- * benchmarks. It runs in this process, so calls truly race, and the caller holds clocks and tasks.
+ * benchmarks. It runs in this process, so calls are concurrent, and the caller controls the clock
+ * and the task queue.
  */
 export function createIsolatedBackend({
   now,
@@ -70,7 +72,7 @@ export function createIsolatedBackend({
     queued: [],
   };
   let clock = new Date(now);
-  const ctx = createContext(app, () => ({
+  const ctx = createContext(app, {
     config: {
       functionsUrl: "https://functions.example.test",
       appUrl: "https://app.example.test",
@@ -89,50 +91,35 @@ export function createIsolatedBackend({
     },
     tasks: { enqueue: async (queue, payload) => void sent.queued.push({ queue, payload }) },
     ...services,
-  }));
+  });
   ctx.realNow = () => clock;
 
   return {
     ...sent,
     projectId,
     ctx,
-    setTime: (moment) => void (clock = new Date(moment)),
+    setTime: (time) => void (clock = new Date(time)),
     advance: (ms) => void (clock = addMs(clock, ms)),
     call: (name, data, user, address = "192.0.2.1") =>
       answerCall(ctx, name, callHandlers[name], { data, uid: user?.id, address }),
     async runJob(name) {
       const job = jobs.find((candidate) => candidate.name === name);
-      if (!job) throw new Error(`There is no job called ${name}`);
+      if (!job) throw new Error(`Unknown job "${name}"`);
       return job.run(ctx);
     },
     async runTasks() {
       for (let task; (task = sent.queued.shift());) {
         const { queue, payload } = task;
         const worker = workers.find((candidate) => candidate.queue === queue);
-        if (!worker) throw new Error(`The queue ${queue} has no worker`);
+        if (!worker) throw new Error(`No worker is registered for queue "${queue}"`);
         await worker.run(ctx, payload);
       }
     },
     async addUser(plan = "premium", fields = {}) {
       const email = fields.email ?? `${randomUUID()}@example.test`;
       const { uid } = await ctx.auth.createUser({ email });
-      const user: User = {
-        id: uid,
-        email,
-        createdAt: clock.toISOString(),
-        plan,
-        planExpiresAt: null,
-        role: "reader",
-        displayName: "",
-        organisation: "",
-        newsletterOptIn: false,
-        briefingHour: 7,
-        timezone: "UTC",
-        briefingPush: false,
-        alertPush: true,
-        criticalCvePush: false,
-        ...fields,
-      };
+      const createdAt = clock.toISOString();
+      const user: User = { ...USER_DEFAULTS, id: uid, email, createdAt, plan, ...fields };
       await users(ctx).doc(uid).set(user);
       return user;
     },

@@ -1,98 +1,121 @@
 import { copyFile, mkdir, mkdtemp, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import { mapValues } from "es-toolkit";
+import { mapValues, retry } from "es-toolkit";
 import { bundleFunctions } from "../../apps/functions/build/bundle";
 import { LOOPBACK, PROJECT_ID } from "../addresses";
 import { atExit, ROOT, startProgram } from "../command";
-import { freePort } from "./prerequisites";
+import { findFreePort } from "./prerequisites";
 
-const STARTED = "emulators-started";
-/** The emulators last as long as this script, which ends with our process even if that is killed. */
-const LIFELINE = `echo ${STARTED} && cat`;
+const READY_MARKER = "emulators-ready";
+/** `cat` exits when this process closes its stdin, so the emulators stop even after a SIGKILL. */
+const KEEP_ALIVE_SCRIPT = `echo ${READY_MARKER} && cat`;
+const POLL_INTERVAL_MS = 200;
+const ERROR_PREFIX = "Error: ";
+/** The CLI prefixes its warnings with ⚠ and the functions' output with >. */
+const FORWARDED_OUTPUT = /^[⚠>]/;
+const IGNORED_OUTPUT =
+  /Debugger|nodejs\.org|debug mode|"node" version|Callable request verification|variable override|Received SIG/;
 
-export interface EmulatorOptions {
+interface EmulatorOptions {
   ports: { auth: number; firestore: number; functions?: number };
   host?: string;
-  /** What the functions emulator loads, and what its process is told. */
+  /** The module that the functions emulator loads, and its extra environment variables. */
   functions?: { entry: string; env: Record<string, string> };
 }
 
-export interface Emulators {
+interface Emulators {
+  /** Resolves when every emulator accepts requests. */
+  ready: Promise<void>;
+  /** Resolves when the Firebase CLI exits. */
   ended: Promise<unknown>;
   stop(): Promise<unknown>;
 }
 
-/** Starts the emulators empty, and points this process and its later children at them. */
+/**
+ * Starts empty emulators and points this process and its later children at them. Resolves as soon
+ * as Firestore accepts requests, so that the caller can fill it while Auth and Functions start.
+ */
 export async function startEmulators({
   ports,
   host = LOOPBACK,
   functions,
 }: EmulatorOptions): Promise<Emulators> {
-  const folder = await makeProjectFolder(mapValues(ports, (port) => ({ host, port })));
+  const directory = await createProjectDirectory(mapValues(ports, (port) => ({ host, port })));
   const args = ["--project", PROJECT_ID, "--only", Object.keys(ports).join()];
   if (functions) {
-    await bundleFunctions(functions.entry, join(folder, "functions"));
-    // This runs all functions in one process, where each would otherwise take its own 140 MB.
-    args.push(`--inspect-functions=${await freePort()}`);
+    await bundleFunctions(functions.entry, join(directory, "functions"));
+    // Runs all functions in one process. By default each has its own, of about 140 MB.
+    args.push(`--inspect-functions=${await findFreePort()}`);
   }
 
-  const emulators = await launch(args, folder, functions?.env);
+  const emulators = startFirebaseCli(args, directory, functions?.env);
+  const firestoreHost = `${LOOPBACK}:${ports.firestore}`;
   Object.assign(process.env, {
-    FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${ports.firestore}`,
+    FIRESTORE_EMULATOR_HOST: firestoreHost,
     FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${ports.auth}`,
     METADATA_SERVER_DETECTION: "none",
   });
+
+  const polling = new AbortController();
+  const firestoreReady = retry(() => fetch(`http://${firestoreHost}`), {
+    delay: POLL_INTERVAL_MS,
+    signal: polling.signal,
+  });
+  await Promise.race([firestoreReady, emulators.ready]).finally(() => polling.abort());
   return emulators;
 }
 
-async function makeProjectFolder(addresses: object): Promise<string> {
+async function createProjectDirectory(emulatorAddresses: object): Promise<string> {
   await mkdir(join(ROOT, ".cache"), { recursive: true });
-  const folder = await mkdtemp(join(ROOT, ".cache/emulators-"));
-  atExit(() => rm(folder, { recursive: true, force: true }));
-  await copyFile(join(ROOT, "firestore.rules"), join(folder, "firestore.rules"));
-  const project = {
+  const directory = await mkdtemp(join(ROOT, ".cache/emulators-"));
+  atExit(() => rm(directory, { recursive: true, force: true }));
+  await copyFile(join(ROOT, "firestore.rules"), join(directory, "firestore.rules"));
+  const firebaseConfig = {
     functions: { source: "functions" },
     firestore: { rules: "firestore.rules" },
-    emulators: { ...addresses, ui: { enabled: false }, singleProjectMode: false },
+    emulators: { ...emulatorAddresses, ui: { enabled: false }, singleProjectMode: false },
   };
-  await writeFile(join(folder, "firebase.json"), JSON.stringify(project));
-  // With settings of its own, the CLI has no login, sends no analytics and fetches no news.
-  await mkdir(join(folder, "configstore"));
-  const settings = { usage: false, motd: { fetched: Date.now() } };
-  await writeFile(join(folder, "configstore/firebase-tools.json"), JSON.stringify(settings));
-  return folder;
+  await writeFile(join(directory, "firebase.json"), JSON.stringify(firebaseConfig));
+  // With this config store the CLI has no login, sends no analytics and fetches no MOTD.
+  await mkdir(join(directory, "configstore"));
+  const cliConfig = { usage: false, motd: { fetched: Date.now() } };
+  await writeFile(join(directory, "configstore/firebase-tools.json"), JSON.stringify(cliConfig));
+  return directory;
 }
 
-function launch(args: string[], folder: string, env?: Record<string, string>): Promise<Emulators> {
-  return new Promise((resolve, reject) => {
-    let failure = "the Firebase CLI gave no reason";
-    const { succeeded, stop } = startProgram("firebase", ["emulators:exec", ...args, LIFELINE], {
-      cwd: folder,
-      // Out of Ctrl-C's reach: on a second signal the CLI quits and leaves Java running.
-      detached: true,
-      env: {
-        ...env,
-        XDG_CONFIG_HOME: folder,
-        METADATA_SERVER_DETECTION: "none",
-        NO_UPDATE_NOTIFIER: "1",
-        npm_config_offline: "true",
-        FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: "true",
-        FUNCTIONS_DISCOVERY_TIMEOUT: "60",
-      },
-      onLine(line) {
-        if (line === STARTED) resolve({ ended: succeeded, stop });
-        else if (line.startsWith("Error: ")) failure = line.slice("Error: ".length);
-        else if (isWorthShowing(line)) console.error(line);
-      },
-    });
-    succeeded.then(() => reject(new Error(`The emulators did not start: ${failure}`)), reject);
+function startFirebaseCli(
+  args: string[],
+  directory: string,
+  env?: Record<string, string>,
+): Emulators {
+  let errorMessage = "the Firebase CLI printed no error";
+  let markReady: () => void;
+  const markerPrinted = new Promise<void>((resolve) => (markReady = resolve));
+  const cli = startProgram("firebase", ["emulators:exec", ...args, KEEP_ALIVE_SCRIPT], {
+    cwd: directory,
+    // In its own process group it gets one signal, from `stop`. On a second it would orphan Java.
+    detached: true,
+    env: {
+      ...env,
+      XDG_CONFIG_HOME: directory,
+      METADATA_SERVER_DETECTION: "none",
+      NO_UPDATE_NOTIFIER: "1",
+      npm_config_offline: "true",
+      FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: "true",
+      FUNCTIONS_DISCOVERY_TIMEOUT: "60",
+    },
+    onLine(line) {
+      if (line === READY_MARKER) markReady();
+      else if (line.startsWith(ERROR_PREFIX)) errorMessage = line.slice(ERROR_PREFIX.length);
+      else if (FORWARDED_OUTPUT.test(line) && !IGNORED_OUTPUT.test(line)) console.error(line);
+    },
   });
-}
-
-const ROUTINE =
-  /Debugger|nodejs\.org|debug mode|"node" version|Callable request verification|variable override|Received SIG/;
-
-/** The CLI's warnings and the functions' own output, less what every run prints. */
-function isWorthShowing(line: string): boolean {
-  return /^[⚠>]/.test(line) && !ROUTINE.test(line);
+  const exitedEarly = cli.succeeded.then(() => {
+    throw new Error(`The emulators did not start: ${errorMessage}`);
+  });
+  return {
+    ready: Promise.race([markerPrinted, exitedEarly]),
+    ended: cli.succeeded,
+    stop: cli.stop,
+  };
 }

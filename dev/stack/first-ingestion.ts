@@ -5,59 +5,71 @@ import { readSettings } from "@dawnwatch/functions/platform/settings";
 import type { Job } from "@dawnwatch/functions/platform/subject";
 import { draftReport } from "@dawnwatch/functions/reports/draft-report";
 import { jobs, workers } from "@dawnwatch/functions/subjects";
-import { MINUTE_MS } from "@dawnwatch/shared/time";
-import { partition } from "es-toolkit";
-import type { DevSettings } from "../server/services";
+import { vulnerabilities } from "@dawnwatch/functions/vulnerabilities/subject";
+import { difference } from "es-toolkit";
 import { createTaskRunner, type TaskRunner } from "../server/task-runner";
 import type { LocalContent } from "./content";
-import { planVisits, reportMonths } from "./history";
+import { listReportMonths, planPastPolls } from "./poll-plan";
 
-// `jobs` lists vulnerabilities before news, whose severity draws on them.
-const [sourceJobs, laterJobs] = partition(jobs, ({ name }) =>
-  ["nvd", "kev", "euvd", "epss", "feeds"].includes(name),
-);
+const LIVE_TASK_TIMEOUT_MS = 30_000;
 
-/** Walks the content clock through the past and up to the present, running the real jobs. */
+const feedJobs = jobs.filter(({ name }) => name === "feeds");
+// An article's severity depends on its CVEs, so those are polled first.
+const pollJobs = [...vulnerabilities.jobs, ...feedJobs];
+const downstreamJobs = difference(jobs, pollJobs);
+
+/**
+ * Runs the real jobs at past times and then at the present one. `serverContext.contentNow` must
+ * read `clock.clockOffsetMs`, which this changes and restores.
+ */
 export async function ingestLocal(
-  server: Context,
-  clock: Pick<DevSettings, "clockOffsetMs">,
+  serverContext: Context,
+  clock: { clockOffsetMs: number },
   content: LocalContent,
-  onEdition: (date: string) => void,
+  onEditionDrafted: (date: string) => void,
 ): Promise<void> {
   // One feed at a time, so that the same article leads each story on every start.
   const tasks = createTaskRunner(workers.map((worker) => ({ ...worker, concurrency: 1 })));
   const ctx: Context = {
-    ...server,
+    ...serverContext,
     tasks: { enqueue: async (queue, payload) => tasks.enqueue(ctx, queue, payload) },
   };
-  const runInTurn = async (list: Job[]): Promise<void> => {
-    for (const job of list) {
+
+  async function runJobs(selectedJobs: Job[]): Promise<void> {
+    const hasEpssFile = content.data.epss.some(
+      (file) => new Date(file.scoredAt) <= ctx.contentNow(),
+    );
+    for (const job of selectedJobs) {
+      if (job.name === "epss" && !hasEpssFile) continue;
       await job.run(ctx);
       await tasks.idle();
     }
-  };
-  const pollSources = (): Promise<void> => {
-    const hasEpss = content.data.epss.some((file) => new Date(file.scoredAt) <= ctx.contentNow());
-    return runInTurn(sourceJobs.filter((job) => hasEpss || job.name !== "epss"));
-  };
-
-  const present = clock.clockOffsetMs;
-  const visits = planVisits(content, (await readSettings(ctx)).publishHourUtc, ctx.contentNow());
-  for (const { time, edition } of visits) {
-    clock.clockOffsetMs = time - Date.now();
-    await pollSources();
-    if (edition && (await draftEdition(ctx, edition))) onEdition(edition);
   }
-  clock.clockOffsetMs = present;
-  await pollSources();
-  for (const month of reportMonths(visits[0]?.time ?? Infinity, ctx.contentNow()))
+
+  const presentOffsetMs = clock.clockOffsetMs;
+  const { publishHourUtc } = await readSettings(ctx);
+  const pastPolls = planPastPolls(content, publishHourUtc, ctx.contentNow());
+
+  // Unlike a feed, these providers serve their whole history, so one poll loads it.
+  clock.clockOffsetMs = content.editionsFrom.getTime() - Date.now();
+  await runJobs(vulnerabilities.jobs);
+
+  for (const { time, editionDate } of pastPolls) {
+    clock.clockOffsetMs = time - Date.now();
+    await runJobs(editionDate ? pollJobs : feedJobs);
+    if (editionDate && (await draftEdition(ctx, editionDate))) onEditionDrafted(editionDate);
+  }
+
+  clock.clockOffsetMs = presentOffsetMs;
+  await runJobs(pollJobs);
+  for (const month of listReportMonths(pastPolls[0]?.time ?? Infinity, ctx.contentNow()))
     await draftReport(ctx, month);
-  await runInTurn(laterJobs);
+  await runJobs(downstreamJobs);
 }
 
-/** NVD's backfill takes hours, so it goes on behind once the feeds have had their time. */
+/** Waits at most `LIVE_TASK_TIMEOUT_MS` for tasks, because the NVD backfill runs for hours. */
 export async function ingestLive(ctx: Context, tasks: TaskRunner): Promise<void> {
-  for (const job of sourceJobs) await job.run(ctx);
-  await Promise.race([tasks.idle(), sleep(MINUTE_MS / 2)]);
-  for (const job of laterJobs) await job.run(ctx);
+  for (const job of pollJobs) await job.run(ctx);
+  await Promise.race([tasks.idle(), sleep(LIVE_TASK_TIMEOUT_MS)]);
+  for (const job of downstreamJobs) await job.run(ctx);
 }

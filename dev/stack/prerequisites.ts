@@ -6,10 +6,10 @@ import { PORTS } from "../addresses";
 import { listen } from "../listen";
 
 export function requireEmulatorTools(): void {
-  const folders = process.env.PATH?.split(delimiter) ?? [];
-  if (!folders.some((folder) => existsSync(join(folder, "firebase"))))
+  const pathDirectories = process.env.PATH?.split(delimiter) ?? [];
+  if (!pathDirectories.some((directory) => existsSync(join(directory, "firebase"))))
     throw new Error("The Firebase CLI is missing: run `npm install --global firebase-tools@14`.");
-  // macOS has a `java` even where Java is not installed.
+  // macOS has a `java` stub on the PATH even when no JRE is installed.
   if (spawnSync("java", ["-version"]).status !== 0)
     throw new Error("Java is missing: the Firestore emulator needs Java 17 or later on the PATH.");
 }
@@ -18,13 +18,13 @@ export async function requireFreePorts(services: (keyof typeof PORTS)[]): Promis
   for (const service of services) {
     const port = PORTS[service];
     const probe = await listen(noop, { port }).catch(() => {
-      throw new Error(`Port ${port} (${service}) is in use: stop the program that holds it.`);
+      throw new Error(`Port ${port} (${service}) is in use: stop the process that listens on it.`);
     });
     await probe.close();
   }
 }
 
-export async function freePort(): Promise<number> {
+export async function findFreePort(): Promise<number> {
   const probe = await listen(noop);
   await probe.close();
   return Number(new URL(probe.url).port);

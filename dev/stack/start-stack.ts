@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 import { join } from "node:path";
-import { ensureUser } from "@dawnwatch/functions/accounts/ensure-user";
 import { DEFAULT_FEEDS } from "@dawnwatch/functions/news/default-feeds";
 import { createContext, type Context } from "@dawnwatch/functions/platform/context";
 import type { Providers, ServerConfig } from "@dawnwatch/functions/platform/services";
@@ -14,7 +13,7 @@ import { inboxApp, type InboxState } from "../inbox/inbox";
 import { Outbox } from "../inbox/outbox";
 import { listen } from "../listen";
 import { startProviderServer } from "../providers/server";
-import { DEV_ACCOUNTS } from "../server/accounts";
+import { createDevAccounts } from "../server/accounts";
 import { startRelay } from "../server/relay";
 import { startSchedules } from "../server/schedules";
 import { devServices, type DevSettings, type Outgoing } from "../server/services";
@@ -26,27 +25,27 @@ import { requireEmulatorTools, requireFreePorts } from "./prerequisites";
 
 const DEV_ENTRY = join(ROOT, "dev/server/index.ts");
 
-export interface StackOptions {
-  /** This machine's address on the local network, to let a phone in. */
+interface StackOptions {
+  /** This machine's LAN address. When set, the stack listens on all interfaces. */
   lanHost?: string;
-  /** Is told of progress, mail and pushes. */
+  /** Receives a log line for each start-up step, mail and push. */
   report?(line: string): void;
-  /** A benchmark's own entry for the functions emulator. */
+  /** The module that the functions emulator loads. Defaults to the dev entry. */
   entry?: string;
-  /** Off for benchmarks, which jobs would disturb. */
+  /** Whether jobs run on their schedules. Benchmarks disable this. */
   schedules?: boolean;
 }
 
 export interface Stack {
-  /** The dev process's own way into the server, which jobs and tasks use. */
+  /** The server context in which the dev process runs jobs and tasks. */
   ctx: Context;
   tasks: TaskRunner;
-  /** Settles when the emulators end. */
+  /** Resolves when the emulators exit. */
   ended: Promise<unknown>;
   stop(): Promise<unknown>;
 }
 
-/** Starts all but the app on the dev addresses, and settles once the first ingestion is done. */
+/** Starts everything except the app on the dev ports. Resolves after the first ingestion. */
 export async function startStack(
   { local, clockOffsetMs }: Content,
   { lanHost, report = noop, entry = DEV_ENTRY, schedules = true }: StackOptions = {},
@@ -55,27 +54,27 @@ export async function startStack(
   await requireFreePorts(["functions", "auth", "firestore", "inbox"]);
   report("Starting the emulators…");
   const host = lanHost ? "0.0.0.0" : LOOPBACK;
-  const sent: InboxState = { mails: new Outbox(), pushes: new Outbox(), ready: false };
+  const inboxState: InboxState = { mails: new Outbox(), pushes: new Outbox(), ready: false };
   const tasks = createTaskRunner(workers);
 
   async function deliver(outgoing: Outgoing): Promise<void> {
     if ("task" in outgoing) tasks.enqueue(ctx, outgoing.task.queue, outgoing.task.payload);
-    if ("mail" in outgoing && sent.mails.add(outgoing.mail, outgoing.mail.messageId))
+    if ("mail" in outgoing && inboxState.mails.add(outgoing.mail, outgoing.mail.messageId))
       report(`Mail to ${outgoing.mail.to}: ${outgoing.mail.subject}`);
     if (
       "push" in outgoing &&
-      sent.pushes.add(outgoing.push, outgoing.push.id + outgoing.push.token)
+      inboxState.pushes.add(outgoing.push, outgoing.push.id + outgoing.push.token)
     )
       report(`Push: ${outgoing.push.title}`);
   }
 
   const hosts = compact([LOOPBACK, APP_DOMAIN, lanHost]);
-  const inbox = await listen(inboxApp(sent, hosts), { port: PORTS.inbox, host });
+  const inbox = await listen(inboxApp(inboxState, hosts), { port: PORTS.inbox, host });
   const relay = await startRelay(deliver);
   const providerServer = local && (await startProviderServer(local.data, () => ctx.contentNow()));
   const settings: DevSettings = {
-    config: serverConfig(lanHost),
-    providers: providerServer?.providers ?? liveProviders(),
+    config: createServerConfig(lanHost),
+    providers: providerServer?.providers ?? getLiveProviders(),
     clockOffsetMs,
   };
   const emulators = await startEmulators({
@@ -85,13 +84,14 @@ export async function startStack(
   });
 
   const app = initializeApp({ projectId: PROJECT_ID }, "dev");
-  const ctx: Context = createContext(app, () => devServices(settings, deliver));
-  for (const [email, fields] of Object.entries(DEV_ACCOUNTS)) await ensureUser(ctx, email, fields);
+  const ctx: Context = createContext(app, devServices(settings, deliver));
   report("Ingesting news and CVEs…");
-  if (local) await ingestLocal(ctx, settings, local, (date) => report(`  briefing of ${date}`));
-  else await ingestLive(ctx, tasks);
+  const ingestion = local
+    ? ingestLocal(ctx, settings, local, (date) => report(`  briefing of ${date}`))
+    : ingestLive(ctx, tasks);
+  await Promise.all([ingestion, emulators.ready.then(() => createDevAccounts(ctx))]);
   const stopSchedules = startSchedules(ctx, schedules ? jobs : []);
-  sent.ready = true;
+  inboxState.ready = true;
 
   const stop = atExit(async () => {
     stopSchedules();
@@ -101,7 +101,7 @@ export async function startStack(
   return { ctx, tasks, ended: emulators.ended, stop };
 }
 
-function serverConfig(lanHost?: string): ServerConfig {
+function createServerConfig(lanHost?: string): ServerConfig {
   return {
     functionsUrl: functionsUrl(lanHost),
     appUrl: originOf("app", lanHost ?? APP_DOMAIN),
@@ -111,7 +111,7 @@ function serverConfig(lanHost?: string): ServerConfig {
   };
 }
 
-function liveProviders(): Providers {
+function getLiveProviders(): Providers {
   return {
     ...VULNERABILITY_PROVIDERS,
     defaultFeeds: DEFAULT_FEEDS,

@@ -1,7 +1,6 @@
 import { CALL_NAMES, type CallName } from "@dawnwatch/shared/contract";
 import { FUNCTIONS_REGION } from "@dawnwatch/shared/region";
 import { initializeApp } from "firebase-admin/app";
-import type { Firestore } from "firebase-admin/firestore";
 import { onCall, onRequest, type HttpsFunction } from "firebase-functions/https";
 import { setGlobalOptions, type GlobalOptions } from "firebase-functions/options";
 import { onSchedule, type ScheduleFunction } from "firebase-functions/scheduler";
@@ -15,73 +14,94 @@ import { callHandlers, endpoints, jobs, workers } from "./subjects";
 
 type GetContext = () => Context;
 
-/** Every Cloud Function by name. `services` runs on first use, when secrets can be read. */
+const DEFAULT_MEMORY = "512MiB";
+const CALL_TIMEOUT_SECONDS = 60;
+const MAX_INSTANCES = { callable: 20, job: 2, worker: 20, endpoint: 5 };
+const TASK_RETRY_CONFIG = { maxAttempts: 5, minBackoffSeconds: 10 };
+
+/** Every Cloud Function by name. `createServices` runs on first use, when secrets are readable. */
 export function createFunctions(
-  services: (db: Firestore) => Services,
+  createServices: () => Services,
   secrets: GlobalOptions["secrets"] = [],
 ): Record<string, HttpsFunction | ScheduleFunction> {
-  setGlobalOptions({ region: FUNCTIONS_REGION, memory: "512MiB", maxInstances: 20, secrets });
+  setGlobalOptions({ region: FUNCTIONS_REGION, secrets });
   let context: Context | undefined;
-  const getContext: GetContext = () => (context ??= createContext(initializeApp(), services));
+  const getContext: GetContext = () =>
+    (context ??= createContext(initializeApp(), createServices()));
   return Object.fromEntries([
-    ...CALL_NAMES.map((name) => [name, callable(name, getContext)]),
-    ...jobs.map((job) => [`${job.name}Job`, scheduled(job, getContext)]),
-    ...workers.map((worker) => [worker.queue, dispatched(worker, getContext)]),
-    ...endpoints.map((endpoint) => [endpoint.name, served(endpoint, getContext)]),
+    ...CALL_NAMES.map((name) => [name, createCallable(name, getContext)]),
+    ...jobs.map((job) => [`${job.name}Job`, createScheduledFunction(job, getContext)]),
+    ...workers.map((worker) => [worker.queue, createTaskFunction(worker, getContext)]),
+    ...endpoints.map((endpoint) => [endpoint.name, createHttpFunction(endpoint, getContext)]),
   ]);
 }
 
-function callable<Name extends CallName>(name: Name, getContext: GetContext): HttpsFunction {
-  return onCall({ timeoutSeconds: 60 }, ({ data, auth, rawRequest }) =>
-    answerCall<Name>(getContext(), name, callHandlers[name], {
-      data,
-      uid: auth?.uid,
-      address: callerAddress(rawRequest.header("x-forwarded-for"), rawRequest.ip),
-    }),
+function createCallable<Name extends CallName>(name: Name, getContext: GetContext): HttpsFunction {
+  return onCall(
+    {
+      timeoutSeconds: CALL_TIMEOUT_SECONDS,
+      memory: DEFAULT_MEMORY,
+      maxInstances: MAX_INSTANCES.callable,
+    },
+    ({ data, auth, rawRequest }) =>
+      answerCall<Name>(getContext(), name, callHandlers[name], {
+        data,
+        uid: auth?.uid,
+        address: callerAddress(rawRequest.header("x-forwarded-for"), rawRequest.ip),
+      }),
   );
 }
 
-function scheduled(
-  { everyMinutes, timeoutSeconds, memory, run }: Job,
+function createScheduledFunction(
+  { everyMinutes, timeoutSeconds, memory = DEFAULT_MEMORY, run }: Job,
   getContext: GetContext,
 ): ScheduleFunction {
   const schedule =
     everyMinutes < 60 ? `*/${everyMinutes} * * * *` : `0 */${everyMinutes / 60} * * *`;
   return onSchedule(
-    { schedule, timeZone: "UTC", timeoutSeconds, ...(memory && { memory }), maxInstances: 2 },
+    { schedule, timeZone: "UTC", timeoutSeconds, memory, maxInstances: MAX_INSTANCES.job },
     async () => {
-      await run(getContext());
+      const outcome = await run(getContext());
+      // Cloud Scheduler and its alerts count only a thrown error as a failed run.
+      if (outcome.status === "failed") throw new Error(outcome.error);
     },
   );
 }
 
-function dispatched(
-  { concurrency, timeoutSeconds, memory, run }: Worker,
+function createTaskFunction(
+  { concurrency, timeoutSeconds, memory = DEFAULT_MEMORY, run }: Worker,
   getContext: GetContext,
 ): HttpsFunction {
-  const retryConfig = { maxAttempts: 5, minBackoffSeconds: 10 };
-  const rateLimits = { maxConcurrentDispatches: concurrency };
   return onTaskDispatched(
-    { retryConfig, rateLimits, timeoutSeconds, ...(memory && { memory }) },
+    {
+      retryConfig: TASK_RETRY_CONFIG,
+      rateLimits: { maxConcurrentDispatches: concurrency },
+      timeoutSeconds,
+      memory,
+      maxInstances: MAX_INSTANCES.worker,
+    },
     async ({ data }) => {
       await run(getContext(), data);
     },
   );
 }
 
-function served({ timeoutSeconds, memory, load }: Endpoint, getContext: GetContext): HttpsFunction {
-  const start = async () => {
+function createHttpFunction(
+  { timeoutSeconds, memory = DEFAULT_MEMORY, load }: Endpoint,
+  getContext: GetContext,
+): HttpsFunction {
+  async function createListener() {
     const [{ getRequestListener }, createApp] = await Promise.all([
       import("@hono/node-server"),
       load(),
     ]);
     return getRequestListener(createApp(getContext()).fetch, { overrideGlobalObjects: false });
-  };
-  let listener: Awaited<ReturnType<typeof start>> | undefined;
+  }
+  let listener: Awaited<ReturnType<typeof createListener>> | undefined;
   return onRequest(
-    { timeoutSeconds, ...(memory && { memory }), maxInstances: 5 },
+    { timeoutSeconds, memory, maxInstances: MAX_INSTANCES.endpoint },
     async (request, response) => {
-      listener ??= await start();
+      listener ??= await createListener();
       await listener(request, response);
     },
   );

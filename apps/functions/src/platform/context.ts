@@ -3,17 +3,16 @@ import { getAuth, type Auth } from "firebase-admin/auth";
 import { getFirestore, type Firestore } from "firebase-admin/firestore";
 import type { Services } from "./services";
 
-/** What every call, job and task works with. */
+/** The dependencies of every call, job and task. */
 export interface Context extends Services {
   db: Firestore;
   auth: Auth;
-  /** The clock of tokens, passcodes, plans, leases and rate limits. */
+  /** The clock for tokens, passcodes, plans, leases and rate limits. A replay does not offset it. */
   realNow(): Date;
 }
 
-export function createContext(app: App, services: (db: Firestore) => Services): Context {
+export function createContext(app: App, services: Services): Context {
   const db = getFirestore(app);
-  const provided = services(db);
   db.settings({ ignoreUndefinedProperties: true });
-  return { ...provided, db, auth: getAuth(app), realNow: () => new Date() };
+  return { ...services, db, auth: getAuth(app), realNow: () => new Date() };
 }
