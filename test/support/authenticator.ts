@@ -13,6 +13,7 @@ interface Prompt {
   origin?: string;
   verified?: boolean;
   counter?: number;
+  attestationFormat?: string;
 }
 
 const FLAGS = { present: 0x01, verified: 0x04, holdsCredential: 0x40 };
@@ -38,7 +39,7 @@ export function createAuthenticator(id = base64url(randomBytes(16))) {
 
   return {
     id,
-    create(prompt: Prompt) {
+    create({ attestationFormat = "none", ...prompt }: Prompt) {
       const rawId = Buffer.from(id, "base64url");
       const authData = Buffer.concat([
         sha256(prompt.rp?.id),
@@ -48,7 +49,9 @@ export function createAuthenticator(id = base64url(randomBytes(16))) {
         rawId,
         isoCBOR.encode(coseKey),
       ]);
-      const attestation = new Map(Object.entries({ fmt: "none", attStmt: new Map(), authData }));
+      const attestation = new Map(
+        Object.entries({ fmt: attestationFormat, attStmt: new Map(), authData }),
+      );
       return credential({
         clientDataJSON: base64url(clientData("webauthn.create", prompt)),
         attestationObject: base64url(isoCBOR.encode(attestation)),

@@ -1,16 +1,16 @@
-/** Asks for a passcode, and reads it from the mail that was sent. */
-export async function askForCode(backend, email, address) {
-  const { challengeId } = await backend.call("requestPasscode", { email }, undefined, address);
+/** Requests a passcode, and returns the `verifyPasscode` input that redeems it. */
+export async function requestCode(backend, email, ipAddress) {
+  const { challengeId } = await backend.call("requestPasscode", { email }, undefined, ipAddress);
   return { challengeId, code: /\d{6}/.exec(backend.mails.at(-1).text)[0] };
 }
 
-/** The account that a sign-in's custom token opens. */
-export function accountBehind(backend, { token }) {
+export function getAccountByCustomToken(backend, { token }) {
   const { uid } = JSON.parse(Buffer.from(token.split(".")[1], "base64url").toString());
   return backend.call("getAccount", {}, { id: uid });
 }
 
-export async function signIn(backend, email, more = {}) {
-  const answer = { ...(await askForCode(backend, email)), ...more };
-  return accountBehind(backend, await backend.call("verifyPasscode", answer));
+/** Signs in by passcode, and returns the account. */
+export async function signIn(backend, email, extraInput = {}) {
+  const input = { ...(await requestCode(backend, email)), ...extraInput };
+  return getAccountByCustomToken(backend, await backend.call("verifyPasscode", input));
 }

@@ -1,15 +1,16 @@
 import type { User } from "@dawnwatch/shared/models/account";
 import { Email } from "@dawnwatch/shared/models/common";
 import { grantPlan } from "../billing/change-holdings";
+import { adoptSubscription } from "../newsletter/adopt-subscription";
 import { users } from "../platform/callers";
 import { readAll } from "../platform/collections";
 import type { Context } from "../platform/context";
 import { guardedWrite } from "../platform/guarded-write";
 import { claimAuthUser } from "./auth-users";
 
-type UserFields = Partial<Omit<User, "id" | "email" | "createdAt">>;
+type UserFields = Omit<User, "id" | "email" | "createdAt">;
 
-const NEW_ACCOUNT: Required<UserFields> = {
+export const USER_DEFAULTS: UserFields = {
   plan: "free",
   planExpiresAt: null,
   role: "reader",
@@ -23,32 +24,41 @@ const NEW_ACCOUNT: Required<UserFields> = {
   criticalCvePush: false,
 };
 
-/** The account of an address, made if need be, with `fields` set. A plan is recorded as a grant. */
+/** Finds or creates the user with `email`, then sets `fields`. `plan` is stored as a grant. */
 export async function ensureUser(
   ctx: Context,
   email: string,
-  { plan, planExpiresAt = null, ...fields }: UserFields = {},
+  { plan, planExpiresAt = null, ...fields }: Partial<UserFields> = {},
 ): Promise<User> {
   const user = { ...(await findOrCreateUser(ctx, Email.parse(email))), ...fields };
   if (Object.keys(fields).length > 0) await users(ctx).doc(user.id).update(fields);
-  return (plan && (await grantPlan(ctx, user.id, { plan, planExpiresAt }))) ?? user;
+  if (!plan) return user;
+  return (await grantPlan(ctx, user.id, { plan, planExpiresAt })) ?? user;
 }
 
-/** `timezone` is for a new account only. */
+/** `timezone` applies only to a new user. */
 export async function findOrCreateUser(
   ctx: Context,
   email: string,
-  timezone: string = NEW_ACCOUNT.timezone,
+  timezone: string = USER_DEFAULTS.timezone,
 ): Promise<User> {
-  const find = async (): Promise<User | undefined> =>
-    (await readAll(users(ctx).where("email", "==", email).limit(1)))[0];
-  const create = async (): Promise<User | undefined> => {
-    const id = await claimAuthUser(ctx, email);
-    const fresh = { ...NEW_ACCOUNT, id, email, timezone, createdAt: ctx.realNow().toISOString() };
-    return guardedWrite(users(ctx).doc(id), (current) => (current ? undefined : fresh));
-  };
-  // Of two first sign-ins at once, the loser finds the winner's record.
-  const user = (await find()) ?? (await create()) ?? (await find());
-  if (!user) throw new Error("The address's Auth user belongs to another account");
+  const user = (await findUser(ctx, email)) ?? (await createUser(ctx, email, timezone));
+  return adoptSubscription(ctx, user);
+}
+
+async function findUser(ctx: Context, email: string): Promise<User | undefined> {
+  const [user] = await readAll(users(ctx).where("email", "==", email).limit(1));
+  return user;
+}
+
+async function createUser(ctx: Context, email: string, timezone: string): Promise<User> {
+  const id = await claimAuthUser(ctx, email);
+  const newUser = { ...USER_DEFAULTS, id, email, timezone, createdAt: ctx.realNow().toISOString() };
+  const created = await guardedWrite(users(ctx).doc(id), (stored) =>
+    stored ? undefined : newUser,
+  );
+  // A concurrent first sign-in may have created the document.
+  const user = created ?? (await findUser(ctx, email));
+  if (!user) throw new Error(`Auth user ${id} and users/${id} have different email addresses`);
   return user;
 }

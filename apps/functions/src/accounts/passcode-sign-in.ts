@@ -9,22 +9,27 @@ import { refusal } from "../platform/refusals";
 import { newChallenge, passcodes, takeTry } from "./challenges";
 import { findOrCreateUser } from "./ensure-user";
 import { passcodeMail } from "./passcode-mail";
-import { guessAllowances, sendAllowances } from "./sign-in-limits";
+import { getGuessAllowances, getSendAllowances, MAILS_PER_IP } from "./sign-in-limits";
 
-const TRIES = 5;
+const MAX_ATTEMPTS = 5;
 
-/** Never looks for an account, so neither its reply nor its speed tells whether there is one. */
-export const requestPasscode: CallHandler<"requestPasscode"> = async (ctx, { email }, caller) => {
-  const allowances = sendAllowances(email, caller.address);
-  await spendAllowances(ctx, allowances);
+/** Reads no account, so neither the response nor its latency reveals whether one exists. */
+export const requestPasscode: CallHandler<"requestPasscode"> = async (
+  ctx,
+  { email },
+  { address },
+) => {
+  const sendAllowances = getSendAllowances(email, address);
+  await spendAllowances(ctx, [...sendAllowances, [MAILS_PER_IP, address]]);
   const ref = passcodes(ctx).doc();
   const code = String(randomInt(10 ** PASSCODE_DIGITS)).padStart(PASSCODE_DIGITS, "0");
-  await ref.create({ ...newChallenge(ctx, TRIES), email, codeHash: keyedHash(ctx, ref.id, code) });
+  const codeHash = keyedHash(ctx, ref.id, code);
+  await ref.create({ ...newChallenge(ctx, MAX_ATTEMPTS), email, codeHash });
   try {
     await ctx.mail.send(passcodeMail(email, code));
   } catch (error) {
-    logError(`A passcode could not be mailed: ${String(error)}`);
-    await Promise.all([ref.delete(), refundAllowances(ctx, allowances)]);
+    logError(`Sending the passcode for challenge ${ref.id} failed: ${String(error)}`);
+    await Promise.all([ref.delete(), refundAllowances(ctx, sendAllowances)]);
     throw refusal("unavailable", "The code could not be sent. Check the address and try again.");
   }
   return { challengeId: ref.id };
@@ -35,26 +40,26 @@ export const verifyPasscode: CallHandler<"verifyPasscode"> = async (
   { challengeId, code, timezone },
   { address },
 ) => {
-  const invalid = refusal("invalid-argument", "Invalid code", { field: "code" });
+  const invalidCodeError = refusal("invalid-argument", "Invalid code", { field: "code" });
   const ref = passcodes(ctx).doc(challengeId);
   const challenge = await takeTry(ctx, ref);
-  if (!challenge) throw invalid;
+  if (!challenge) throw invalidCodeError;
 
   const { email, codeHash } = challenge;
-  const guesses = guessAllowances(email, address);
-  await spendAllowances(ctx, guesses);
-  const matches = timingSafeEqual(Buffer.from(codeHash), Buffer.from(keyedHash(ctx, ref.id, code)));
-  if (!matches || !(await redeem(ref))) throw invalid;
+  const guessAllowances = getGuessAllowances(email, address);
+  await spendAllowances(ctx, guessAllowances);
+  const isMatch = timingSafeEqual(Buffer.from(codeHash), Buffer.from(keyedHash(ctx, ref.id, code)));
+  if (!isMatch || !(await redeemChallenge(ref))) throw invalidCodeError;
 
   const [user] = await Promise.all([
     findOrCreateUser(ctx, email, timezone ?? undefined),
-    refundAllowances(ctx, [...guesses, ...sendAllowances(email, address)]),
+    refundAllowances(ctx, [...guessAllowances, ...getSendAllowances(email, address)]),
   ]);
   return { token: await ctx.auth.createCustomToken(user.id) };
 };
 
-/** True for one caller only, however many hold the right code. */
-async function redeem(ref: DocumentReference): Promise<boolean> {
+/** Deletes the challenge. Returns true for only one of any concurrent callers. */
+async function redeemChallenge(ref: DocumentReference): Promise<boolean> {
   try {
     await ref.delete({ exists: true });
     return true;

@@ -1,14 +1,10 @@
-import { collection } from "./collections";
 import type { Context } from "./context";
 import { guardedWrite } from "./guarded-write";
-import { keyedHash } from "./hashes";
-import { spendAllowance, type RateLimit } from "./rate-limits";
+import { getUsageRef, spendAllowance, type RateLimit } from "./rate-limits";
 
-const rateLimits = collection<{ usedAt: number[]; purgeAt: Date }>("rateLimits");
+export type Allowance = [limit: RateLimit, key: string];
 
-export type Allowance = [limit: RateLimit, who: string];
-
-/** Counts one use of each, or of none: a refusal by one limit must not use up the others. */
+/** Records one use of every allowance, or of none if any is exhausted. */
 export async function spendAllowances(ctx: Context, allowances: Allowance[]): Promise<void> {
   for (const [index, allowance] of allowances.entries()) {
     try {
@@ -20,12 +16,13 @@ export async function spendAllowances(ctx: Context, allowances: Allowance[]): Pr
   }
 }
 
+/** Removes the latest use of each allowance. */
 export async function refundAllowances(ctx: Context, allowances: Allowance[]): Promise<void> {
   await Promise.all(
-    allowances.map(([limit, who]) =>
+    allowances.map((allowance) =>
       guardedWrite(
-        rateLimits(ctx).doc(keyedHash(ctx, limit.name, who)),
-        (current) => current && { ...current, usedAt: current.usedAt.slice(0, -1) },
+        getUsageRef(ctx, ...allowance),
+        (usage) => usage && { ...usage, usedAt: usage.usedAt.slice(0, -1) },
       ),
     ),
   );
