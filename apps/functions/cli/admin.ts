@@ -24,26 +24,28 @@ async function main(): Promise<void> {
   const [method = "", path, json, ...extra] = positionals;
   if (!/^(get|post|put|patch|delete)$/i.test(method) || !path || extra.length > 0)
     throw new Error(USAGE);
+  if (json !== undefined && method.toUpperCase() === "GET")
+    throw new Error("A GET request takes no body. Put its parameters in PATH, after a ?.");
 
   const target = chooseTarget(process.env);
-  // npm runs scripts from the project's root, and keeps the caller's folder in INIT_CWD.
+  // npm runs scripts from the project's root, and keeps the caller's directory in INIT_CWD.
   const body = json?.startsWith("@")
     ? await readFile(resolve(process.env.INIT_CWD ?? "", json.slice(1)))
     : json;
-  const send = (): Promise<Response> =>
+  const sendRequest = (): Promise<Response> =>
     fetch(`${target.functionsUrl}/admin/${path.replace(/^\//, "")}`, {
       method: method.toUpperCase(),
       // As application/json, a typo would get Cloud Functions' bare 400 and not the API's account of it.
       headers: { authorization: `Bearer ${readToken(target)}`, "content-type": "text/plain" },
       body,
     }).catch((error: Error) => {
-      throw new Error(`No answer from ${target.functionsUrl}: ${String(error.cause ?? error)}`);
+      throw new Error(`No response from ${target.functionsUrl}: ${String(error.cause ?? error)}`);
     });
 
-  let response = values.email ? undefined : await send();
+  let response = values.email ? undefined : await sendRequest();
   if (!response || response.status === 401) {
     saveToken(target, await signIn(target, values.email));
-    response = await send();
+    response = await sendRequest();
   }
   const reply = response.headers.get("content-type")?.includes("json")
     ? JSON.stringify(await response.json(), null, 2)

@@ -9,7 +9,7 @@ import type { Job } from "../platform/subject";
 import { route, type AdminRoute } from "./route";
 
 const MISSED_RUNS_TO_STALE = 3;
-const BUSY_WAIT = { tries: 120, pauseMs: 500 };
+const LEASE_RETRY = { maxAttempts: 120, delayMs: 500 };
 
 const JobHealth = z.object({
   name: z.string(),
@@ -32,7 +32,7 @@ export function jobRoutes(jobs: Job[]): AdminRoute[] {
       reply: z.object({ items: z.array(JobHealth) }),
       async handle(ctx) {
         const records = await readByIds(jobRecords(ctx), names);
-        return { items: jobs.map((job) => healthOf(ctx, job, records.get(job.name))) };
+        return { items: jobs.map((job) => getJobHealth(ctx, job, records.get(job.name))) };
       },
     }),
     route({
@@ -42,7 +42,7 @@ export function jobRoutes(jobs: Job[]): AdminRoute[] {
       params: z.object({ name: z.string().max(60).describe(names.join(", ")) }),
       reply: z.object({ status: z.literal("done"), counts: z.record(z.string(), z.number()) }),
       async handle(ctx, { params }) {
-        const job = jobs.find(({ name }) => name === params.name);
+        const job = jobs.find(({ name }) => name.toLowerCase() === params.name.toLowerCase());
         if (!job)
           throw refusal("not-found", `name: The jobs are ${names.join(", ")}`, { field: "name" });
         return { status: "done" as const, counts: await runNow(ctx, job) };
@@ -51,26 +51,26 @@ export function jobRoutes(jobs: Job[]): AdminRoute[] {
   ];
 }
 
-/** A scheduled run in progress began too early to count as "now", so this one goes after it. */
+/** Runs `job`, first waiting for any run that holds its lease: that one may have read older data. */
 export async function runNow(ctx: Context, job: Pick<Job, "name" | "run">): Promise<Counts> {
-  for (let tried = 0; tried < BUSY_WAIT.tries; tried++) {
+  for (let attempt = 1; attempt <= LEASE_RETRY.maxAttempts; attempt++) {
     const outcome = await job.run(ctx);
     if (outcome.status === "done") return outcome.counts;
     if (outcome.status === "failed")
       throw refusal("unavailable", `The ${job.name} job failed: ${outcome.error}`);
-    await sleep(BUSY_WAIT.pauseMs);
+    await sleep(LEASE_RETRY.delayMs);
   }
   throw refusal("aborted", `The ${job.name} job is still running. Try again later.`);
 }
 
-function healthOf(ctx: Context, job: Job, record?: JobRecord): z.infer<typeof JobHealth> {
+function getJobHealth(ctx: Context, job: Job, record?: JobRecord): z.infer<typeof JobHealth> {
   const { lease, lastSuccessAt = null, lastErrorAt = null, lastError = null } = record ?? {};
-  const patienceMs = (MISSED_RUNS_TO_STALE * job.everyMinutes * 60 + job.timeoutSeconds) * 1000;
+  const staleAfterMs = (MISSED_RUNS_TO_STALE * job.everyMinutes * 60 + job.timeoutSeconds) * 1000;
   return {
     name: job.name,
     everyMinutes: job.everyMinutes,
     running: lease ? new Date(lease.until) > ctx.realNow() : false,
-    stale: !lastSuccessAt || ctx.contentNow().getTime() - Date.parse(lastSuccessAt) > patienceMs,
+    stale: !lastSuccessAt || ctx.contentNow().getTime() - Date.parse(lastSuccessAt) > staleAfterMs,
     lastSuccessAt,
     lastErrorAt,
     lastError,

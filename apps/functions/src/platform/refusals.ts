@@ -18,9 +18,10 @@ export function planRefusal(leastPlan: Plan): HttpsError {
   });
 }
 
-/** Names the first field at fault. */
+/** A 400 error that names the field of the first validation issue. */
 export function inputRefusal({ issues: [issue] }: z.ZodError): HttpsError {
-  const field = issue?.path.join(".");
+  const unknownKey = issue?.code === "unrecognized_keys" ? issue.keys.slice(0, 1) : [];
+  const field = issue?.path.concat(unknownKey).join(".");
   const cause = issue?.message ?? "Invalid input";
   return field
     ? refusal("invalid-argument", `${field}: ${cause}`, { field })
