@@ -3,9 +3,11 @@ import { json } from "node:stream/consumers";
 import { parseEnv } from "node:util";
 import { readEnvironment } from "@dawnwatch/functions/production/environment";
 import { productionServices } from "@dawnwatch/functions/production/services";
+import { endpoints, jobs, workers } from "@dawnwatch/functions/subjects";
 import { CALL_NAMES } from "@dawnwatch/shared/contract";
+import { mapValues } from "es-toolkit";
 import { deleteApp, initializeApp } from "firebase-admin/app";
-import { afterEach, expect, onTestFinished, test, vi } from "vitest";
+import { afterEach, describe, expect, onTestFinished, test, vi } from "vitest";
 import productionFunctions from "../../apps/functions/index";
 import { localPurchaseCheck } from "../../dev/billing/local-purchase-check";
 import { encodeReceipt } from "../../dev/billing/local-receipt";
@@ -18,19 +20,44 @@ const VARIABLES = {
   SMTP_URL: "smtps://user:password@mail.example.test",
   SIGNING_KEY: "k".repeat(32),
 };
-const servicesWith = (variables = {}) =>
+const createServices = (variables = {}) =>
   productionServices(readEnvironment({ ...VARIABLES, ...variables }));
 
 afterEach(() => vi.unstubAllEnvs());
 
-test("the entry declares every function with its secrets, before any setting is read", () => {
-  expect(Object.keys(productionFunctions)).toEqual(
-    expect.arrayContaining([...CALL_NAMES, "admin", "plansJob"]),
-  );
-  expect(productionFunctions.requestPasscode.__endpoint.secretEnvironmentVariables).toEqual([
-    { key: "SMTP_URL" },
-    { key: "SIGNING_KEY" },
-  ]);
+describe("the production entry", () => {
+  const manifests = mapValues(productionFunctions, (cloudFunction) => cloudFunction.__endpoint);
+
+  test("has a distinct function for every callable, job, queue and HTTP endpoint", () => {
+    // Cloud Run names each service after its function, in lower case.
+    const serviceNames = new Set(Object.keys(manifests).map((name) => name.toLowerCase()));
+    expect(serviceNames.size).toBe([...CALL_NAMES, ...jobs, ...workers, ...endpoints].length);
+  });
+
+  test("declares each function's region, memory, timeout, instance cap and secrets", () => {
+    for (const [name, manifest] of Object.entries(manifests)) {
+      expect(manifest, name).toMatchObject({
+        region: ["europe-west1"],
+        availableMemoryMb: expect.any(Number),
+        timeoutSeconds: expect.any(Number),
+        maxInstances: expect.any(Number),
+        secretEnvironmentVariables: [{ key: "SMTP_URL" }, { key: "SIGNING_KEY" }],
+      });
+    }
+  });
+
+  test("keeps each task's timeout within Cloud Tasks' 10-minute dispatch deadline", () => {
+    for (const { queue } of workers)
+      expect(manifests[queue].timeoutSeconds, queue).toBeLessThanOrEqual(600);
+  });
+
+  test.each([
+    ["sweepJob", "*/1 * * * *"],
+    ["feedsJob", "*/5 * * * *"],
+    ["nvdJob", "0 */2 * * *"],
+  ])("schedules %s as %s", (name, schedule) => {
+    expect(manifests[name].scheduleTrigger).toMatchObject({ schedule, timeZone: "UTC" });
+  });
 });
 
 test("a deployed instance with no settings does not start", async () => {
@@ -38,13 +65,13 @@ test("a deployed instance with no settings does not start", async () => {
   await expect(import("../../apps/functions/index")).rejects.toThrow("APP_URL: Not set");
 });
 
-test("its services refuse the very purchase claim that the local ones accept", async () => {
+test("the production services refuse a purchase claim that the dev services accept", async () => {
   const receipt = encodeReceipt({ purchaseId: "1", productId: "premium_yearly", purchasedAt: NOW });
   const local = startBackend({ purchaseCheck: localPurchaseCheck });
   const bought = await local.call("syncPurchase", { receipt }, await local.addUser("free"));
   expect(bought.plan).toBe("premium");
 
-  const production = startBackend(servicesWith());
+  const production = startBackend(createServices());
   const user = await production.addUser("free");
   await expect(production.call("syncPurchase", { receipt }, user)).rejects.toMatchObject({
     code: "failed-precondition",
@@ -55,9 +82,9 @@ test("its services refuse the very purchase claim that the local ones accept", a
   });
 });
 
-test("settings are taken as people paste them", () => {
+test("settings are trimmed and normalised", () => {
   const android = `android:apk-key-hash:${"a".repeat(43)}`;
-  const { config, providers } = servicesWith({
+  const { config, providers } = createServices({
     APP_URL: " https://App.Example.com/ ",
     SIGNING_KEY: `${VARIABLES.SIGNING_KEY}\n`,
     PASSKEY_ORIGINS: `${android}, https://beta.app.example.com/,`,
@@ -73,14 +100,14 @@ test("settings are taken as people paste them", () => {
 });
 
 test("one message names every missing or wrong setting, and no value", () => {
-  const faulty = {
+  const invalidVariables = {
     APP_URL: undefined,
     MAIL_FROM: "",
     SMTP_URL: "user:secret@mail.example.test",
     SIGNING_KEY: "secret",
     PASSKEY_ORIGINS: "beta.example.com",
   };
-  expect(() => servicesWith(faulty)).toThrowErrorMatchingInlineSnapshot(`
+  expect(() => createServices(invalidVariables)).toThrowErrorMatchingInlineSnapshot(`
     [Error: The server is not configured. See apps/functions/.env.example.
     - APP_URL: Not set
     - MAIL_FROM: Not set
@@ -101,7 +128,7 @@ test("a task goes to the queue of its worker, in the functions' region", async (
   // With both named, the SDK has nothing to look up elsewhere.
   const app = initializeApp({ projectId: "demo-live", serviceAccountId: "tasks@example.test" });
   onTestFinished(() => deleteApp(app));
-  await servicesWith().tasks.enqueue("matchBatch", { batchId: "1" });
+  await createServices().tasks.enqueue("matchBatch", { batchId: "1" });
   expect(received).toEqual([
     [
       "/projects/demo-live/locations/europe-west1/queues/matchBatch/tasks",
