@@ -13,7 +13,7 @@ import { countRecentArticles } from "./edition-input";
 /** After a first start or an outage, the sources need about this long to catch up. */
 const CATCH_UP_MS = HOUR_MS;
 
-/** Today's edition and, from its drafting time, tomorrow's. */
+/** Drafts today's edition and, from its drafting time, tomorrow's. */
 export const draftDueEditions: JobWork = async (ctx) => {
   const settings = await readSettings(ctx);
   const moments = [ctx.contentNow(), addMs(ctx.contentNow(), DRAFTING_LEAD_MS)];
@@ -24,7 +24,7 @@ export const draftDueEditions: JobWork = async (ctx) => {
   return { drafted };
 };
 
-/** A sound edition is left alone, so that it does not change under its readers. */
+/** A complete edition is redrafted only if it cites a hidden article, so readers see stable text. */
 async function draftIfDue(
   ctx: Context,
   date: string,
@@ -32,15 +32,15 @@ async function draftIfDue(
 ): Promise<Edition | undefined> {
   const edition = (await editions(ctx).doc(date).get()).data();
   if (!edition) return draftEdition(ctx, date);
-  const operatorDecided = edition.rewritten || edition.status !== getInitialStatus(settings);
-  if (operatorDecided) return undefined;
+  const isOperatorControlled = edition.rewritten || edition.status !== getInitialStatus(settings);
+  if (isOperatorControlled) return undefined;
   if (await isProvisional(ctx, edition, settings)) return draftEdition(ctx, date);
   if (await citesHiddenArticle(ctx, edition))
     return draftEdition(ctx, date, { cutoff: edition.cutoff });
   return undefined;
 }
 
-/** It is short, or was drafted before the store had filled. */
+/** Whether `edition` has too few items, or was drafted before ingestion had caught up. */
 async function isProvisional(ctx: Context, edition: Edition, settings: Settings): Promise<boolean> {
   if (edition.items.length < EDITION_ITEMS.min) return true;
   const wasLate = getEditionDate(new Date(edition.draftedAt), settings) === edition.date;

@@ -16,7 +16,7 @@ interface DraftOptions {
 
 /**
  * Drafts the edition of `date` by rule. A new one is published if the settings say so, and an
- * existing one keeps its status. Gives undefined when there was nothing to write or to change.
+ * existing one keeps its status. Returns undefined if there are no items or no changes.
  */
 export async function draftEdition(
   ctx: Context,

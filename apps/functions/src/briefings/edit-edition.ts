@@ -13,36 +13,37 @@ import { EDITION_ITEMS, editions, createNotFoundError, getInitialStatus, Edition
 import { estimateReadMinutes } from "./reading-time";
 import { createStory, createCveStory } from "./stories/story";
 
-const text = (max: number): z.ZodString => z.string().trim().min(1).max(max);
+const Text = z.string().trim().min(1);
 
 // Derived fields are accepted and ignored, so that an edition can be read, edited and sent back.
 const ItemRewrite = z.strictObject({
   ...BriefingItem.partial().shape,
-  headline: text(300),
-  text: text(2000),
-  takeaway: text(600).nullish(),
+  headline: Text.max(300),
+  text: Text.max(2000),
+  takeaway: Text.max(600).nullish(),
   articleId: DocumentId.nullish(),
   cveId: CveId.nullish(),
 });
 
 export const Rewrite = z.strictObject({
   ...Edition.partial().shape,
-  title: text(300),
+  title: Text.max(300),
   /** In reading order. Without them, only the title changes. */
   items: z.array(ItemRewrite).min(1).max(EDITION_ITEMS.max).optional(),
 });
 
-/** Puts an operator's text in place of the edition's, or starts an edition with it. */
+/** Replaces the text of the edition of `date`, and creates the edition if there is none. */
 export async function rewriteEdition(
   ctx: Context,
   date: string,
-  { title, items: given }: z.infer<typeof Rewrite>,
+  { title, items: itemRewrites }: z.infer<typeof Rewrite>,
 ): Promise<Edition> {
   const settings = await readSettings(ctx);
-  const written =
-    given && (await Promise.all(given.map((item, index) => toItem(ctx, item, index))));
+  const rewrittenItems =
+    itemRewrites &&
+    (await Promise.all(itemRewrites.map((item, index) => resolveItem(ctx, item, index))));
   const now = ctx.contentNow().toISOString();
-  const blank = {
+  const defaults = {
     id: date,
     date,
     status: getInitialStatus(settings),
@@ -51,11 +52,11 @@ export async function rewriteEdition(
     articleCount: 0,
   };
   return guardedWrite(editions(ctx).doc(date), (current) => {
-    const items = written ?? current?.items;
+    const items = rewrittenItems ?? current?.items;
     if (!items)
       throw refusal("invalid-argument", "items: A new edition needs items", { field: "items" });
     return {
-      ...blank,
+      ...defaults,
       ...current,
       title,
       items,
@@ -65,37 +66,38 @@ export async function rewriteEdition(
   });
 }
 
-/** The credit, and the badges that the operator leaves out, come from what the item links to. */
-async function toItem(
+/** Takes the credit, and any badge that `rewrite` omits, from the linked article or CVE. */
+async function resolveItem(
   ctx: Context,
-  { articleId, cveId = null, takeaway = null, ...given }: z.infer<typeof ItemRewrite>,
+  { articleId, cveId = null, takeaway = null, ...rewrite }: z.infer<typeof ItemRewrite>,
   index: number,
 ): Promise<BriefingItem> {
-  const refuse = (name: string, cause: string): Error =>
+  const createFieldError = (name: string, cause: string): Error =>
     refusal("invalid-argument", `items.${index}.${name}: ${cause}`, {
       field: `items.${index}.${name}`,
     });
   const cve = cveId ? (await cves(ctx).doc(cveId).get()).data() : undefined;
-  const own = {
-    ...pick(given, ["headline", "text", "category", "severity", "sector", "zeroDay"]),
+  const operatorFields = {
+    ...pick(rewrite, ["headline", "text", "category", "severity", "sector", "zeroDay"]),
     order: index + 1,
     cveId,
     takeaway,
     kev: cve?.kev ?? false,
   };
   if (!articleId) {
-    if (!cveId) throw refuse("articleId", "Link the item to an article or a CVE");
-    if (!cve) throw refuse("cveId", `There is no record of ${cveId}`);
-    return { ...getCveCredit(cve), ...getBadges(createCveStory(cve)), ...own };
+    if (!cveId) throw createFieldError("articleId", "Link the item to an article or a CVE");
+    if (!cve) throw createFieldError("cveId", `There is no record of ${cveId}`);
+    return { ...getCveCredit(cve), ...getBadges(createCveStory(cve)), ...operatorFields };
   }
   const article = (await articles(ctx).doc(articleId).get()).data();
-  if (!article?.visible) throw refuse("articleId", "Readers cannot open an article with this id");
+  if (!article?.visible)
+    throw createFieldError("articleId", "Readers cannot open an article with this id");
   const story = createStory([article], new Map(cve && [[cve.id, cve]]));
   return {
     ...getArticleCredit(article),
     ...getBadges(story),
     sourceCount: article.otherSourceCount + 1,
-    ...own,
+    ...operatorFields,
   };
 }
 

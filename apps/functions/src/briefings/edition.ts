@@ -9,16 +9,16 @@ import type { Settings } from "../platform/settings";
 
 export const EDITION_ITEMS = { min: 5, max: 8 } as const;
 
-/** One day's briefing, whole. Its id is its date. */
+/** One day's briefing with all of its items. The document id is the date. */
 export const Edition = BriefingRow.extend({
   items: z.array(BriefingItem),
   /** Readers see a published edition from the start of its day. */
   status: z.enum(["draft", "published", "withdrawn"]),
-  /** The text is an operator's. */
+  /** An operator wrote the text, so no job overwrites it. */
   rewritten: z.boolean(),
   /** When it was first drafted. */
   draftedAt: Moment,
-  /** It knows of nothing published later. */
+  /** Content published later was not considered. */
   cutoff: Moment,
   /** How many articles it was chosen from. */
   articleCount: z.int(),

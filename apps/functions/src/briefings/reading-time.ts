@@ -1,6 +1,6 @@
 import type { BriefingItem } from "@dawnwatch/shared/models/briefing";
 
-/** A little under the usual 240, for names and figures. */
+/** Below the usual 240, because the text is dense with names and numbers. */
 const WORDS_PER_MINUTE = 200;
 
 export function estimateReadMinutes(title: string, items: BriefingItem[]): number {

@@ -45,7 +45,11 @@ export function findCandidates(
 
   return [...stories.filter(isRecent), ...catalogStories].map(linkEntries).flatMap((story) => {
     const coverage = allCoverage.filter((previous) => coversStory(previous, story, isSameEvent));
-    if (coverage.length === 0) return createCandidate(story, null, input) ?? [];
+    if (coverage.length === 0) {
+      // A late article does not make an old story new.
+      if (getStoryAgeDays(story, input) > MAX_AGE_DAYS) return [];
+      return createCandidate(story, null, input) ?? [];
+    }
 
     const escalation = detectEscalation(story, coverage);
     if (!escalation) return [];
@@ -86,19 +90,21 @@ function createCandidate(
 
 function scoreRecency(story: Story, input: EditionInput): number {
   const reportAges = getReportTimes(story).map((time) => getAgeDays(time, input));
-  // The first report of attacks makes an older vulnerability story new again.
-  const attackReport = story.exploited && story.articles.find(hasExploitationHeadline);
-  const ageDays = attackReport
-    ? getAgeDays(attackReport.publishedAt, input)
-    : Math.max(...reportAges);
   const hasNewCatalogEntry = story.cves.some(
     (cve) => cve.exploitedSince && getAgeDays(getListingTime(cve), input) <= MAX_AGE_DAYS,
   );
   return (
     (hasNewCatalogEntry ? NEW_CATALOG_ENTRY_BONUS : 0) -
     (Math.min(...reportAges) > 1 ? PENALTIES.noReportInLastDay : 0) -
-    Math.min(Math.floor(ageDays), MAX_AGE_DAYS) * PENALTIES.perDayOfAge
+    Math.floor(getStoryAgeDays(story, input)) * PENALTIES.perDayOfAge
   );
+}
+
+/** Measured from the first report of attacks if there is one, else from the first report. */
+function getStoryAgeDays(story: Story, input: EditionInput): number {
+  const attackReport = story.exploited && story.articles.find(hasExploitationHeadline);
+  if (attackReport) return getAgeDays(attackReport.publishedAt, input);
+  return Math.max(...getReportTimes(story).map((time) => getAgeDays(time, input)));
 }
 
 function getAgeDays(time: string, { dueAt }: EditionInput): number {

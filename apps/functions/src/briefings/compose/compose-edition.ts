@@ -2,7 +2,7 @@ import { FREE_BRIEFING_ITEMS } from "@dawnwatch/shared/plans";
 import type { Edition } from "../edition";
 import type { EditionInput } from "../edition-input";
 import { createEventMatcher } from "../stories/same-event";
-import { gatherStories } from "../stories/story";
+import { gatherStories, type Story } from "../stories/story";
 import { findCandidates } from "./candidates";
 import { describeIncidentContext } from "./incident-context";
 import { getBadges } from "./item-text";
@@ -21,6 +21,13 @@ export function composeEdition(input: EditionInput): Pick<Edition, "title" | "it
     const headline = toMidSentenceCase(candidate.itemText.headline, candidate.story, caseCounts);
     return { ...candidate, itemText: { ...candidate.itemText, headline } };
   });
+  const describeContext = (story: Story): string | null => {
+    const firstOfSector = selected.find(
+      (item) => item.story.incident && item.story.sector === story.sector,
+    );
+    if (story !== firstOfSector?.story) return null;
+    return describeIncidentContext(story, stories, { dueAt: input.dueAt, isSameEvent });
+  };
   return {
     // Free readers see the title, so it uses only the items that they receive.
     title: composeTitle(selected.slice(0, FREE_BRIEFING_ITEMS)),
@@ -29,9 +36,7 @@ export function composeEdition(input: EditionInput): Pick<Edition, "title" | "it
       ...candidate.itemText,
       headline: capitaliseFirstWord(candidate.itemText.headline),
       ...getBadges(candidate.story),
-      takeaway:
-        composeTakeaway(candidate, input.date) ??
-        describeIncidentContext(candidate.story, stories, { dueAt: input.dueAt, isSameEvent }),
+      takeaway: composeTakeaway(candidate, input.date) ?? describeContext(candidate.story),
     })),
   };
 }

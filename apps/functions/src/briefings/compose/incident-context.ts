@@ -5,7 +5,7 @@ import type { EventMatcher } from "../stories/same-event";
 import type { Story } from "../stories/story";
 
 const WINDOW_DAYS = 7;
-const MIN_INCIDENT_COUNT = 4;
+const MIN_INCIDENT_COUNT = 3;
 
 /** Says whether an incident is one of several in its sector, counting distinct recent events. */
 export function describeIncidentContext(
@@ -13,16 +13,21 @@ export function describeIncidentContext(
   stories: Story[],
   { dueAt, isSameEvent }: { dueAt: Date; isSameEvent: EventMatcher },
 ): string | null {
-  if (!story.incident || !story.sector) return null;
+  // "Technology" is too broad for a count to mean anything.
+  if (!hasNamedVictim(story) || !story.sector || story.sector === "technology") return null;
   const windowStart = addMs(dueAt, -WINDOW_DAYS * DAY_MS).toISOString();
   const sectorIncidents = stories.filter(
-    ({ incident, sector, articles }) =>
-      incident &&
-      sector === story.sector &&
-      articles.every((article) => article.publishedAt > windowStart),
+    (other) =>
+      hasNamedVictim(other) &&
+      other.sector === story.sector &&
+      other.articles.every((article) => article.publishedAt > windowStart),
   );
   const incidentCount = uniqWith([story, ...sectorIncidents], isSameEvent).length;
   if (incidentCount < MIN_INCIDENT_COUNT) return null;
   const sectorName = SECTOR_LABELS[story.sector].toLowerCase();
-  return `One of ${incidentCount} incidents that our sources reported in the ${sectorName} sector in the past ${WINDOW_DAYS} days.`;
+  return `One of at least ${incidentCount} incidents reported in the ${sectorName} sector in the past ${WINDOW_DAYS} days.`;
+}
+
+function hasNamedVictim({ incident, companies }: Story): boolean {
+  return incident && companies.length > 0;
 }

@@ -1,14 +1,18 @@
 const TARGET_LENGTH = 50;
 const MIN_WORDS = 4;
-/** The start of a phrase that a headline is still complete without. */
+/** The start of a phrase that a headline is usually complete without. */
 const OPTIONAL_PHRASE =
-  /[,;] |(?<=\p{Ll}{4})\. | [—–] | (?:after|amid|across|before|despite|following|over|via|while|through|using|with|in|for|from|that|affecting|targeting|impacting|exposing|linked to|tied to|to(?= (?:steal|deploy|deliver|spread|push|hide|run|gain|bypass|evade|target|install|hijack|drop|breach)\b)) /gu;
+  /[,;] |(?<=\p{Ll}{4})\. | [—–] | (?:after|amid|across|before|despite|following|over|via|while|through|using|with|in|on|against|for|from|that|affecting|targeting|impacting|exposing|linked to|tied to|to(?= \p{Ll})) /gu;
 /** A clause that ends in one of these needs the words that follow. */
-const INCOMPLETE_ENDING =
-  /(?:[^e]ed|ing|ly|able|\b(?:and|or|of|to|a|an|the|is|are|up|new|now|hits?|hides?|found|stolen|sent|says|warns?|affects?|impacts?|exposes?|steals?|targets?|infects?|spreads?|results?))$/;
+const INCOMPLETE_ENDINGS = [
+  /(?:[^e]ed|ing|ly|able)$/,
+  /\b(?:and|or|of|to|a|an|the|is|are|up|down|due|new|now|how|found|stolen|sent|spies|spy)$/,
+  /\b(?:hit|hide|say|warn|affect|impact|expose|steal|target|infect|spread|result|lead|plan|fail|grow)s?$/,
+  /\b(?:urg|allow|order|forc|ask|enabl|tell|claim)(?:e?s|ed|ing)?(?: (?!to )\S+){0,3}$/,
+];
 /** Participles that are complete predicates in a headline. */
 const COMPLETE_ENDING =
-  /\b(?:compromised|hacked|breached|exposed|leaked|disclosed|patched|fixed|exploited|arrested|jailed|charged|disrupted|dismantled|seized|cleaned)$/;
+  /\b(?:compromised|hacked|breached|exposed|leaked|disclosed|patched|fixed|exploited|weaponized|arrested|jailed|charged|disrupted|dismantled|seized)$/;
 
 /** Shortens `headline` by dropping trailing phrases. Returns all of it if no cut is safe. */
 export function extractMainClause(headline: string): string {
@@ -21,5 +25,5 @@ export function extractMainClause(headline: string): string {
 
 function isCompleteClause(clause: string): boolean {
   if (clause.split(" ").length < MIN_WORDS) return false;
-  return COMPLETE_ENDING.test(clause) || !INCOMPLETE_ENDING.test(clause);
+  return COMPLETE_ENDING.test(clause) || !INCOMPLETE_ENDINGS.some((ending) => ending.test(clause));
 }

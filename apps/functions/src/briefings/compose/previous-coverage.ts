@@ -40,6 +40,9 @@ export function listPreviousCoverage(input: EditionInput, stories: Story[]): Cov
 
 export function coversStory(coverage: Coverage, story: Story, isSameEvent: EventMatcher): boolean {
   const { item } = coverage;
+  // A named victim of a vulnerability is news even if the vulnerability is not.
+  const isNewVictim = story.incident && story.companies.length > 0 && !coverage.story.incident;
+  if (isNewVictim && item.category === "vulnerability") return false;
   const [cve] = story.cves;
   if (cve && `${item.cveId} ${item.text} ${item.takeaway}`.includes(cve.id)) return true;
   // An item about another CVE must not suppress a catalog entry, even if their stories were merged.

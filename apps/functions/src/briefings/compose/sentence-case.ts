@@ -11,6 +11,8 @@ const INFLECTED_WORD = /.{3}(?:ed|ing|ly|tions?|ments?|[iy][sz]es)$/;
 /** These often start a sentence directly before a name, and are no part of it. */
 const LEADING_ADJECTIVE =
   /^(?:The|An?|New(?! (?:York|Zealand|Jersey))|Critical|Fake|Malicious|Multiple) /;
+const NEVER_A_NAME =
+  /^(?:Attacks?|Botnet|Breach|Campaign|Exploits?|Malware|Ransomware|Vulnerability)$/;
 const QUOTATION = /(?<=^| )["“'‘][^"”]+?["”'’](?!\p{L})/gu;
 
 /** By lower-case word: its capitalised uses in mid-sentence minus its lower-case uses. */
@@ -40,10 +42,12 @@ export function toMidSentenceCase(headline: string, story: Story, caseCounts: Ca
     ...story.articles.flatMap((article) => article.actors),
     ...(headline.match(QUOTATION) ?? []),
   ].flatMap((text) => text.match(/\p{L}+/gu) ?? []);
+  const isSentenceCase = story.articles.length === 0 || !isTitleCase(headline);
 
   const convertWord = (word: string, offset: number): string => {
     // In sentence case, only the first word can be capitalised without being a name.
-    if (offset > 0 && !isTitleCase(headline)) return word;
+    if (offset > 0 && isSentenceCase) return word;
+    if (NEVER_A_NAME.test(word)) return word.toLowerCase();
     const isName =
       protectedWords.includes(word) ||
       isOneWordName(word, storyText) ||

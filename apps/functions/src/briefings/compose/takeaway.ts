@@ -58,12 +58,12 @@ function describeReportedAttacks(cveLabel: string): string {
   return `Check your exposure now: ${cveLabel} is reported as exploited, though no catalog lists it yet.`;
 }
 
-function describeUnrecordedExploitation({ exploited, incident, cveIds }: Story): string | null {
-  if (!exploited || incident) return null;
-  const [cveId] = cveIds;
-  return cveId && cveIds.length === 1
-    ? describeReportedAttacks(cveId)
-    : "Check your exposure now: exploitation is reported.";
+function describeUnrecordedExploitation(story: Story): string | null {
+  if (!story.exploited || story.incident) return null;
+  const [cveId] = story.cveIds;
+  if (cveId && story.cveIds.length === 1) return describeReportedAttacks(cveId);
+  // Without a vendor, readers have nothing to check.
+  return story.companies.length > 0 ? "Check your exposure now: exploitation is reported." : null;
 }
 
 function describeAttackVector({ cvssVector }: StoredCve): string | null {
@@ -76,7 +76,7 @@ function describeAttackVector({ cvssVector }: StoredCve): string | null {
 function describeFix({ fixedVersions, affectedCount, product }: StoredCve): string | null {
   if (fixedVersions.length === 0 || fixedVersions.length > MAX_LISTED_VERSIONS) return null;
   const versions = LIST_FORMAT.format(fixedVersions);
-  return affectedCount > 1 ? `${product} is fixed in ${versions}.` : `Fixed in ${versions}.`;
+  return affectedCount > 1 ? `Fixed in ${versions} (${product}).` : `Fixed in ${versions}.`;
 }
 
 function listOtherExploitedCves({ cves }: Story): string | null {

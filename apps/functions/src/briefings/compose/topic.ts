@@ -5,8 +5,6 @@ import { isPatchTuesdayRelease } from "../stories/patch-tuesday";
 import type { Story } from "../stories/story";
 import { extractMainClause } from "./main-clause";
 
-export const UNDER_ATTACK = " under attack";
-
 const MAX_NAME_LENGTH = 30;
 const MAX_CLAUSE_LENGTH = 56;
 /** Consecutive words with an upper-case letter, such as "VMware vCenter". */
@@ -22,6 +20,7 @@ const PACKAGE_NAME = new RegExp(
 );
 /** Capitalised words that are no part of a product's name. */
 const NON_NAME = /\b(?:CISA|FBI|KEV|CVE-[\d-]+|CVSS|RCE|PoC|DoS|SQLi?|XSS|SSRF|MFA|SYSTEM)\b/g;
+const VENDOR_VERB = /^ (?:patches|fixes|warns|urges|confirms)\b/;
 const UNCONFIRMED =
   /\b(?:claim|alleg|prob(?:es|ing)|investigat|possibl|potential|suspect|reportedly|den(?:ies|y)|may\b|not?\b)/i;
 const PLURAL_VULNERABILITY_TERM = /\b(?:flaws|bugs|vulnerabilities|holes|CVEs|zero-days)\b/i;
@@ -40,7 +39,7 @@ export function describeTopic(story: Story, headline: string): string {
 function describeThreat({ category, articles }: Story, headline: string): string | null {
   if (category === "publication" || category === "vulnerability") return null;
   const namedThreat = NAMED_THREAT.exec(headline.replace(NON_NAME, "|"))?.[0];
-  if (namedThreat) return `the ${namedThreat}`;
+  if (namedThreat) return namedThreat.endsWith("ware") ? namedThreat : `the ${namedThreat}`;
   const isSupplyChainAttack = articles.every(({ tags }) => tags.includes("Supply chain"));
   const target = PACKAGE_NAME.exec(headline)?.[0];
   if (!isSupplyChainAttack) return null;
@@ -69,7 +68,7 @@ function describeVulnerability(story: Story, headline: string): string | null {
   if (/\b(?:zero|0)-day/i.test(headline)) return inflectPhrase(`${product} zero-day`, isPlural);
   // "Acme under attack" would refer to the company instead of its product.
   if (story.exploited && product.includes(" ") && !story.companies.includes(product))
-    return product + UNDER_ATTACK;
+    return `${product} under attack`;
   if (story.exploited) return inflectPhrase(`exploited ${product} flaw`, isPlural);
   const adjective = /\bcritical\b/i.test(headline) ? "critical" : "new";
   return inflectPhrase(`${adjective} ${product} flaw`, isPlural);
@@ -80,13 +79,15 @@ function inflectPhrase(nounPhrase: string, isPlural: boolean): string {
   return `${/^(?:[aeio]|[FHLMNRSX][A-Z\d]|[AEIO])/.test(nounPhrase) ? "an" : "a"} ${nounPhrase}`;
 }
 
-/** The name in `headline` that matches the story's vendor or product, or that precedes "flaw". */
 function findProductName({ companies, cves: [cve] }: Story, headline: string): string | undefined {
   const knownWords = new Set(splitWords([...companies, cve?.vendor, cve?.product].join(" ")));
   const names = findNames(headline);
+  const findNameBefore = (pattern: RegExp): string | undefined =>
+    names.find((name) => pattern.test(headline.split(name)[1] ?? ""));
   return [
+    companies.find((vendor) => VENDOR_VERB.test(headline.split(vendor)[1] ?? "")),
+    findNameBefore(/^ (?:flaw|bug|vulnerabilit|zero-day)/),
     names.find((name) => splitWords(name).some((word) => knownWords.has(word))),
-    names.find((name) => /^ (?:flaw|bug|vulnerabilit)/.test(headline.split(name)[1] ?? "")),
     cve && formatProductName(cve),
     cve?.vendor,
   ].find(isShortName);

@@ -14,13 +14,14 @@ const NON_NEWS_PATTERNS = [
   /\?["'”’]?$|https?:\/\/|\s[|•]\s|[<>]=/,
   /\bfollowing\b[^.]{0,120}:|\b(?:as follows|listed below|is below)\b/,
 ];
+const BACK_REFERENCE = /^(?:The|This|That|These|It|Its|They|Their|Both|Tracked)\b/;
 /** A name, a number or the patch status. */
 const CONCRETE_DETAIL = /\s["“‘(]?\p{Ll}*\p{Lu}|\d|patched|\bfix|\bexploited\b/u;
 
 /** The leading complete sentences of `summary` that report news. May be empty. */
 export function extractExcerpt(summary: string): string {
   const sentences = takeWhile(
-    findCompleteSentences(summary).slice(0, MAX_SENTENCES),
+    dropStandfirst(findCompleteSentences(summary)).slice(0, MAX_SENTENCES),
     (sentence) => !NON_NEWS_PATTERNS.some((pattern) => pattern.test(sentence)),
   );
   while (sentences.join(" ").length > MAX_LENGTH || hasOpenQuote(sentences.join(" ")))
@@ -30,6 +31,15 @@ export function extractExcerpt(summary: string): string {
     sentences,
     (sentence, index) => index > 0 && !CONCRETE_DETAIL.test(sentence) && !sentence.includes(","),
   ).join(" ");
+}
+
+/** Some outlets start with a standfirst that their second sentence restates in full. */
+function dropStandfirst(sentences: string[]): string[] {
+  const [first = "", second = ""] = sentences;
+  const [firstStems, secondStems] = [extractStems(first), extractStems(second)];
+  const restatedCount = [...firstStems].filter((stem) => secondStems.has(stem)).length;
+  const isRestated = restatedCount > firstStems.size / 2 && !BACK_REFERENCE.test(second);
+  return isRestated ? sentences.slice(1) : sentences;
 }
 
 function hasOpenQuote(text: string): boolean {

@@ -1,5 +1,6 @@
 import { findCveIds } from "@dawnwatch/shared/cve-ids";
 import { severityRank, type Severity } from "@dawnwatch/shared/severity";
+import { addDays } from "@dawnwatch/shared/time";
 import type { Category, Sector } from "@dawnwatch/shared/vocabulary";
 import { countBy, groupBy, maxBy, orderBy, sortBy, uniq } from "es-toolkit";
 import type { StoredArticle } from "../../news/stored-article";
@@ -52,6 +53,7 @@ export interface Story {
 
 /** A label applies to a story if this share of its articles has it, so one mislabel is ignored. */
 const MIN_LABEL_SHARE = 1 / 3;
+const PRECEDENT_DAYS = 30;
 /** Such as "Acme, Norvane, Ostra" or "Acme, Norvane and Ostra". */
 const NAME_LIST = /\p{Lu}\S*, (?:\S+ )?\S*\p{Lu}\S*(?:, | and )\S*\p{Lu}/u;
 
@@ -86,7 +88,7 @@ function isCatalogBulletin(article: NewsItem): boolean {
 
 export function createStory(group: NewsItem[], cvesById: Map<string, StoredCve>): Story {
   const articles = sortBy(group, ["publishedAt", "id"]);
-  const cveIds = sortByFrequency(articles.flatMap(getPrimaryCveIds));
+  const cveIds = listSubjectCveIds(articles, cvesById);
   const cves = sortByUrgency(cveIds.flatMap((id) => cvesById.get(id) ?? []));
   const hasLabel = (predicate: (article: NewsItem) => boolean): boolean =>
     articles.filter(predicate).length >= articles.length * MIN_LABEL_SHARE;
@@ -113,6 +115,22 @@ export function createStory(group: NewsItem[], cvesById: Map<string, StoredCve>)
     exploited,
     zeroDay: Boolean(cves[0]?.zeroDay) || isReportedZeroDay,
   };
+}
+
+/** The cited ids, without long-exploited CVEs that the articles mention only as a precedent. */
+function listSubjectCveIds(articles: NewsItem[], cvesById: Map<string, StoredCve>): string[] {
+  const citedIds = sortByFrequency([
+    ...articles.flatMap((article) => findCveIds(article.title)),
+    ...articles.flatMap(getPrimaryCveIds),
+  ]);
+  const isPrecedent = (id: string): boolean => {
+    const exploitedSince = cvesById.get(id)?.exploitedSince;
+    if (!exploitedSince) return false;
+    return articles.every(
+      ({ publishedAt }) => publishedAt > addDays(exploitedSince, PRECEDENT_DAYS),
+    );
+  };
+  return citedIds.filter((id, index) => index === 0 || !isPrecedent(id));
 }
 
 export function createCveStory(cve: StoredCve): Story {

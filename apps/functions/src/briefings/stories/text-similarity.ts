@@ -1,4 +1,5 @@
 import { DAY_MS } from "@dawnwatch/shared/time";
+import { containsPhrase, splitWords } from "@dawnwatch/shared/words";
 import { intersection, mean } from "es-toolkit";
 import { sameStoryScore } from "../../news/stories/same-story";
 import type { Story } from "./story";
@@ -18,27 +19,37 @@ export function hasSimilarText(
 ): boolean {
   if (!sharesKey(a, b) && !sharesKey(b, a)) return false;
   if (hasOwnSubject(a, b) && hasOwnSubject(b, a)) return false;
+  if (hasOwnVictim(a, b) && hasOwnVictim(b, a)) return false;
+  const minSimilarity = getMinSimilarity(a, b, storyCountsByName);
+  return minSimilarity !== null && measureSimilarity(a.story, b.story) >= minSimilarity;
+}
+
+/** Null if the stories are different events however similar their text is. */
+function getMinSimilarity(
+  a: StoryProfile,
+  b: StoryProfile,
+  storyCountsByName: Record<string, number>,
+): number | null {
   const sharedNames = intersection(a.specificNames, b.specificNames);
   const sharesRareName = sharedNames.some(
     (name) => (storyCountsByName[name] ?? 0) <= MAX_RARE_NAME_STORIES,
   );
-  const similarity = measureSimilarity(a.story, b.story);
   const stories = [a.story, b.story];
 
   if (stories.every(({ cveIds }) => cveIds.length > 0)) {
     // The ids differ. A named vulnerability can get a second id, but an attack is never dropped.
     const isExploited = stories.some(({ exploited }) => exploited);
-    return sharesRareName && !isExploited && similarity >= MIN_SIMILARITY.default;
+    return sharesRareName && !isExploited ? MIN_SIMILARITY.default : null;
   }
   if (stories.some(({ category, exploited }) => category === "vulnerability" || exploited)) {
     // All vulnerabilities are described in the same words, so the product must match.
-    if (sharedNames.length === 0 && (hasOwnSubject(a, b) || hasOwnSubject(b, a))) return false;
+    if (sharedNames.length === 0 && (hasOwnSubject(a, b) || hasOwnSubject(b, a))) return null;
     if (!stories.every(({ exploited }) => exploited))
-      return haveCloseStartTimes(a.story, b.story) && similarity >= MIN_SIMILARITY.default;
+      return haveCloseStartTimes(a.story, b.story) ? MIN_SIMILARITY.default : null;
   }
-  if (sharesRareName) return similarity >= MIN_SIMILARITY.withSharedRareName;
+  if (sharesRareName) return MIN_SIMILARITY.withSharedRareName;
   const sharesName = intersection(a.names, b.names).length > 0;
-  return similarity >= (sharesName ? MIN_SIMILARITY.withSharedName : MIN_SIMILARITY.default);
+  return sharesName ? MIN_SIMILARITY.withSharedName : MIN_SIMILARITY.default;
 }
 
 function sharesKey(profile: StoryProfile, other: StoryProfile): boolean {
@@ -48,6 +59,13 @@ function sharesKey(profile: StoryProfile, other: StoryProfile): boolean {
 /** Whether the headlines of `profile` name something that `other` never mentions. */
 function hasOwnSubject(profile: StoryProfile, other: StoryProfile): boolean {
   return profile.names.some((name) => !other.terms.has(name));
+}
+
+function hasOwnVictim({ victimWords }: StoryProfile, other: StoryProfile): boolean {
+  if (victimWords.length === 0) return false;
+  return !other.story.articles.some(({ title, summary }) =>
+    containsPhrase(splitWords(`${title} ${summary}`), victimWords),
+  );
 }
 
 function haveCloseStartTimes(a: Story, b: Story): boolean {
