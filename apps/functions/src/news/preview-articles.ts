@@ -7,7 +7,7 @@ import type { Labels, NewsText } from "./classify/labels";
 import { severityRater } from "./store/severity-rater";
 import type { StoredArticle } from "./stored-article";
 import { groupStories } from "./stories/group-stories";
-import { storySignature } from "./stories/story-signature";
+import { buildStorySignature } from "./stories/story-signature";
 
 type Preview = Labels & Pick<StoredArticle, "severity" | "cveIds" | "storyId">;
 
@@ -27,7 +27,7 @@ export async function previewArticles(
   });
   const rate = await severityRater(ctx, labelled);
   const storyIds = groupStories(
-    labelled.map((article) => ({ id: article.id, signature: storySignature(article) })),
+    labelled.map((article) => ({ id: article.id, signature: buildStorySignature(article) })),
   );
   return zipWith(labelled, storyIds, (article, storyId) => ({
     ...article,

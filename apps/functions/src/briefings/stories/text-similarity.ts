@@ -1,7 +1,7 @@
 import { DAY_MS } from "@dawnwatch/shared/time";
 import { containsPhrase, splitWords } from "@dawnwatch/shared/words";
 import { intersection, mean } from "es-toolkit";
-import { sameStoryScore } from "../../news/stories/same-story";
+import { scoreSameStory } from "../../news/stories/same-story";
 import type { Story } from "./story";
 import type { StoryProfile } from "./story-profile";
 
@@ -80,7 +80,7 @@ function measureSimilarity(a: Story, b: Story): number {
   const scores = a.articles.flatMap(({ signature }) =>
     // Equal dates cancel the score's time decay, because a late article is still a repeat.
     b.articles.map((other) =>
-      sameStoryScore(signature, { ...other.signature, publishedAt: signature.publishedAt }),
+      scoreSameStory(signature, { ...other.signature, publishedAt: signature.publishedAt }),
     ),
   );
   return (Math.max(...scores) + mean(scores)) / 2;

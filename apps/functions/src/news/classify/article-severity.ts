@@ -2,12 +2,13 @@ import type { CveRow } from "@dawnwatch/shared/models/cve-row";
 import type { Severity } from "@dawnwatch/shared/severity";
 import type { Labels } from "./labels";
 
-type Facts = Pick<Labels, "category" | "incident" | "exploitation" | "scale">;
+type SeverityLabels = Pick<Labels, "category" | "incident" | "exploitation" | "scale">;
 
-export function articleSeverity(labels: Facts, cves: CveRow[]): Severity {
+/** `cves` are the stored records of the CVEs that the article cites. */
+export function rateArticleSeverity(labels: SeverityLabels, cves: CveRow[]): Severity {
   if (labels.category === "publication") return "low";
-  const exploited = labels.exploitation || cves.some((cve) => cve.kev || cve.enisaExploited);
-  const worst = cves.some((cve) => cve.severity === "critical");
-  if ((exploited && worst) || (labels.incident && labels.scale === 3)) return "critical";
-  return exploited || worst || labels.scale >= 2 ? "high" : "medium";
+  const isExploited = labels.exploitation || cves.some((cve) => cve.kev || cve.enisaExploited);
+  const hasCriticalCve = cves.some((cve) => cve.severity === "critical");
+  if ((isExploited && hasCriticalCve) || (labels.incident && labels.scale === 3)) return "critical";
+  return isExploited || hasCriticalCve || labels.scale >= 2 ? "high" : "medium";
 }

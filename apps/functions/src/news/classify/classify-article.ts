@@ -1,65 +1,75 @@
 import type { Category, Sector } from "@dawnwatch/shared/vocabulary";
 import { uniq } from "es-toolkit";
 import { chooseCategory } from "./category";
-import { companyNames } from "./company-names";
+import { listCompanyNames } from "./company-names";
 import { findThemes } from "./find-themes";
 import type { Labels, NewsText } from "./labels";
 import type { Mention } from "./names/mentions";
+import { parseArticle, type ParsedArticle } from "./parse-article";
 import { isPromo } from "./promo";
-import { readArticle, type Reading } from "./reading";
-import { harmScale } from "./scale";
-import { targetedSectors, victimSectors } from "./sectors";
-import { isAftermath, isAttackHeadline, isRoundUp, reportsExploitation } from "./signals";
-import { inOpening, inTitle } from "./text/phrases";
-import { affectedVendors, flawedVendors } from "./vendors";
-import { incidentVictims, statedVictims } from "./victims";
+import { rateHarm } from "./scale";
+import { findTargetedSectors, findVictimSectors } from "./sectors";
+import {
+  isAftermath,
+  isAttackHeadline,
+  isProductAdvisory,
+  isRoundUp,
+  reportsExploitation,
+} from "./signals";
+import { isInOpening, isInTitle } from "./text/tokens";
+import { findAffectedVendors, findFlawedVendors } from "./vendors";
+import { findIncidentVictims, findStatedVictims } from "./victims";
 
 const ACTOR_KINDS = new Set<Mention["kind"]>(["gang", "stateGroup", "otherGroup"]);
 
-/** Much ransomware news is about the gangs and their tools, with no one victim. */
-function hasVictim(reading: Reading, category: Category): boolean {
+/** Much ransomware news is about the gangs and their tools, and has no single victim. */
+function hasSpecificVictim(article: ParsedArticle, category: Category): boolean {
   if (category !== "ransomware") return category === "breach";
-  const stated = statedVictims(reading).filter(inOpening);
+  const victims = findStatedVictims(article).filter(isInOpening);
   return (
-    isAttackHeadline(reading.tokens) ||
-    stated.some(({ part, sure }) => sure && reading.incidentIn.has(part))
+    isAttackHeadline(article.tokens) ||
+    victims.some(({ part, isCertain }) => isCertain && article.incidentParts.has(part))
   );
 }
 
-function targetsOf(reading: Reading, category: Category): Sector[] {
-  if (category === "publication") return [];
+function findCampaignSectors({ tokens }: ParsedArticle, category: Category): Sector[] {
+  if (category === "publication" || isProductAdvisory(tokens)) return [];
   // An advisory's summary says who must patch, not who is attacked.
-  return targetedSectors(
-    category === "vulnerability" ? reading.tokens.filter(inTitle) : reading.tokens,
-  );
+  return findTargetedSectors(category === "vulnerability" ? tokens.filter(isInTitle) : tokens);
 }
 
-function vendorsOf(reading: Reading, category: Category): Mention[] {
+function findVendors(article: ParsedArticle, category: Category): Mention[] {
   if (category === "publication") return [];
-  return category === "vulnerability" ? flawedVendors(reading) : affectedVendors(reading);
+  return category === "vulnerability" ? findFlawedVendors(article) : findAffectedVendors(article);
 }
 
-/** Labels an article by rule, from its title and the opening of its summary. */
+/** Labels an article by rule, from its title and the start of its summary. */
 export function classifyArticle(text: NewsText): Labels {
-  const reading = readArticle(text);
-  const { tokens, mentions } = reading;
+  const article = parseArticle(text);
+  const { tokens, mentions } = article;
   const roundUp = isRoundUp(tokens);
-  const subject = roundUp ? "publication" : chooseCategory(reading);
-  const promo = !roundUp && isPromo(text, reading, subject);
-  const category = promo ? "publication" : subject;
+  const subjectCategory = roundUp ? "publication" : chooseCategory(article);
+  const promo = !roundUp && isPromo(text, article, subjectCategory);
+  const category = promo ? "publication" : subjectCategory;
   const isEvent = category !== "publication";
-  const hit = hasVictim(reading, category);
-  const victims = hit ? incidentVictims(reading) : [];
+  const hasVictim = hasSpecificVictim(article, category);
+  const victims = hasVictim ? findIncidentVictims(article) : [];
+  const sectors = hasVictim
+    ? findVictimSectors(article, victims)
+    : findCampaignSectors(article, category);
+  const isVictimIdentified = victims.length > 0 || sectors.length > 0 || isAttackHeadline(tokens);
+  const incident = hasVictim && isVictimIdentified && !isAftermath(tokens);
   return {
     category,
     promo,
     roundUp,
-    incident: hit && !isAftermath(tokens),
+    incident,
     exploitation: isEvent && reportsExploitation(tokens),
-    scale: isEvent ? harmScale(tokens) : 0,
-    companies: companyNames([...victims, ...vendorsOf(reading, category)]),
-    sectors: hit ? victimSectors(reading, victims) : targetsOf(reading, category),
+    // Outside incident reports, figures after the lead are background, such as a product's users.
+    scale: isEvent ? rateHarm(incident ? tokens : tokens.filter(isInOpening)) : 0,
+    companies: listCompanyNames([...victims, ...findVendors(article, category)]),
+    sectors,
     actors: uniq(mentions.filter(({ kind }) => ACTOR_KINDS.has(kind)).map(({ name }) => name)),
-    tags: findThemes(reading),
+    tags: findThemes(article),
   };
 }

@@ -1,32 +1,29 @@
-import { containsPhrase, splitWords } from "@dawnwatch/shared/words";
-import { uniqWith } from "es-toolkit";
+import { splitWords } from "@dawnwatch/shared/words";
+import { isSubset, uniqWith } from "es-toolkit";
 import type { Mention } from "./names/mentions";
+import { NAME_WORDS } from "./names/name-words";
 
-const MAX_COMPANIES = 5;
+const MAX_COMPANY_COUNT = 5;
 
-function initials(words: string[]): string {
-  return words.flatMap((word) => (word === "of" || word === "for" ? [] : word.charAt(0))).join("");
+function isAcronymOf(acronym: string[], words: string[]): boolean {
+  return words.length > 1 && acronym.join() === words.map((word) => word.charAt(0)).join("");
 }
 
-/** "Marquis" is "Marquis Software", and "UMMC" is "University of Mississippi Medical Center". */
-function isShortFor(short: string[], long: string[]): boolean {
-  return containsPhrase(long, short) || short.join() === initials(long);
-}
-
-/** Each organisation once, as the text first names it, unless that is only by its initials. */
-export function companyNames(mentions: Mention[]): string[] {
+/**
+ * Lists each organisation once, by its first name in the text that is not an acronym. "Acme" is
+ * "Acme Software", and "Acme University" is "University of Acme".
+ */
+export function listCompanyNames(mentions: Mention[]): string[] {
   const names = mentions
-    .filter(({ kind }) => kind !== "body")
-    .toSorted((a, b) => Number(b.sure) - Number(a.sure))
-    .map(({ name }) => ({ name, words: splitWords(name) }));
-  const spelledOut = names.filter(
-    ({ words }) =>
-      !names.some((other) => other.words.length > 1 && words.join() === initials(other.words)),
+    .filter(({ kind }) => kind !== "unnamed")
+    .map(({ name }) => ({
+      name,
+      words: splitWords(name).filter((word) => !NAME_WORDS.connectors.has(word)),
+    }));
+  const fullNames = names.filter(
+    ({ words }) => !names.some((other) => isAcronymOf(words, other.words)),
   );
-  return uniqWith(
-    spelledOut,
-    (a, b) => isShortFor(a.words, b.words) || isShortFor(b.words, a.words),
-  )
-    .slice(0, MAX_COMPANIES)
+  return uniqWith(fullNames, (a, b) => isSubset(a.words, b.words) || isSubset(b.words, a.words))
+    .slice(0, MAX_COMPANY_COUNT)
     .map(({ name }) => name);
 }

@@ -1,6 +1,6 @@
 import organisations from "./vocabulary/organisations.json";
 
-/** The usual names of the organisations in the vocabulary, as articles are tagged with them. */
-export function knownCompanyNames(): string[] {
+/** The canonical names of the organisations in the vocabulary, as articles are tagged with them. */
+export function listKnownCompanyNames(): string[] {
   return Object.values(organisations).flatMap((names) => Object.keys(names));
 }

@@ -1,69 +1,99 @@
 import type { Category } from "@dawnwatch/shared/vocabulary";
 import { mapValues, uniqBy } from "es-toolkit";
 import type { NewsText } from "./labels";
-import type { Reading } from "./reading";
-import { compileList, findPhrases, inTitle, phraseAt, type Phrases } from "./text/phrases";
-import { readTokens, startsClause, type Token } from "./text/tokens";
-import { giants } from "./vocabulary/other-names.json";
+import type { Mention } from "./names/mentions";
+import type { ParsedArticle } from "./parse-article";
+import {
+  compileList,
+  findPhrases,
+  hasPhrase,
+  matchPhraseAt,
+  type PhraseTrie,
+} from "./text/phrases";
+import { isInTitle, startsClause, tokeniseArticle, type Token } from "./text/tokens";
+import { majorBrands } from "./vocabulary/other-names.json";
 import promoCues from "./vocabulary/promo-cues.json";
 
-const CUES = mapValues({ ...promoCues, giants }, compileList);
+const CUES = mapValues({ ...promoCues, majorBrands }, compileList);
 
-function count(tokens: Token[], phrases: Phrases<string>): number {
-  return uniqBy(findPhrases(tokens, phrases), ({ value }) => value).length;
+function countDistinctPhrases(tokens: Token[], trie: PhraseTrie<string>): number {
+  return uniqBy(findPhrases(tokens, trie), ({ value }) => value).length;
 }
 
-/** The publisher's own labels: the byline, the folders of the address, and its categories. */
-function publisherLabels({ tags = [], author = "", sourceUrl }: NewsText): Token[] {
-  const folders = sourceUrl
+/** The publisher's own labels: the byline, the URL's directories and the feed's categories. */
+function tokenisePublisherLabels({ tags = [], author = "", sourceUrl }: NewsText): Token[] {
+  const directories = sourceUrl
     .replace(/[?#].*/s, "")
     .split("/")
     .filter(Boolean)
     .slice(2, -1);
-  return readTokens({ title: author, summary: [...folders, ...tags].join("; ") });
+  return tokeniseArticle({ title: author, summary: [...directories, ...tags].join("; ") });
 }
 
-/** Only a label's start counts, as "state-sponsored" marks no advert. */
-function isLabelled(labels: Token[], phrases: Phrases<string>): boolean {
-  return labels.some((token, index) => startsClause(token) && phraseAt(labels, index, phrases));
+/** Matches only at a label's start, since "state-sponsored" marks no advert. */
+function hasLabel(labels: Token[], trie: PhraseTrie<string>): boolean {
+  return labels.some((token, index) => startsClause(token) && matchPhraseAt(labels, index, trie));
 }
 
-/** "Top 10 firewall tools". */
-function isShoppingList(title: Token[]): boolean {
-  return count(title, CUES.ranking) > 0 && count(title, CUES.goods) > 0;
+/** Excludes the major brands, whose launches are news. */
+function isSmallVendor(tokens: Token[], { kind, start }: Mention): boolean {
+  const isOrganisation = kind === "unknown" || kind === "organisation";
+  return isOrganisation && !matchPhraseAt(tokens, start, CUES.majorBrands);
 }
 
-/** "Acme launches ...", in a press release's words. What the giants launch is news. */
-function isLaunch({ tokens, mentions: [subject] }: Reading, title: Token[]): boolean {
-  if (subject?.start !== 0 || !["unknown", "organisation"].includes(subject.kind)) return false;
-  if (phraseAt(title, 0, CUES.giants)) return false;
-  return count(tokens, CUES.sales) >= (subject.sure && count(title, CUES.launch) > 0 ? 2 : 4);
+/** The title starts with a vendor, and the lead with "[Vendor] has launched". */
+function isPressRelease({ tokens, mentions }: ParsedArticle, title: Token[]): boolean {
+  const subject = mentions.find(({ start }) => start === title.length);
+  if (!subject || !isSmallVendor(tokens, subject) || !hasPhrase(tokens, CUES.marketingTerms))
+    return false;
+  const startsTitle = tokens[subject.start]?.word === title[0]?.word;
+  return startsTitle && matchPhraseAt(tokens, subject.end, CUES.pressRelease) !== undefined;
 }
 
-/** General technology news, with no word about security. */
+/** The title starts with a vendor, and the text uses marketing terms. */
+function isProductLaunch({ tokens, mentions: [subject] }: ParsedArticle, title: Token[]): boolean {
+  if (subject?.start !== 0 || !isSmallVendor(tokens, subject)) return false;
+  const minTermCount = subject.isCertain && hasPhrase(title, CUES.launchVerbs) ? 2 : 4;
+  return countDistinctPhrases(tokens, CUES.marketingTerms) >= minTermCount;
+}
+
+/** A sponsored post's summary ends with "[Vendor] explains how ...". */
+function hasSponsorCredit({ tokens, mentions }: ParsedArticle): boolean {
+  return mentions.some(
+    (mention) =>
+      mention.part === "rest" &&
+      isSmallVendor(tokens, mention) &&
+      tokens[mention.start]?.gap === "sentence" &&
+      matchPhraseAt(tokens, mention.end, CUES.sponsorCredit),
+  );
+}
+
+/** General technology news with no security term. */
 function isOffTopic(tokens: Token[], title: Token[]): boolean {
-  return count(title, CUES.giants) > 0 && count(tokens, CUES.onTopic) === 0;
+  return hasPhrase(title, CUES.majorBrands) && !hasPhrase(tokens, CUES.securityTerms);
 }
 
 /**
- * Whether to hide the article. Hiding real news is the worse mistake, so a report of an event is
- * hidden only when it is marked as an advert, or is about a bug that is no security flaw.
+ * Whether to hide the article. Hiding real news is the worse error, so an event is hidden only if
+ * it is marked as an advert or is a malfunction with no security impact.
  */
-export function isPromo(text: NewsText, reading: Reading, category: Category): boolean {
-  const { tokens } = reading;
-  const title = tokens.filter(inTitle);
-  const labels = publisherLabels(text);
-  if (isLabelled(labels, CUES.marks) || count(tokens, CUES.anywhere) > 0) return true;
+export function isPromo(text: NewsText, article: ParsedArticle, category: Category): boolean {
+  const { tokens } = article;
+  const title = tokens.filter(isInTitle);
+  const labels = tokenisePublisherLabels(text);
+  if (hasLabel(labels, CUES.advertLabels) || hasPhrase(tokens, CUES.advertMarkers)) return true;
   if (category === "vulnerability")
-    return isOffTopic(tokens, title) && count(tokens, CUES.glitch) > 0;
-  if (category !== "publication" || count(title, CUES.business) > 0) return false;
+    return isOffTopic(tokens, title) && hasPhrase(tokens, CUES.malfunctions);
+  if (category !== "publication" || hasPhrase(title, CUES.businessNews)) return false;
   return (
-    isLabelled(labels, CUES.sections) ||
-    count(title, CUES.title) > 0 ||
-    count(tokens, CUES.invitation) > 0 ||
-    count(tokens, CUES.pitch) > 1 ||
-    isShoppingList(title) ||
-    isLaunch(reading, title) ||
+    hasLabel(labels, CUES.productLabels) ||
+    hasPhrase(title, CUES.advertTitles) ||
+    hasPhrase(tokens, CUES.invitations) ||
+    countDistinctPhrases(tokens, CUES.salesPitch) > 1 ||
+    (hasPhrase(title, CUES.rankings) && hasPhrase(title, CUES.productNouns)) ||
+    hasSponsorCredit(article) ||
+    isPressRelease(article, title) ||
+    isProductLaunch(article, title) ||
     isOffTopic(tokens, title)
   );
 }

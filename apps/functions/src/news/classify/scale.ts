@@ -1,15 +1,16 @@
 import type { Labels } from "./labels";
-import { compileLists, findPhrases, inOpening, phraseAt } from "./text/phrases";
-import { startsClause, type Token } from "./text/tokens";
+import { compileLists, findPhrases } from "./text/phrases";
+import { sliceClause, type Token } from "./text/tokens";
 import { harms, units } from "./vocabulary/scale-cues.json";
 
 type Scale = Labels["scale"];
+type Unit = keyof typeof units;
 
-const UNITS = compileLists(units);
-const HARMS = compileLists(harms);
+const UNIT_CUES = compileLists(units);
+const HARM_CUES = compileLists(harms);
 
-/** The least amounts that are some, large and vast harm. */
-const STEPS: Record<keyof typeof units, number[]> = {
+/** The minimum amounts for scales 1, 2 and 3. */
+const THRESHOLDS: Record<Unit, number[]> = {
   people: [1e3, 1e5, 1e7],
   systems: [100, 1e4, 1e6],
   organisations: [5, 50, 1e3],
@@ -20,7 +21,7 @@ const HARM_SCALES: Record<keyof typeof harms, Scale> = { some: 1, large: 2, vast
 const MULTIPLIERS = new Map(
   Object.entries({ k: 1e3, thousand: 1e3, m: 1e6, million: 1e6, b: 1e9, bn: 1e9, billion: 1e9 }),
 );
-const ROUND_AMOUNTS = new Map(
+const APPROXIMATE_AMOUNTS = new Map(
   Object.entries({
     dozens: 24,
     hundreds: 200,
@@ -30,35 +31,27 @@ const ROUND_AMOUNTS = new Map(
     billions: 2e9,
   }),
 );
-/** The unit may follow a few words on: "3 million Acme Energy customers". */
-const UNIT_REACH = 4;
+/** In tokens. The unit need not be adjacent: "3 million Acme Energy customers". */
+const MAX_UNIT_DISTANCE = 4;
 
-function amountAt(token: Token, next: Token | undefined): number {
-  if (!token.number) return ROUND_AMOUNTS.get(token.word) ?? 0;
-  const isYearOrId = token.gap === "hyphen" || /^(?:(?:19|20)\d\d|365)$/.test(token.written);
+/** 0 if `token` is not an amount. */
+function parseAmount(token: Token, next: Token | undefined): number {
+  if (!token.isNumber) return APPROXIMATE_AMOUNTS.get(token.word) ?? 0;
+  const isYearOrId = token.gap === "hyphen" || /^(?:(?:19|20)\d\d|365)$/.test(token.text);
+  if (isYearOrId || next?.word === "percent") return 0;
   const multiplier = MULTIPLIERS.get(token.word.replace(/^[\d.]+/, "") || (next?.word ?? ""));
-  return isYearOrId ? 0 : parseFloat(token.word) * (multiplier ?? 1);
+  return parseFloat(token.word) * (multiplier ?? 1);
 }
 
-function unitAfter(tokens: Token[], index: number): keyof typeof units | undefined {
-  for (const [offset, token] of tokens.slice(index + 1, index + 1 + UNIT_REACH).entries()) {
-    if (startsClause(token)) break;
-    const unit = phraseAt(tokens, index + 1 + offset, UNITS);
-    if (unit) return unit.value;
-  }
-  return undefined;
-}
-
-/** The largest harm that the text states, in figures or in words. */
-export function harmScale(tokens: Token[]): Scale {
-  const counted = tokens.map((token, index) => {
-    const amount = inOpening(token) ? amountAt(token, tokens[index + 1]) : 0;
-    if (!amount) return 0;
-    const unit = /[$€£]/.test(token.before) ? "money" : unitAfter(tokens, index);
-    return unit ? STEPS[unit].filter((step) => amount >= step).length : 0;
+/** The largest harm that `tokens` state, in figures or in words. */
+export function rateHarm(tokens: Token[]): Scale {
+  const amountScales = tokens.map((token, index) => {
+    const amount = parseAmount(token, tokens[index + 1]);
+    if (!amount || tokens[index - 1]?.word === "fortune") return 0;
+    const [unitCue] = findPhrases(sliceClause(tokens, index + 1, MAX_UNIT_DISTANCE), UNIT_CUES);
+    const unit = /[$€£]/.test(token.separator) ? "money" : unitCue?.value;
+    return unit ? THRESHOLDS[unit].filter((threshold) => amount >= threshold).length : 0;
   });
-  const described = findPhrases(tokens, HARMS)
-    .filter(inOpening)
-    .map(({ value }) => HARM_SCALES[value]);
-  return Math.max(0, ...counted, ...described) as Scale;
+  const describedScales = findPhrases(tokens, HARM_CUES).map(({ value }) => HARM_SCALES[value]);
+  return Math.max(0, ...amountScales, ...describedScales) as Scale;
 }

@@ -1,105 +1,131 @@
 import type { Sector } from "@dawnwatch/shared/vocabulary";
 import { uniq } from "es-toolkit";
-import type { Mention } from "./names/mentions";
+import { findAppositionEnd, followsDescription, type Mention } from "./names/mentions";
 import { NAME_WORDS } from "./names/name-words";
-import type { Reading } from "./reading";
+import type { ParsedArticle } from "./parse-article";
+import { isAftermath } from "./signals";
+import { compileList, compilePhrases, findPhrases } from "./text/phrases";
 import {
-  compileList,
-  compilePhrases,
-  findPhrases,
-  inOpening,
-  inTitle,
-  type Match,
-} from "./text/phrases";
-import { startsClause, type Span, type Token } from "./text/tokens";
+  isInOpening,
+  isInTitle,
+  sliceClause,
+  startsClause,
+  type Part,
+  type Span,
+  type Token,
+} from "./text/tokens";
 import sectorCues from "./vocabulary/sector-cues.json";
 import { targeting } from "./vocabulary/signal-cues.json";
 
-interface Cue {
-  sector: Sector | "none";
-  /** "Hospital" names a sector by itself; "health" does so only beside an organisation. */
-  alone: boolean;
+interface SectorCue extends Span {
+  sector: Sector;
+  /** A noun ("hospital") implies its sector. A modifier ("health") needs an organisation. */
+  isNoun: boolean;
+  part: Part;
 }
 
-const CUES = compilePhrases<Cue>(
+const CUES = compilePhrases(
   (Object.keys(sectorCues) as (keyof typeof sectorCues)[]).flatMap((sector) =>
-    Object.entries(sectorCues[sector]).flatMap(([list, patterns]) =>
-      patterns.map((pattern) => [pattern, { sector, alone: list === "bodies" }] as const),
+    Object.entries(sectorCues[sector]).flatMap(([listName, patterns]) =>
+      patterns.map((pattern) => [pattern, { sector, isNoun: listName === "nouns" }] as const),
     ),
   ),
 );
-const TARGETING = compileList(targeting);
+const TARGETING_CUES = compileList(targeting);
 
-const DESCRIPTION_WORDS = 4;
-const TARGET_LIST_WORDS = 12;
-const MAX_SECTORS = 4;
+// Distances in tokens.
+const MAX_DESCRIPTION_DISTANCE = 4;
+const MAX_LIST_DISTANCE = 7;
+const MAX_TARGET_DISTANCE = 12;
+const MAX_SECTOR_COUNT = 4;
 
-function sectorsOf(cues: Match<Cue>[]): Sector[] {
-  return uniq(cues.flatMap(({ value }) => (value.sector === "none" ? [] : value.sector)));
+function findSectorCues(tokens: Token[]): SectorCue[] {
+  return findPhrases(tokens, CUES).flatMap(({ start, end, part, value: { sector, isNoun } }) =>
+    sector === "none" ? [] : { start, end, part, sector, isNoun },
+  );
 }
 
-function precedes(
+function precedesNoun(
   tokens: Token[],
   { end }: Span,
   nouns: ReadonlySet<string>,
-  reach: number,
+  maxDistance: number,
 ): boolean {
-  for (const token of tokens.slice(end, end + reach)) {
-    if (startsClause(token)) return false;
-    if (nouns.has(token.word)) return true;
-  }
-  return false;
+  return sliceClause(tokens, end, maxDistance).some(({ word }) => nouns.has(word));
 }
 
-/** From the vocabulary, else from the victim's name ("Halden Health") or its description. */
-function ownSectors(tokens: Token[], cues: Match<Cue>[], victim: Mention): Sector[] {
-  if (victim.sector) return [victim.sector];
-  const inName = cues.filter(({ start, end }) => start < victim.end && end > victim.start);
-  const plain = inName.filter(({ value }) => value.alone);
-  if (inName.length > 0) return sectorsOf(plain.length > 0 ? plain : inName.slice(-1));
-  const described =
-    victim.kind === "body" || NAME_WORDS.bodies.has(tokens[victim.start - 1]?.word ?? "");
-  const before = cues.filter(
-    ({ end, part }) =>
-      part === victim.part && end <= victim.start && end > victim.start - DESCRIPTION_WORDS,
-  );
-  // A "rail vehicle manufacturer" is a manufacturer, and a "medical software firm" is medical.
-  return described
-    ? sectorsOf([...before.filter(({ value }) => value.alone), ...before]).slice(0, 1)
-    : [];
+/** A "rail vehicle manufacturer" is in manufacturing, and a "medical software firm" in healthcare. */
+function selectMostSpecific(cues: SectorCue[]): SectorCue[] {
+  const specific = cues.filter(({ sector }) => sector !== "technology");
+  return [...specific.filter(({ isNoun }) => isNoun), ...specific, ...cues].slice(0, 1);
 }
 
-/** The main victim's sectors; failing those, the first that the text states. */
-export function victimSectors({ tokens, mentions }: Reading, victims: Mention[]): Sector[] {
-  const cues = findPhrases(tokens, CUES);
-  const namesakes = mentions.filter(
-    ({ kind, name }) => kind !== "body" && victims[0] && name.startsWith(victims[0].name),
+/** The cues in the description before `victim`, or in the apposition after it. */
+function findDescriptionCues(tokens: Token[], cues: SectorCue[], victim: Mention): SectorCue[] {
+  const distance = followsDescription(tokens, victim) ? MAX_DESCRIPTION_DISTANCE : 0;
+  const appositionEnd = findAppositionEnd(tokens, victim.end);
+  return cues.filter(
+    ({ start, end, part }) =>
+      part === victim.part &&
+      ((end > victim.start - distance && end <= victim.start) ||
+        (part !== "title" && start >= victim.end && start < appositionEnd)),
   );
-  const own = [...namesakes, ...victims.filter(({ kind }) => kind === "body")]
-    .map((victim) => ownSectors(tokens, cues, victim))
-    .find((sectors) => sectors.length > 0);
-  if (own) return own;
-  const stated = cues.filter(
-    (cue) => cue.value.alone || precedes(tokens, cue, NAME_WORDS.bodies, 3),
-  );
-  return sectorsOf(stated).slice(0, 1);
 }
 
-/** The sectors that a campaign is said to aim at: "targets banks and energy firms". */
-export function targetedSectors(tokens: Token[]): Sector[] {
-  const verbs = findPhrases(tokens, TARGETING);
+/** The main victim's sectors: from the vocabulary, its name, its description or the other text. */
+export function findVictimSectors(
+  { tokens, mentions }: ParsedArticle,
+  victims: Mention[],
+): Sector[] {
+  const [mainVictim] = victims;
+  if (mainVictim?.sector) return [mainVictim.sector];
+  const cues = findSectorCues(tokens);
+  const references = [
+    ...mentions.filter(
+      ({ kind, name }) => kind !== "unnamed" && mainVictim && name.startsWith(mainVictim.name),
+    ),
+    ...victims.filter((victim) => victim === mainVictim || victim.kind === "unnamed"),
+  ];
+  const nameCues = cues.filter(({ start, end }) =>
+    references.some((reference) => start < reference.end && end > reference.start),
+  );
+  const descriptionCues = references.flatMap((victim) => findDescriptionCues(tokens, cues, victim));
+  const candidatesByPriority = [
+    nameCues.filter(({ isNoun }) => isNoun),
+    selectMostSpecific([...descriptionCues, ...nameCues.toReversed()]),
+    selectMostSpecific(
+      cues.filter(
+        (cue) =>
+          precedesNoun(tokens, cue, NAME_WORDS.organisationNouns, 3) ||
+          (cue.isNoun && isInTitle(cue)),
+      ),
+    ),
+    selectMostSpecific(cues.filter(({ isNoun }) => isNoun)),
+    selectMostSpecific(cues.filter((cue) => isInTitle(cue) && cue.sector !== "technology")),
+  ];
+  const bestCues = candidatesByPriority.find((candidates) => candidates.length > 0) ?? [];
+  return uniq(bestCues.map(({ sector }) => sector));
+}
+
+/** The sectors that a campaign is said to target: "targets banks and energy firms". */
+export function findTargetedSectors(tokens: Token[]): Sector[] {
+  const verbs = findPhrases(tokens, TARGETING_CUES);
   const followsVerb = ({ start }: Span): boolean =>
     verbs.some(
       ({ end }) =>
         end <= start &&
-        start - end < TARGET_LIST_WORDS &&
+        start - end < MAX_TARGET_DISTANCE &&
         !tokens.slice(end, start + 1).some(startsClause),
     );
-  const targeted = findPhrases(tokens, CUES).filter((cue) => {
-    const listed = tokens[cue.end]?.gap === "comma" || tokens[cue.end]?.word === "and";
-    const group = precedes(tokens, cue, NAME_WORDS.groups, listed ? 7 : 1);
-    if (followsVerb(cue)) return cue.value.alone || group;
-    return cue.value.alone && (inTitle(cue) || (group && inOpening(cue)));
+  // The title of an arrest or a trial describes the suspect and the authorities.
+  const titleNamesTargets = !isAftermath(tokens);
+  const targeted = findSectorCues(tokens).filter((cue) => {
+    const isInList = tokens[cue.end]?.gap === "comma" || tokens[cue.end]?.word === "and";
+    const distance = isInList ? MAX_LIST_DISTANCE : 1;
+    const isCollective = precedesNoun(tokens, cue, NAME_WORDS.collectiveNouns, distance);
+    if (followsVerb(cue)) return cue.isNoun || isCollective;
+    if (isCollective && isInOpening(cue)) return cue.isNoun || cue.sector !== "technology";
+    return cue.isNoun && isInTitle(cue) && titleNamesTargets;
   });
-  return sectorsOf(targeted).slice(0, MAX_SECTORS);
+  return uniq(targeted.map(({ sector }) => sector)).slice(0, MAX_SECTOR_COUNT);
 }

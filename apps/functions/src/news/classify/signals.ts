@@ -1,36 +1,47 @@
-import { compileList, compileLists, findPhrases, inTitle, type Phrases } from "./text/phrases";
-import type { Token } from "./text/tokens";
+import { mapValues } from "es-toolkit";
+import { compileList, compileLists, findPhrases, hasPhrase } from "./text/phrases";
+import { isInTitle, type Token } from "./text/tokens";
 import {
+  advisory,
   aftermath,
   attackHeadline,
   exploitation,
+  flaw,
   noExploitation,
   roundUp,
 } from "./vocabulary/signal-cues.json";
 
-const ROUND_UP = compileList(roundUp);
-const AFTERMATH = compileList(aftermath);
-const ATTACK_HEADLINE = compileList(attackHeadline);
-const EXPLOITATION = compileLists({ noExploitation, exploitation });
+const CUES = mapValues({ advisory, aftermath, attackHeadline, flaw, roundUp }, compileList);
+const EXPLOITATION_CUES = compileLists({ noExploitation, exploitation });
 
-function titleHas(tokens: Token[], phrases: Phrases<string>): boolean {
-  return findPhrases(tokens.filter(inTitle), phrases).length > 0;
-}
-
+/** A summary that opens with "Plus:" lists the other stories of a round-up. */
 export function isRoundUp(tokens: Token[]): boolean {
-  return titleHas(tokens, ROUND_UP);
+  const title = tokens.filter(isInTitle);
+  const [first, second] = tokens.slice(title.length, title.length + 2);
+  return hasPhrase(title, CUES.roundUp) || (first?.word === "plus" && second?.gap === "clause");
 }
 
-/** Fines, lawsuits and sentences follow an incident, and are not one. */
+/** Fines, lawsuits and sentences follow an incident, and do not count as one. */
 export function isAftermath(tokens: Token[]): boolean {
-  return titleHas(tokens, AFTERMATH);
+  return hasPhrase(tokens.filter(isInTitle), CUES.aftermath);
 }
 
-/** "Ransomware attack disrupts ...": one attack, whether or not its victim can be made out. */
+/** "Ransomware attack disrupts ...": a single attack, even if no victim is recognised. */
 export function isAttackHeadline(tokens: Token[]): boolean {
-  return titleHas(tokens, ATTACK_HEADLINE);
+  return hasPhrase(tokens.filter(isInTitle), CUES.attackHeadline);
 }
 
+/** A templated advisory whose title is only the product's name. */
+export function isProductAdvisory(tokens: Token[]): boolean {
+  return hasPhrase(tokens, CUES.advisory) && !hasPhrase(tokens.filter(isInTitle), CUES.flaw);
+}
+
+export function mentionsFlaw(tokens: Token[]): boolean {
+  return hasPhrase(tokens, CUES.flaw);
+}
+
+/** Requires a software flaw, since attackers are also said to "exploit" trust, tools and news. */
 export function reportsExploitation(tokens: Token[]): boolean {
-  return findPhrases(tokens, EXPLOITATION).some(({ value }) => value === "exploitation");
+  const cues = findPhrases(tokens, EXPLOITATION_CUES);
+  return cues.some(({ value }) => value === "exploitation") && mentionsFlaw(tokens);
 }

@@ -2,7 +2,7 @@ import type { Severity } from "@dawnwatch/shared/severity";
 import type { Context } from "../../platform/context";
 import { readFieldsByIds } from "../../platform/select-fields";
 import { CVE_ROW_FIELDS, cves } from "../../vulnerabilities/stored-cve";
-import { articleSeverity } from "../classify/article-severity";
+import { rateArticleSeverity } from "../classify/article-severity";
 import type { StoredArticle } from "../stored-article";
 
 export const RATED_FIELDS = [
@@ -25,6 +25,6 @@ export async function severityRater(
   return (article) => {
     const cited = article.cveIds.flatMap((id) => records.get(id) ?? []);
     const standing = cited.filter((cve) => !cve.rejected);
-    return article.corrections.severity ?? articleSeverity(article, standing);
+    return article.corrections.severity ?? rateArticleSeverity(article, standing);
   };
 }

@@ -1,25 +1,32 @@
+import { orderBy, sortBy, uniq } from "es-toolkit";
 import { chooseStory, MAX_CANDIDATES, STORY_WINDOW_MS, type StoryCandidate } from "./choose-story";
 import type { StorySignature } from "./story-signature";
 
+interface Entry extends StoryCandidate {
+  time: number;
+}
+
 /**
- * Each article's story id, in the order given: the id of the story's oldest article. Articles are
- * taken oldest first, under the bounds that ingestion puts on its candidates.
+ * Each article's story id, in input order: the id of the story's oldest article. Articles are
+ * processed oldest first, with the same candidate limits as ingestion.
  */
 export function groupStories(articles: { id: string; signature: StorySignature }[]): string[] {
-  const arrivals = articles.map(({ id, signature }) => ({
+  const entries: Entry[] = articles.map(({ id, signature }) => ({
     storyId: id,
     signature,
     time: Date.parse(signature.publishedAt),
   }));
-  let recent: (StoryCandidate & { time: number })[] = [];
-  for (const arrival of arrivals.toSorted((a, b) => a.time - b.time)) {
-    const keys = new Set(arrival.signature.keys);
-    recent = recent.filter(({ time }) => arrival.time - time <= STORY_WINDOW_MS);
-    const candidates = recent
-      .filter(({ signature }) => signature.keys.some((key) => keys.has(key)))
-      .slice(0, MAX_CANDIDATES);
-    arrival.storyId = chooseStory(arrival.signature, candidates) ?? arrival.storyId;
-    recent.unshift(arrival);
+  const newestEntriesByKey = new Map<string, Entry[]>();
+  const getEntries = (key: string): Entry[] => newestEntriesByKey.get(key) ?? [];
+  for (const entry of sortBy(entries, ["time"])) {
+    const { keys } = entry.signature;
+    const recent = uniq(keys.flatMap(getEntries)).filter(
+      ({ time }) => entry.time - time <= STORY_WINDOW_MS,
+    );
+    const candidates = orderBy(recent, ["time"], ["desc"]).slice(0, MAX_CANDIDATES);
+    entry.storyId = chooseStory(entry.signature, candidates) ?? entry.storyId;
+    for (const key of keys)
+      newestEntriesByKey.set(key, [entry, ...getEntries(key)].slice(0, MAX_CANDIDATES));
   }
-  return arrivals.map(({ storyId }) => storyId);
+  return entries.map(({ storyId }) => storyId);
 }

@@ -2,81 +2,109 @@ import { DAY_MS } from "@dawnwatch/shared/time";
 import { sumBy } from "es-toolkit";
 import type { StorySignature } from "./story-signature";
 
-type Pair = [StorySignature, StorySignature];
-
-/** The cosine of the two articles' weighted terms, from 0 to 1. */
-export function wordingLikeness(...[a, b]: Pair): number {
-  const weightIn = ({ terms, weights }: StorySignature, term: string): number =>
-    weights[terms.indexOf(term)] ?? 0;
-  const shared = a.terms.filter((term) => b.terms.includes(term));
-  const product = sumBy(shared, (term) => weightIn(a, term) * weightIn(b, term));
-  return product && product / (Math.hypot(...a.weights) * Math.hypot(...b.weights));
+interface Adjustment {
+  weight: number;
+  applies(a: StorySignature, b: StorySignature): boolean;
 }
 
-function overlap(a: string[], b: string[]): boolean {
+/** An article that cites more CVEs than this shares some with unrelated articles. */
+const MAX_SPECIFIC_CVE_COUNT = 2;
+const PENALTY_PER_DAY = 0.012;
+
+/** From 0 to 1. */
+function computeCosineSimilarity(a: StorySignature, b: StorySignature): number {
+  const getWeight = ({ terms, weights }: StorySignature, term: string): number =>
+    weights[terms.indexOf(term)] ?? 0;
+  const sharedTerms = a.terms.filter((term) => b.terms.includes(term));
+  if (sharedTerms.length === 0) return 0;
+  const dotProduct = sumBy(sharedTerms, (term) => getWeight(a, term) * getWeight(b, term));
+  return dotProduct / (Math.hypot(...a.weights) * Math.hypot(...b.weights));
+}
+
+function haveOverlap(a: string[], b: string[]): boolean {
   return a.some((value) => b.includes(value));
 }
 
-function clash(a: string[], b: string[]): boolean {
-  return a.length > 0 && b.length > 0 && !overlap(a, b);
-}
-
-/** "Ceva" and "CEVA Logistics" are one company. */
-function sameCompany(...[a, b]: Pair): boolean {
-  const opens = (long: string, short: string): boolean =>
-    `${long} `.toLowerCase().startsWith(`${short} `.toLowerCase());
-  return a.companies.some((one) =>
-    b.companies.some((other) => opens(one, other) || opens(other, one)),
+/** "Acme" and "ACME Logistics" are one company. */
+function shareCompany(a: StorySignature, b: StorySignature): boolean {
+  const hasPrefix = (name: string, prefix: string): boolean =>
+    `${name} `.toLowerCase().startsWith(`${prefix} `.toLowerCase());
+  return a.companies.some((first) =>
+    b.companies.some((second) => hasPrefix(first, second) || hasPrefix(second, first)),
   );
 }
 
-/** An article that lists many flaws shares one of them with all sorts of others. */
-function sameFlaw(...pair: Pair): boolean {
-  return pair.every(({ cveIds }) => cveIds.length <= 2) && overlap(pair[0].cveIds, pair[1].cveIds);
+function shareSpecificCve(a: StorySignature, b: StorySignature): boolean {
+  const maxCveCount = Math.max(a.cveIds.length, b.cveIds.length);
+  return maxCveCount <= MAX_SPECIFIC_CVE_COUNT && haveOverlap(a.cveIds, b.cveIds);
 }
 
-/** Its title names something that the other article never mentions. */
-function hasOwnSubject(article: StorySignature, other: StorySignature): boolean {
-  return article.titleNames.some((name) => !other.terms.includes(name));
+function citeDifferentCves(a: StorySignature, b: StorySignature): boolean {
+  return a.cveIds.length > 0 && b.cveIds.length > 0 && !haveOverlap(a.cveIds, b.cveIds);
 }
 
-/** What is added to the likeness of wording, and when. */
-export const EVIDENCE: [number, (...pair: Pair) => boolean][] = [
-  [0.1, sameFlaw],
-  [0.08, (a, b) => a.incident && b.incident && sameCompany(a, b)],
-  [0.04, (a, b) => a.exploitation && b.exploitation && sameCompany(a, b)],
-  [-0.12, (a, b) => clash(a.cveIds, b.cveIds)],
-  [-0.06, (a, b) => clash(a.companies, b.companies) && !sameCompany(a, b)],
-  [-0.04, (a, b) => a.category !== b.category && !(a.incident && b.incident)],
-  [-0.15, (a, b) => a.patchTuesday !== b.patchTuesday],
-  [-0.06, (a, b) => hasOwnSubject(a, b) && hasOwnSubject(b, a)],
-  [
-    0,
-    (a, b) =>
-      overlap(a.titleNames, b.titleNames) &&
-      !hasOwnSubject(a, b) &&
-      !hasOwnSubject(b, a) &&
-      a.category === b.category &&
-      a.category !== "publication",
-  ],
-  [-0.04, (a, b) => (a.category === "publication") !== (b.category === "publication")],
-  // An outlet repeats its own phrases, and seldom its own stories.
-  [-0.09, (a, b) => a.sourceName === b.sourceName],
-  // Flaws are all described in the same words, and commentary shares themes without an event.
-  [-0.05, (a, b) => a.category === "vulnerability" && b.category === "vulnerability"],
-  [-0.04, (a, b) => a.category === "publication" && b.category === "publication"],
+function nameDifferentCompanies(a: StorySignature, b: StorySignature): boolean {
+  return a.companies.length > 0 && b.companies.length > 0 && !shareCompany(a, b);
+}
+
+/** Each title has a name that the other article never mentions. */
+function nameDifferentSubjects(a: StorySignature, b: StorySignature): boolean {
+  return (
+    a.titleNames.some((name) => !b.terms.includes(name)) &&
+    b.titleNames.some((name) => !a.terms.includes(name))
+  );
+}
+
+function hasUnsharedPlace({ titlePlaces }: StorySignature, other: StorySignature): boolean {
+  return titlePlaces.length > 0 && !haveOverlap(titlePlaces, other.terms);
+}
+
+function isAboutFlaw({ category, exploitation }: StorySignature): boolean {
+  return category === "vulnerability" || exploitation;
+}
+
+function isPublication({ category }: StorySignature): boolean {
+  return category === "publication";
+}
+
+/** Added to the cosine similarity. */
+const ADJUSTMENTS: Adjustment[] = [
+  { weight: 0.14, applies: shareSpecificCve },
+  { weight: 0.08, applies: (a, b) => a.incident && b.incident && shareCompany(a, b) },
+  { weight: 0.03, applies: (a, b) => a.exploitation && b.exploitation && shareCompany(a, b) },
+  { weight: -0.15, applies: (a, b) => a.patchTuesday !== b.patchTuesday },
+  // One gang's attacks on two victims are two stories.
+  {
+    weight: -0.15,
+    applies: (a, b) =>
+      a.incident && b.incident && nameDifferentCompanies(a, b) && nameDifferentSubjects(a, b),
+  },
+  { weight: -0.14, applies: citeDifferentCves },
+  { weight: -0.1, applies: nameDifferentSubjects },
+  { weight: -0.06, applies: nameDifferentCompanies },
+  { weight: -0.04, applies: (a, b) => hasUnsharedPlace(a, b) || hasUnsharedPlace(b, a) },
+  { weight: -0.04, applies: (a, b) => a.category !== b.category && !(a.incident && b.incident) },
+  // Commentary shares themes without sharing an event.
+  { weight: -0.03, applies: (a, b) => isPublication(a) || isPublication(b) },
+  // All flaws are described in similar words, most of all by one outlet.
+  { weight: -0.06, applies: (a, b) => isAboutFlaw(a) && isAboutFlaw(b) },
+  {
+    weight: -0.14,
+    applies: (a, b) =>
+      a.sourceName === b.sourceName && isAboutFlaw(a) && isAboutFlaw(b) && !shareSpecificCve(a, b),
+  },
+  // An outlet repeats its own phrases more often than its own stories.
+  { weight: -0.11, applies: (a, b) => a.sourceName === b.sourceName },
 ];
-const LOSS_PER_DAY = 0.012;
 
-/** How strongly two articles seem to report one event: about 0 for strangers, 1 for certain. */
-export function sameStoryScore(...pair: Pair): number {
-  const [a, b] = pair;
+/** How likely two articles are to report one event: about 0 if unrelated, 1 if certain. Symmetric. */
+export function scoreSameStory(a: StorySignature, b: StorySignature): number {
   if (a.patchTuesday && b.patchTuesday) return 1;
   if (a.formulaic || b.formulaic) {
-    if (sameFlaw(a, b) && a.sourceName !== b.sourceName) return 1;
-    if (a.sourceName === b.sourceName || a.cveIds.length + b.cveIds.length > 0) return 0;
+    if (a.sourceName === b.sourceName) return -1;
+    if (a.cveIds.length + b.cveIds.length > 0) return shareSpecificCve(a, b) ? 1 : 0;
   }
-  const days = Math.abs(Date.parse(a.publishedAt) - Date.parse(b.publishedAt)) / DAY_MS;
-  const evidence = sumBy(EVIDENCE, ([weight, applies]) => (applies(...pair) ? weight : 0));
-  return wordingLikeness(...pair) + evidence - days * LOSS_PER_DAY;
+  const daysApart = Math.abs(Date.parse(a.publishedAt) - Date.parse(b.publishedAt)) / DAY_MS;
+  const adjustment = sumBy(ADJUSTMENTS, ({ weight, applies }) => (applies(a, b) ? weight : 0));
+  return computeCosineSimilarity(a, b) + adjustment - daysApart * PENALTY_PER_DAY;
 }

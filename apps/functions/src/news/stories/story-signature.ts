@@ -1,9 +1,10 @@
-import { round, sortBy, uniq } from "es-toolkit";
+import { orderBy, round, uniq, without } from "es-toolkit";
 import type { Labels } from "../classify/labels";
-import { compileLists, findPhrases, inTitle } from "../classify/text/phrases";
-import { readTokens, type Part } from "../classify/text/tokens";
+import { isProductAdvisory } from "../classify/signals";
+import { compileList, hasPhrase } from "../classify/text/phrases";
+import { isInTitle, tokeniseArticle, type Part } from "../classify/text/tokens";
 import storyCues from "./story-cues.json";
-import { storyTerms } from "./story-terms";
+import { extractTerms, type Term } from "./story-terms";
 
 export interface StoryArticle extends Labels {
   title: string;
@@ -13,48 +14,53 @@ export interface StoryArticle extends Labels {
   cveIds: string[];
 }
 
-type Facts =
+type CopiedField =
   "publishedAt" | "sourceName" | "category" | "incident" | "exploitation" | "companies" | "cveIds";
 
-/** What an article is compared by. Plain JSON, stored with the article. */
-export interface StorySignature extends Pick<StoryArticle, Facts> {
-  /** Candidates are the articles that share one of these. Empty for one that stands alone. */
+/** The features by which articles are compared. Plain JSON of bounded size, stored with each. */
+export interface StorySignature extends Pick<StoryArticle, CopiedField> {
+  /** Candidates are the articles that share a key. Empty for an advert or a round-up. */
   keys: string[];
-  /** Its most telling words, with their weights at the same positions. */
+  /** The highest-weighted terms. `weights` has the same indexes. */
   terms: string[];
   weights: number[];
-  /** The rare names in its title. */
+  /** The terms of the title that name a company, a product, a group or malware. */
   titleNames: string[];
-  /** Written from a template, as CISA's advisories are, so that like wording proves nothing. */
+  /** Excludes the United States, which outlets often leave implicit. */
+  titlePlaces: string[];
+  /** Written from a template, as CISA's advisories are, so similar wording is no evidence. */
   formulaic: boolean;
-  /** It reports Microsoft's monthly patch release. */
+  /** Reports Microsoft's monthly patch release. */
   patchTuesday: boolean;
 }
 
-const CUES = compileLists(storyCues);
+const FORMULAIC_CUES = compileList(storyCues.formulaic);
+const PATCH_TUESDAY_CUES = compileList(storyCues.patchTuesday);
 const PART_WEIGHTS: Record<Part, number> = { title: 1.6, lead: 1, rest: 0.75 };
-const MAX_TERMS = 40;
-const MAX_CVE_IDS = 20;
-const MAX_CVE_KEYS = 3;
-const MAX_KEYS = 10;
+const MAX_TERM_COUNT = 40;
+const MAX_CVE_ID_COUNT = 20;
+const MAX_CVE_KEY_COUNT = 3;
+const MAX_KEY_COUNT = 10;
 
-export function storySignature(article: StoryArticle): StorySignature {
+export function buildStorySignature(article: StoryArticle): StorySignature {
   const { publishedAt, sourceName, category, incident, exploitation, companies, cveIds } = article;
-  const tokens = article.roundUp || article.promo ? [] : readTokens(article);
-  const cues = findPhrases(tokens, CUES);
+  const tokens = article.roundUp || article.promo ? [] : tokeniseArticle(article);
+  const [vendor = "Microsoft"] = companies;
   const patchTuesday =
     category === "vulnerability" &&
-    companies[0] === "Microsoft" &&
-    cues.some((cue) => cue.value === "patchTuesday" && inTitle(cue));
-  const weighted = storyTerms(tokens).map((one) => ({
-    ...one,
-    weight: one.rarity * PART_WEIGHTS[one.part],
+    vendor === "Microsoft" &&
+    hasPhrase(tokens.filter(isInTitle), PATCH_TUESDAY_CUES);
+  const weightedTerms = extractTerms(tokens).map((term) => ({
+    ...term,
+    weight: term.rarity * PART_WEIGHTS[term.part],
   }));
-  const best = sortBy(weighted, [({ weight }) => -weight]).slice(0, MAX_TERMS);
-  const terms = best.map(({ term }) => term);
+  const topTerms = orderBy(weightedTerms, ["weight"], ["desc"]).slice(0, MAX_TERM_COUNT);
+  const terms = topTerms.map(({ term }) => term);
+  const listTitleTerms = (role: Term["role"]): string[] =>
+    topTerms.filter((term) => isInTitle(term) && term.role === role).map(({ term }) => term);
   const keys = [
     ...(patchTuesday ? ["patch tuesday"] : []),
-    ...cveIds.slice(0, MAX_CVE_KEYS),
+    ...cveIds.slice(0, MAX_CVE_KEY_COUNT),
     ...terms,
   ];
   return {
@@ -64,12 +70,13 @@ export function storySignature(article: StoryArticle): StorySignature {
     incident,
     exploitation,
     companies,
-    cveIds: cveIds.slice(0, MAX_CVE_IDS),
-    keys: tokens.length > 0 ? uniq(keys).slice(0, MAX_KEYS) : [],
+    cveIds: cveIds.slice(0, MAX_CVE_ID_COUNT),
+    keys: tokens.length > 0 ? uniq(keys).slice(0, MAX_KEY_COUNT) : [],
     terms,
-    weights: best.map(({ weight }) => round(weight, 1)),
-    titleNames: best.filter((one) => inTitle(one) && one.named).map(({ term }) => term),
-    formulaic: /^CISA\b/.test(sourceName) || cues.some(({ value }) => value === "formulaic"),
+    weights: topTerms.map(({ weight }) => round(weight, 1)),
+    titleNames: listTitleTerms("subject"),
+    titlePlaces: without(listTitleTerms("place"), "united states"),
+    formulaic: isProductAdvisory(tokens) || hasPhrase(tokens, FORMULAIC_CUES),
     patchTuesday,
   };
 }

@@ -1,44 +1,52 @@
 import { mapValues } from "es-toolkit";
-import { COMMON_WORDS, wordsOf } from "../text/common-words";
-import { inTitle } from "../text/phrases";
-import { startsClause, type Token } from "../text/tokens";
+import { COMMON_WORDS, parseWordList } from "../text/common-words";
+import { isInTitle, startsClause, type Token } from "../text/tokens";
 import nameWords from "../vocabulary/name-words.json";
 
 /**
- * `bodies` are one organisation ("firm") and `groups` many ("sector"). `endings` complete a name
- * ("Health"), `links` stand inside one, "of" only after `takeOf`. `belongings` follow one ("app").
+ * `organisationNouns` denote one organisation ("firm") and `collectiveNouns` many ("sector").
+ * `suffixes` end a name ("Health"), `connectors` occur inside one, and `stopWords` never do.
+ * `nounsBeforeOf` may precede "of" in a name. `assetNouns` denote what an organisation owns ("app").
  */
 export const NAME_WORDS: Record<keyof typeof nameWords, ReadonlySet<string>> = mapValues(
   nameWords,
-  (lines) => new Set(wordsOf(lines)),
+  (lines) => new Set(parseWordList(lines)),
 );
 
-/** "maybe" is an ordinary word whose capital proves nothing, as in a Title Case headline. */
-export type Likeness = "no" | "maybe" | "yes";
+/** "possible" is a common word whose capital is uninformative, as in a Title Case headline. */
+export type NameConfidence = "none" | "possible" | "certain";
 
 function isTitleCase(tokens: Token[]): boolean {
-  const long = tokens.filter((token) => inTitle(token) && token.word.length > 3);
-  const lower = long.filter(({ gap, capital, number }) => gap !== "hyphen" && !capital && !number);
-  return lower.length <= long.length / 5;
+  const longWords = tokens.filter((token) => isInTitle(token) && token.word.length > 3);
+  const lowercaseWords = longWords.filter(
+    ({ gap, hasCapital, word }) => gap !== "hyphen" && !hasCapital && COMMON_WORDS.has(word),
+  );
+  return lowercaseWords.length <= longWords.length / 5;
 }
 
-/** Tells whether a token reads as part of a name. The summary's capitals settle the title's. */
-export function nameLikeness(tokens: Token[]): (token: Token) => Likeness {
-  const titleCase = isTitleCase(tokens);
-  const capitalised = new Set<string>();
-  const lower = new Set<string>();
+/** Rates whether a token is part of a name. The summary's capitals disambiguate the title's. */
+export function createNameRater(tokens: Token[]): (token: Token) => NameConfidence {
+  const hasTitleCase = isTitleCase(tokens);
+  const capitalisedWords = new Set<string>();
+  const lowercaseWords = new Set<string>();
   for (const token of tokens) {
-    if (!token.capital) lower.add(token.word);
-    else if (!startsClause(token) && !(titleCase && inTitle(token))) capitalised.add(token.word);
+    if (!token.hasCapital) lowercaseWords.add(token.word);
+    else if (!startsClause(token) && !(hasTitleCase && isInTitle(token)))
+      capitalisedWords.add(token.word);
   }
   return (token) => {
     const { word } = token;
-    if (!token.capital || token.number || NAME_WORDS.never.has(word)) return "no";
+    if (token.isNumber || NAME_WORDS.stopWords.has(word)) return "none";
+    if (!token.hasCapital) {
+      // Title Case leaves only a project's name in lower case: "Critical libfoo Flaw".
+      const keepsCase = hasTitleCase && isInTitle(token) && token.gap !== "hyphen";
+      return keepsCase && word.length > 3 && !COMMON_WORDS.has(word) ? "certain" : "none";
+    }
     const common = COMMON_WORDS.get(word);
-    if (!common) return lower.has(word) && startsClause(token) ? "maybe" : "yes";
-    if (capitalised.has(word) || /.\p{Lu}/u.test(token.written)) return "yes";
-    if (NAME_WORDS.endings.has(word)) return "maybe";
-    const isVerbOrAdverb = /(?:ed|ing|ly)$/.test(word) || common.base !== word;
-    return lower.has(word) || (isVerbOrAdverb && !startsClause(token)) ? "no" : "maybe";
+    if (!common) return lowercaseWords.has(word) && startsClause(token) ? "possible" : "certain";
+    if (capitalisedWords.has(word) || /.\p{Lu}/u.test(token.text)) return "certain";
+    if (NAME_WORDS.suffixes.has(word)) return "possible";
+    const isInflected = /(?:ed|ing|ly)$/.test(word) || common.base !== word;
+    return lowercaseWords.has(word) || (isInflected && !startsClause(token)) ? "none" : "possible";
   };
 }

@@ -1,5 +1,5 @@
 import commonWords from "../vocabulary/common-words.json";
-import { inflect } from "./inflect";
+import { inflectWord } from "./inflect";
 
 /** How often security news uses a word. */
 export type Frequency = keyof typeof commonWords;
@@ -9,17 +9,17 @@ export interface CommonWord {
   frequency: Frequency;
 }
 
-/** Long word lists are stored as lines of words. */
-export function wordsOf(lines: string[]): string[] {
+/** Long word lists are stored as lines of space-separated words. */
+export function parseWordList(lines: string[]): string[] {
   return lines.flatMap((line) => line.split(" "));
 }
 
-/** Ordinary English, in every form. A capitalised word that is not here is taken for a name. */
+/** Ordinary English words by inflected form. A capitalised word that is absent counts as a name. */
 export const COMMON_WORDS: ReadonlyMap<string, CommonWord> = new Map(
   (Object.keys(commonWords) as Frequency[]).flatMap((frequency) =>
-    wordsOf(commonWords[frequency]).flatMap((base) => {
+    parseWordList(commonWords[frequency]).flatMap((base) => {
       const entry = { base, frequency };
-      return (base.length > 2 ? inflect(base) : [base]).map((form) => [form, entry] as const);
+      return (base.length > 2 ? inflectWord(base) : [base]).map((form) => [form, entry] as const);
     }),
   ),
 );

@@ -1,10 +1,10 @@
-import { inflect } from "./inflect";
+import { inflectWord } from "./inflect";
 import { startsClause, type Part, type Span, type Token } from "./tokens";
 
-/** A trie of words, so that the cost of matching does not grow with the vocabulary. */
-export interface Phrases<Value> {
+/** A trie of words, so that matching time is independent of the vocabulary's size. */
+export interface PhraseTrie<Value> {
   value?: Value;
-  next?: Map<string, Phrases<Value>>;
+  children?: Map<string, PhraseTrie<Value>>;
 }
 
 export interface Match<Value> extends Span {
@@ -15,58 +15,61 @@ export interface Match<Value> extends Span {
 const ANY_NUMBER = "#";
 const TITLE_START = "^";
 
-function grow<Value>(node: Phrases<Value>, word: string): Phrases<Value> {
-  node.next ??= new Map();
-  const child = node.next.get(word) ?? {};
-  node.next.set(word, child);
+function getOrAddChild<Value>(node: PhraseTrie<Value>, word: string): PhraseTrie<Value> {
+  node.children ??= new Map();
+  const child = node.children.get(word) ?? { value: undefined, children: undefined };
+  node.children.set(word, child);
   return child;
 }
 
 /**
- * In a pattern, `a|b` is either word, `word*` any form of it, `word?` optional, `#` any number
- * and `^` the start of the title. Where two patterns give one phrase, the first keeps it.
+ * In a pattern, `a|b` is either word, `word*` any inflection, `word?` optional, `#` any number
+ * and `^` the start of the title. If two patterns expand to one phrase, the first value is kept.
  */
-export function compilePhrases<Value>(patterns: (readonly [string, Value])[]): Phrases<Value> {
-  const root: Phrases<Value> = {};
+export function compilePhrases<Value>(patterns: (readonly [string, Value])[]): PhraseTrie<Value> {
+  const root: PhraseTrie<Value> = {};
   for (const [pattern, value] of patterns) {
-    let ends = [root];
-    for (const step of pattern.split(" ")) {
-      const words = step
+    let leaves = [root];
+    for (const element of pattern.split(" ")) {
+      const words = element
         .replace("?", "")
         .split("|")
-        .flatMap((word) => (word.endsWith("*") ? inflect(word.slice(0, -1)) : word));
-      const grown = ends.flatMap((node) => words.map((word) => grow(node, word)));
-      ends = step.endsWith("?") ? [...ends, ...grown] : grown;
+        .flatMap((word) => (word.endsWith("*") ? inflectWord(word.slice(0, -1)) : word));
+      const children = leaves.flatMap((node) => words.map((word) => getOrAddChild(node, word)));
+      leaves = element.endsWith("?") ? [...leaves, ...children] : children;
     }
-    for (const end of ends) end.value ??= value;
+    for (const leaf of leaves) leaf.value ??= value;
   }
   return root;
 }
 
-/** Phrases whose value is the name of their list. */
-export function compileLists<Key extends string>(lists: Record<Key, string[]>): Phrases<Key> {
+/** Each phrase's value is the key of its list. */
+export function compileLists<Key extends string>(lists: Record<Key, string[]>): PhraseTrie<Key> {
   const keys = Object.keys(lists) as Key[];
-  return compilePhrases(keys.flatMap((key) => lists[key].map((one) => [one, key] as const)));
+  return compilePhrases(
+    keys.flatMap((key) => lists[key].map((pattern) => [pattern, key] as const)),
+  );
 }
 
-/** Phrases whose value is their own pattern. */
-export function compileList(patterns: string[]): Phrases<string> {
+/** Each phrase's value is its pattern. */
+export function compileList(patterns: string[]): PhraseTrie<string> {
   return compilePhrases(patterns.map((pattern) => [pattern, pattern]));
 }
 
-/** The longest phrase that begins at `start` and stays within its clause. */
-export function phraseAt<Value>(
+/** The longest phrase that begins at index `start` and stays within one clause. */
+export function matchPhraseAt<Value>(
   tokens: Token[],
   start: number,
-  phrases: Phrases<Value>,
+  trie: PhraseTrie<Value>,
 ): Match<Value> | undefined {
-  const opening = start === 0 ? phrases.next?.get(TITLE_START) : undefined;
-  let match = opening && phraseAt(tokens, start, opening);
-  let node: Phrases<Value> | undefined = phrases;
-  for (let end = start + 1; node?.next; end++) {
+  const anchoredTrie = start === 0 ? trie.children?.get(TITLE_START) : undefined;
+  let match = anchoredTrie && matchPhraseAt(tokens, start, anchoredTrie);
+  let node: PhraseTrie<Value> | undefined = trie;
+  for (let end = start + 1; node?.children; end++) {
     const token = tokens[end - 1];
     if (!token || (end > start + 1 && startsClause(token))) break;
-    node = node.next.get(token.word) ?? (token.number ? node.next.get(ANY_NUMBER) : undefined);
+    node =
+      node.children.get(token.word) ?? (token.isNumber ? node.children.get(ANY_NUMBER) : undefined);
     if (node?.value !== undefined && end > (match?.end ?? 0)) {
       match = { start, end, value: node.value, part: token.part };
     }
@@ -74,22 +77,17 @@ export function phraseAt<Value>(
   return match;
 }
 
-/** Longest matches, left to right, so "incident response" hides "incident". */
-export function findPhrases<Value>(tokens: Token[], phrases: Phrases<Value>): Match<Value>[] {
+/** Longest non-overlapping matches, left to right: "incident response" masks "incident". */
+export function findPhrases<Value>(tokens: Token[], trie: PhraseTrie<Value>): Match<Value>[] {
   const matches: Match<Value>[] = [];
   for (let start = 0; start < tokens.length;) {
-    const match = phraseAt(tokens, start, phrases);
+    const match = matchPhraseAt(tokens, start, trie);
     if (match) matches.push(match);
     start = match?.end ?? start + 1;
   }
   return matches;
 }
 
-export function inTitle({ part }: { part: Part }): boolean {
-  return part === "title";
-}
-
-/** In the title or the summary's first sentence, where the main subject is. */
-export function inOpening({ part }: { part: Part }): boolean {
-  return part !== "rest";
+export function hasPhrase<Value>(tokens: Token[], trie: PhraseTrie<Value>): boolean {
+  return tokens.some((_, start) => matchPhraseAt(tokens, start, trie));
 }
