@@ -1,30 +1,52 @@
 import { decodeXML } from "entities";
+import { range } from "es-toolkit";
 import { strFromU8, unzipSync } from "fflate";
-import { extractLinks, extractText, getDocumentProxy } from "unpdf";
+import { extractLinks, getDocumentProxy } from "unpdf";
 
-/** Lines may break at any space or after a hyphen or a slash. */
-const oneLine = (text) => text.replace(/(?<=[-/])\n/g, "").replace(/\s+/g, " ");
+/** Undoes line wrapping, which happens at a space or after a hyphen or a slash. */
+const unwrapLines = (text) => text.replace(/(?<=[-/])\n/g, "").replace(/\s+/g, " ");
 
 export async function readPdf(bytes) {
   const pdf = await getDocumentProxy(new Uint8Array(bytes));
-  const pages = (await extractText(pdf)).text.map(oneLine);
-  return { pages, text: pages.join("\n"), links: (await extractLinks(pdf)).links };
+  const itemsByPage = await Promise.all(
+    range(pdf.numPages).map(
+      async (index) => (await (await pdf.getPage(index + 1)).getTextContent()).items,
+    ),
+  );
+  const pages = itemsByPage.map((items) =>
+    unwrapLines(items.map(({ str, hasEOL }) => (hasEOL ? `${str}\n` : str)).join("")),
+  );
+  return {
+    pages,
+    text: pages.join("\n"),
+    links: (await extractLinks(pdf)).links,
+    bookmarks: (await pdf.getOutline()).map(({ title }) => title),
+    textBoundsByPage: itemsByPage.map((items) =>
+      items.filter(({ str }) => str.trim()).map(toTextBounds),
+    ),
+  };
 }
 
-/** `parts(pattern)` gives the XML of the files in the archive whose names match, in order. */
+/** In points, from the page's bottom left corner. */
+function toTextBounds({ str, width, height, transform: [, , , , left, bottom] }) {
+  return { text: str, left, bottom, right: left + width, top: bottom + height };
+}
+
+/** `readParts(pattern)` returns the archive's files whose names match `pattern`, in name order. */
 export function readPptx(bytes) {
   const files = unzipSync(new Uint8Array(bytes));
-  const parts = (pattern) =>
+  const readParts = (pattern) =>
     Object.keys(files)
       .filter((name) => pattern.test(name))
       .sort((a, b) => a.localeCompare(b, "en", { numeric: true }))
       .map((name) => strFromU8(files[name]));
-  const found = (xml, pattern) => Array.from(xml.matchAll(pattern), ([, text]) => decodeXML(text));
-  const pages = parts(/slides\/slide\d+\.xml$/).map((xml) =>
-    oneLine(found(xml, /<a:t>([^<]*)</g).join(" ")),
+  const findAll = (xml, pattern) =>
+    Array.from(xml.matchAll(pattern), ([, text]) => decodeXML(text));
+  const pages = readParts(/slides\/slide\d+\.xml$/).map((xml) =>
+    unwrapLines(findAll(xml, /<a:t>([^<]*)</g).join(" ")),
   );
-  const links = parts(/slides\/_rels\/./).flatMap((xml) =>
-    found(xml, /Target="([^"]*)" TargetMode="External"/g),
+  const links = readParts(/slides\/_rels\/./).flatMap((xml) =>
+    findAll(xml, /Target="([^"]*)" TargetMode="External"/g),
   );
-  return { pages, text: pages.join("\n"), links, parts };
+  return { pages, text: pages.join("\n"), links, readParts };
 }

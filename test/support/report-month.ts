@@ -1,7 +1,7 @@
 import { addArticle } from "./articles";
 import { addCves } from "./cves";
 
-const PLAIN = { promo: false, storyId: null, incident: false, sectors: [], tags: [] };
+const DEFAULT_LABELS = { promo: false, storyId: null, incident: false, sectors: [], tags: [] };
 
 /** A story of its own, with only the labels given. */
 export const addStory = (backend, publishedAt, title, labels) =>
@@ -9,7 +9,7 @@ export const addStory = (backend, publishedAt, title, labels) =>
     title,
     summary: "Investigators described their findings on Monday. Further details should follow.",
     publishedAt,
-    ...PLAIN,
+    ...DEFAULT_LABELS,
     ...labels,
   });
 
@@ -22,13 +22,13 @@ export async function addTwoMonths(backend) {
     tags: ["OT"],
   });
   await addStory(backend, "2026-11-30T23:59:59.999Z", "Ostra left orders exposed", breach);
-  const halden = await addStory(
+  const haldenArticle = await addStory(
     backend,
     "2026-12-01",
     "Ransomware halts surgery at Halden clinics",
     {
       ...ransomware,
-      summary: "Fourteen wards moved to paper records on Tuesday. Recovery may take […]",
+      summary: "Fourteen wards moved to paper records on Tuesday morning. Recovery may take […]",
       sourceUrl: "https://news.example.test/halden",
     },
   );
@@ -36,7 +36,7 @@ export async function addTwoMonths(backend) {
     ...ransomware,
     summary: "",
     sourceName: "Signal Desk",
-    storyId: halden.storyId,
+    storyId: haldenArticle.storyId,
   });
   await addStory(backend, "2026-12-09", "Gang claims files from Pellam Care", ransomware);
   await addStory(backend, "2026-12-31T23:59:59.999Z", "Brightcart loses customer records", breach);
@@ -59,5 +59,5 @@ export async function addTwoMonths(backend) {
     },
     { ...gateway, id: "CVE-2026-90004", kev: "2027-01-02" },
   ]);
-  return { halden };
+  return { haldenArticle };
 }

@@ -26,7 +26,7 @@ const FORMATS = {
 /** Serves `/2026-07.pdf` and `/2026-07.pptx`, rendered on request from the published report. */
 export function createFilesApp(ctx: Context): Hono {
   const app = new Hono();
-  // Any origin may ask: only the Bearer token admits, and no browser sends that by itself.
+  // All origins are allowed: access needs a Bearer token, which browsers never add automatically.
   app.use(
     cors({
       allowMethods: ["GET"],
@@ -48,7 +48,7 @@ export function createFilesApp(ctx: Context): Hono {
     return c.body(file, 200, {
       "Content-Type": type,
       "Content-Length": `${file.length}`,
-      "Content-Disposition": `attachment; filename="Dawnwatch-report-${month}.${format}"`,
+      "Content-Disposition": `attachment; filename="dawnwatch-report-${month}.${format}"`,
       "Cache-Control": "private, no-store",
     });
   });

@@ -29,13 +29,17 @@ export function formatList(items: string[]): string {
   return LIST_FORMAT.format(items);
 }
 
+export function formatNumber(value: number): string {
+  return value.toLocaleString(LOCALE);
+}
+
 /** "1 story", "1,204 stories". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString(LOCALE)} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** "up from 9". Percentages would exaggerate changes in counts this small. */
 export function formatChange(count: number, previous: number): string {
   if (count === previous) return "the same as";
-  return `${count > previous ? "up" : "down"} from ${previous.toLocaleString(LOCALE)}`;
+  return `${count > previous ? "up" : "down"} from ${formatNumber(previous)}`;
 }

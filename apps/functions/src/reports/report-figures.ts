@@ -37,9 +37,15 @@ export const ReportFigures = z.object({
 export type ReportFigures = z.infer<typeof ReportFigures>;
 
 /** Null if the news of the whole month was collected. Distinguishes missing data from a count of 0. */
-export function getCoverageCaveat({ period, collectedSince }: ReportFigures): string | null {
+export function getCoverageCaveat({
+  period,
+  collectedSince,
+  articleCount,
+}: ReportFigures): string | null {
+  if (articleCount === 0)
+    return "No news was collected in this period, so this report cannot say which incidents took place.";
   if (!collectedSince || collectedSince > period.to)
-    return "News was not being collected in this period, so this report cannot say which incidents took place.";
+    return "Most news sources were not yet being collected, so the incident counts are incomplete.";
   if (collectedSince > period.from)
     return `News was collected only from ${formatDay(collectedSince)}, so the incident counts are incomplete.`;
   if (period.to < getMonthPeriod(getMonth(period.to)).to)

@@ -8,7 +8,7 @@ import { formatClause, findClause } from "./clauses";
 export const MAX_SECTION_ITEMS = 5;
 export const MAX_HEADLINES = 3;
 export const MAX_RELATED_ARTICLES = 2;
-export const MAX_LENGTH = { title: 300, productName: 70 };
+export const MAX_LENGTH = { title: 300, excerpt: 500, productName: 70 };
 
 const createLineSchema = (maxLength: number): z.ZodString =>
   z
@@ -45,7 +45,7 @@ const Headline = z.object({
 export type Headline = z.infer<typeof Headline>;
 
 /** `text` is an excerpt of the source article. */
-const Brief = Headline.extend({ text: createLineSchema(900) });
+const Brief = Headline.extend({ text: createLineSchema(MAX_LENGTH.excerpt) });
 export type Brief = z.infer<typeof Brief>;
 
 const KeyEvent = Brief.extend({
@@ -54,7 +54,7 @@ const KeyEvent = Brief.extend({
   effect: createLineSchema(300),
   question: createLineSchema(200),
   facts: z
-    .array(z.object({ label: createLineSchema(30), value: createLineSchema(80) }))
+    .array(z.object({ label: createLineSchema(30), value: createLineSchema(50) }))
     .max(5)
     .default([]),
 });

@@ -11,8 +11,10 @@ const MAX_ROWS = { topics: 6, sectors: 8, groups: 4 };
 
 /** Counts lead articles, as the Feed does, so five outlets on one attack count once. */
 export function countFigures(input: ReportInput, events: MonthEvent[]): ReportFigures {
-  const { period, collectedSince, articles, exploitedCves, previousNews, previousExploitedCves } =
-    input;
+  const { period, collectedSince, articles, exploitedCves, previousExploitedCves } = input;
+  // A month without articles is an outage, and comparing with it would show a false trend.
+  const previousNews =
+    articles.length > 0 && input.previousNews?.storyCount ? input.previousNews : null;
   const leads = articles.filter(({ lead }) => lead);
   const { ransomware, breaches } = groupIncidents(leads.filter(({ incident }) => incident));
   const previousIncidents = previousNews && groupIncidents(previousNews.incidents);

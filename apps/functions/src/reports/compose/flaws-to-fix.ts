@@ -1,6 +1,6 @@
 import { splitWords } from "@dawnwatch/shared/words";
 import { compact, countBy, groupBy, orderBy } from "es-toolkit";
-import { formatProductName } from "../../briefings/compose/item-text";
+import { formatProductName } from "../../briefings/product-name";
 import { shorten } from "../../content/shorten";
 import type { StoredCve } from "../../vulnerabilities/stored-cve";
 import { formatCount, formatDay, formatList } from "../format";

@@ -1,15 +1,29 @@
 import { expect, test } from "vitest";
 import { groupIncidents } from "./incidents";
 
-test("a victim counts once, and as ransomware if any story says so", () => {
-  const { ransomware, breaches } = groupIncidents([
+test("two stories about one victim count once", () => {
+  const { breaches } = groupIncidents([
+    { id: "outage", category: "breach", companies: ["Halden"] },
+    { id: "notice", category: "breach", companies: ["Halden", "Ostra"] },
+  ]);
+
+  expect(breaches).toHaveLength(1);
+});
+
+test("a victim with a breach story and a ransomware story counts as ransomware", () => {
+  const incidents = groupIncidents([
     { id: "outage", category: "breach", companies: ["Halden"] },
     { id: "claim", category: "ransomware", companies: ["Halden"] },
-    { id: "leak", category: "ransomware", companies: ["Halden", "Ostra"] },
-    { id: "a clinic", category: "breach", companies: [] },
-    { id: "a school", category: "breach", companies: [] },
-    { id: "flood", category: "threat", companies: ["Tessel"] },
   ]);
-  expect(ransomware.map(({ id }) => id)).toEqual(["claim"]);
-  expect(breaches.map(({ id }) => id)).toEqual(["a clinic", "a school"]);
+
+  expect(incidents).toMatchObject({ ransomware: [{ id: "claim" }], breaches: [] });
+});
+
+test("incidents without a named victim count separately", () => {
+  const { breaches } = groupIncidents([
+    { id: "clinic", category: "breach", companies: [] },
+    { id: "school", category: "breach", companies: [] },
+  ]);
+
+  expect(breaches).toHaveLength(2);
 });

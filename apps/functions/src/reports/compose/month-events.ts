@@ -1,5 +1,5 @@
 import { groupBy, orderBy, sumBy, uniq } from "es-toolkit";
-import { formatProductName } from "../../briefings/compose/item-text";
+import { formatProductName } from "../../briefings/product-name";
 import { scoreImportance } from "../../briefings/stories/importance";
 import { createEventMatcher } from "../../briefings/stories/same-event";
 import { createCveStory, gatherStories, type Story } from "../../briefings/stories/story";

@@ -1,15 +1,17 @@
 import { FRAMEWORK_LABELS, FRAMEWORKS } from "@dawnwatch/shared/vocabulary";
-import { chunk, compact } from "es-toolkit";
+import { compact } from "es-toolkit";
 import { formatClause, getClauseSubject, type ClauseRef } from "../clauses";
 import type { StoredRecommendation } from "../report-text";
 import type { ReportContent } from "../stored-report";
 import { formatCount } from "../format";
 import type { Paragraph, Slide } from "./elements";
 import { createCard, createParagraph, createSlide, createTable } from "./create-elements";
+import { estimateHeight } from "./fit-text";
 import { splitAtHeight, splitAtWidth } from "./frames";
+import { paginate } from "./paginate";
 import { BODY, COLORS } from "./theme";
 
-const ACTIONS_PER_SLIDE = 3;
+const ACTION_COLUMN_WIDTH = 490;
 
 const BOARD_DUTIES: ClauseRef[] = [
   { framework: "NIS2", clause: "Art. 20(1)" },
@@ -32,34 +34,48 @@ function createClauseTags(refs: ClauseRef[]): Paragraph[] {
   });
 }
 
-function createActionRow(advice: StoredRecommendation, index: number): Paragraph[][] {
+function createActionCell({ text, rationale, events }: StoredRecommendation): Paragraph[] {
+  return [
+    createParagraph("strong", text),
+    createParagraph("small", rationale),
+    ...events.map(({ title }) => createParagraph("note", `– ${title}`)),
+  ];
+}
+
+function createActionRow(recommendation: StoredRecommendation, index: number): Paragraph[][] {
   return [
     [createParagraph("numeral", `${index + 1}`)],
+    createActionCell(recommendation),
     [
-      createParagraph("strong", advice.text),
-      createParagraph("small", advice.rationale),
-      ...advice.events.map(({ title }) => createParagraph("note", `– ${title}`)),
+      createParagraph("strong", recommendation.timeFrame),
+      createParagraph("small", recommendation.owner),
     ],
-    [createParagraph("strong", advice.timeFrame), createParagraph("small", advice.owner)],
-    createClauseTags(advice.clauses),
+    createClauseTags(recommendation.clauses),
   ];
 }
 
 export function buildRecommendationSlides({ recommendations }: ReportContent): Slide[] {
-  return chunk(recommendations.map(createActionRow), ACTIONS_PER_SLIDE).map((rows, index, all) =>
+  const pages = paginate(
+    recommendations,
+    (recommendation) => estimateHeight(createActionCell(recommendation), ACTION_COLUMN_WIDTH),
+    BODY.h,
+  );
+  return pages.map((page, pageIndex) =>
     createSlide(
-      `Recommendations${all.length > 1 ? `, part ${index + 1} of ${all.length}` : ""}`,
+      pages.length > 1
+        ? `Recommendations, part ${pageIndex + 1} of ${pages.length}`
+        : "Recommendations",
       `This month’s events call for ${formatCount(recommendations.length, "action")}`,
       [
         createTable(
           BODY,
           [
-            ["No.", 1.1],
-            ["Action, and the events behind it", 13],
-            ["When, and who", 3.7],
-            ["Relates to", 5.7],
+            ["No.", 40],
+            ["Action, and the events behind it", ACTION_COLUMN_WIDTH],
+            ["When, and who", 142],
+            ["Relates to", 192],
           ],
-          rows,
+          page.map((item) => createActionRow(item, recommendations.indexOf(item))),
         ),
       ],
     ),
@@ -97,7 +113,7 @@ export function buildExposureSlide({ flawsToFix }: ReportContent): Slide {
 }
 
 export function buildBoardSlide({ recommendations }: ReportContent): Slide {
-  const asked = compact(recommendations.map(({ question }) => question));
+  const questions = compact(recommendations.map(({ question }) => question));
   const decisions =
     recommendations.length > 0
       ? [
@@ -115,7 +131,7 @@ export function buildBoardSlide({ recommendations }: ReportContent): Slide {
         ["No.", 1],
         ["Question for management", 12],
       ],
-      (asked.length > 0 ? asked : DEFAULT_QUESTIONS).map((question, index) => [
+      (questions.length > 0 ? questions : DEFAULT_QUESTIONS).map((question, index) => [
         [createParagraph("numeral", `${index + 1}`)],
         [createParagraph("lead", question)],
       ]),

@@ -2,13 +2,9 @@ import type { ReportContent } from "../stored-report";
 import { formatMonth } from "../format";
 import { buildBoardSlide, buildExposureSlide, buildRecommendationSlides } from "./action-slides";
 import { buildClauseSlides, buildDeadlineSlide, buildMethodSlide } from "./annex-slides";
+import { buildBreachSlides, buildPolicySlides, buildRansomwareSlides } from "./brief-slides";
 import type { Deck } from "./elements";
-import {
-  buildBreachSlides,
-  buildFlawSlides,
-  buildPolicySlides,
-  buildRansomwareSlides,
-} from "./event-slides";
+import { buildFlawSlides } from "./flaw-slides";
 import { buildKeyEventSlides } from "./key-event-slides";
 import {
   buildCoverSlide,
@@ -17,7 +13,7 @@ import {
   buildSummarySlide,
 } from "./opening-slides";
 
-/** A section with nothing to say is left out. Only an `editable` deck has a slide to fill in. */
+/** Omits empty sections. Only an `editable` deck has the "Our exposure" template. */
 export function buildDeck(report: ReportContent, { editable }: { editable: boolean }): Deck {
   const title = `Dawnwatch cyber threat report, ${formatMonth(report.month)}`;
   return {

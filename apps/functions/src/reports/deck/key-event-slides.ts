@@ -52,11 +52,11 @@ function createEventText(event: KeyEvent): Paragraph[] {
 
 /** Empty if no recommendation cites the event. */
 function createActionReference(
-  { title }: KeyEvent,
+  { articleId, title }: KeyEvent,
   recommendations: StoredRecommendation[],
 ): Paragraph[] {
   const index = recommendations.findIndex(({ events }) =>
-    events.some((cited) => cited.title === title),
+    events.some((cited) => (articleId ? cited.articleId === articleId : cited.title === title)),
   );
   const recommendation = recommendations[index];
   if (!recommendation) return [];

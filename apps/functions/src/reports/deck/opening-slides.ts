@@ -1,9 +1,16 @@
 import { upperFirst } from "es-toolkit";
-import { wholeSentences } from "../../news/sentences";
+import { findCompleteSentences } from "../../news/sentences";
 import { getPreviousMonth } from "../months";
 import { getCoverageCaveat, getHeadlineNumbers } from "../report-figures";
 import type { ReportContent } from "../stored-report";
-import { formatChange, formatCount, formatDay, formatMonth, formatPeriod } from "../format";
+import {
+  formatChange,
+  formatCount,
+  formatDay,
+  formatMonth,
+  formatNumber,
+  formatPeriod,
+} from "../format";
 import { createBarChart } from "./bar-chart";
 import type { Slide } from "./elements";
 import { MASTERS } from "./masters";
@@ -81,7 +88,9 @@ export function buildSummarySlide(report: ReportContent): Slide {
       createParagraph("heading", "Basis"),
       createParagraph(
         "body",
-        `${formatCount(articleCount, "public article")} from ${formatCount(sourceNames.length, "source")}, grouped into ${formatCount(stories.count, "story", "stories")}, and the US and EU lists of exploited flaws.`,
+        articleCount === 0
+          ? "The US and EU lists of exploited flaws. No articles were collected."
+          : `${formatCount(articleCount, "public article")} from ${formatCount(sourceNames.length, "source")}, grouped into ${formatCount(stories.count, "story", "stories")}, and the US and EU lists of exploited flaws.`,
       ),
     ]),
   ]);
@@ -89,7 +98,7 @@ export function buildSummarySlide(report: ReportContent): Slide {
 
 /** Sets the first sentence in bold. */
 function createHighlightCell(text: string): Paragraph[] {
-  const [firstSentence = text] = wholeSentences(text);
+  const [firstSentence = text] = findCompleteSentences(text);
   const boldLength = text.indexOf(firstSentence) + firstSentence.length;
   const rest = text.slice(boldLength).trim();
   return [
@@ -109,7 +118,7 @@ export function buildNumbersSlide({ month, figures }: ReportContent): Slide {
     ...numbers.flatMap((number, index) =>
       createCard(getColumn(top, index, numbers.length), [
         createParagraph("strong", number.label),
-        createParagraph("figure", `${number.count}`),
+        createParagraph("figure", formatNumber(number.count)),
         createParagraph(
           "note",
           number.previous === null

@@ -21,7 +21,7 @@ export const COLORS = {
 } as const;
 
 export const TYPE = {
-  coverTitle: { size: 54, color: COLORS.white, bold: true, gap: 0 },
+  coverTitle: { size: 48, color: COLORS.white, bold: true, gap: 0 },
   coverLead: { size: 20, color: COLORS.sun, bold: true, gap: 0 },
   coverLabel: { size: 12, color: COLORS.sun, bold: true, gap: 0 },
   coverText: { size: 16, color: COLORS.white, gap: 4 },
