@@ -8,21 +8,21 @@ import { cves } from "@dawnwatch/functions/vulnerabilities/stored-cve";
 import { updateCves } from "@dawnwatch/functions/vulnerabilities/update-cves";
 import { readByIds } from "@dawnwatch/functions/platform/collections";
 import { addDays, utcDay } from "@dawnwatch/shared/time";
-import { Mutex } from "es-toolkit";
+import { Mutex, range } from "es-toolkit";
 
 const VECTOR = "CVSS:3.1/AV:N/AC:L/PR:N/UI:N/S:U/C:H/I:H/A:H";
 export const ISSUER = "psirt@issuer.example";
 
-const nvdTime = (moment) => new Date(moment).toISOString().slice(0, -1);
+const formatNvdTime = (time) => new Date(time).toISOString().slice(0, -1);
 
-export const metric = (baseScore, source = "nvd@nist.gov") => ({
+export const createMetric = (baseScore, source = "nvd@nist.gov") => ({
   source,
   type: "Primary",
   cvssData: { baseScore, vectorString: VECTOR },
 });
 
 /** NVD's `configurations` for names such as "acme:router". */
-export const cpes = (...names) => [
+export const createCpes = (...names) => [
   {
     nodes: [
       {
@@ -35,8 +35,8 @@ export const cpes = (...names) => [
   },
 ];
 
-/** One element of an NVD reply's `vulnerabilities`. Any other field replaces the record's own. */
-export function nvdRecord({
+/** One element of an NVD response's `vulnerabilities`. Any other field replaces the record's own. */
+export function createNvdRecord({
   id,
   vendor,
   product = vendor && "Gateway",
@@ -53,11 +53,11 @@ export function nvdRecord({
     cve: {
       id,
       sourceIdentifier: ISSUER,
-      published: nvdTime(published),
-      lastModified: nvdTime(lastModified),
+      published: formatNvdTime(published),
+      lastModified: formatNvdTime(lastModified),
       vulnStatus: rejected ? "Rejected" : "Received",
       descriptions: [{ lang: "en", value: description }],
-      metrics: typeof score === "number" ? { cvssMetricV31: [metric(score)] } : {},
+      metrics: typeof score === "number" ? { cvssMetricV31: [createMetric(score)] } : {},
       references: [{ url: `https://issuer.example/advisories/${id}` }],
       ...(product && {
         affected: [{ source: ISSUER, affectedData: [{ vendor, product, versions }] }],
@@ -67,7 +67,14 @@ export function nvdRecord({
   };
 }
 
-export function kevEntry({ id, vendor, product, dateAdded = "2027-01-07", ransomware, ...fields }) {
+export function createKevEntry({
+  id,
+  vendor,
+  product,
+  dateAdded = "2027-01-07",
+  ransomware,
+  ...fields
+}) {
   return {
     cveID: id,
     vendorProject: vendor ?? "Acme",
@@ -83,15 +90,15 @@ export function kevEntry({ id, vendor, product, dateAdded = "2027-01-07", ransom
   };
 }
 
-export const kevFile = (vulnerabilities, fields) =>
+export const createKevFile = (vulnerabilities, fields) =>
   JSON.stringify({ count: vulnerabilities.length, vulnerabilities, ...fields });
 
-export function euvdRow({ id, dateAdded = "2027-01-07", sources = ["eukev_kev"] }) {
+export function createEuvdRow({ id, dateAdded = "2027-01-07", sources = ["eukev_kev"] }) {
   return { cveId: id, euvdId: id.replace("CVE", "EUVD"), dateAdded, sources };
 }
 
 /** The daily file for `{id: score}` or `{id: [score, percentile]}`. */
-export function epssFile(scores, date = "2027-01-07") {
+export function createEpssFile(scores, date = "2027-01-07") {
   const rows = Object.entries(scores).map(([id, score]) =>
     [id, score, 0.5].flat().slice(0, 3).join(),
   );
@@ -103,22 +110,22 @@ const epssByBackend = new WeakMap();
 
 /** Each file also holds the scores given before, as a real one does. */
 async function addEpssScores(ctx, scores) {
-  if (!epssByBackend.has(ctx)) epssByBackend.set(ctx, { all: {}, turn: new Mutex() });
-  const { all, turn } = epssByBackend.get(ctx);
-  await turn.acquire();
-  const file = epssFile(Object.assign(all, scores), utcDay(ctx.contentNow()));
+  if (!epssByBackend.has(ctx)) epssByBackend.set(ctx, { allScores: {}, mutex: new Mutex() });
+  const { allScores, mutex } = epssByBackend.get(ctx);
+  await mutex.acquire();
+  const file = createEpssFile(Object.assign(allScores, scores), utcDay(ctx.contentNow()));
   const { table, edition } = await readEpssFile(file);
-  await storeEpssTable(ctx, table, edition).finally(() => turn.release());
+  await storeEpssTable(ctx, table, edition).finally(() => mutex.release());
 }
 
 /**
- * Ingests CVEs as one batch and gives them as stored. Each takes `nvdRecord`'s fields (published and
+ * Ingests CVEs as one batch and returns them as stored. Each takes `createNvdRecord`'s fields (published and
  * modified now, unless given), and: `epss`; `kev` and `enisa`, true or the day added; `ransomware`;
  * `record: false` to leave NVD out. A known id is updated. Matching is queued, not run.
  */
 export async function addCves({ ctx }, specs, { backlog = false } = {}) {
   const now = ctx.contentNow();
-  const dayOf = (added) => (added === true ? utcDay(now) : added);
+  const resolveDay = (added) => (added === true ? utcDay(now) : added);
   const ids = specs.map(({ id }) => id);
   const known = await readByIds(cves(ctx), ids);
   const scored = specs.filter(({ epss }) => typeof epss === "number");
@@ -128,12 +135,16 @@ export async function addCves({ ctx }, specs, { backlog = false } = {}) {
   const changes = specs.flatMap(({ epss, kev, enisa, ransomware, record = true, ...fields }) => {
     const { id, vendor, product } = fields;
     const published = known.get(id)?.facts.nvd?.publishedAt ?? now;
-    const inKev = kev ? [kevEntry({ id, vendor, product, ransomware, dateAdded: dayOf(kev) })] : [];
-    const inEuvd = enisa ? [euvdRow({ id, dateAdded: dayOf(enisa) })] : [];
+    const kevEntries = kev
+      ? [createKevEntry({ id, vendor, product, ransomware, dateAdded: resolveDay(kev) })]
+      : [];
+    const euvdRows = enisa ? [createEuvdRow({ id, dateAdded: resolveDay(enisa) })] : [];
     return [
-      ...(record ? [NvdRow.parse(nvdRecord({ published, lastModified: now, ...fields }))] : []),
-      ...KEV.read(kevFile(inKev)).changes,
-      ...EUVD.read(JSON.stringify(inEuvd)).changes,
+      ...(record
+        ? [NvdRow.parse(createNvdRecord({ published, lastModified: now, ...fields }))]
+        : []),
+      ...KEV.read(createKevFile(kevEntries)).changes,
+      ...EUVD.read(JSON.stringify(euvdRows)).changes,
     ];
   });
   await updateCves(ctx, changes, { backlog });
@@ -142,4 +153,9 @@ export async function addCves({ ctx }, specs, { backlog = false } = {}) {
 
 export async function addCve(backend, spec, options) {
   return (await addCves(backend, [spec], options))[0];
+}
+
+/** Returns `count` consecutive CVE ids. */
+export function createCveIds(count, firstNumber = 90001) {
+  return range(count).map((index) => `CVE-2027-${firstNumber + index}`);
 }

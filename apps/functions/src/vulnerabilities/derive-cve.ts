@@ -1,13 +1,14 @@
 import { severityOfScore } from "@dawnwatch/shared/severity";
 import { utcDay } from "@dawnwatch/shared/time";
-import { compact } from "es-toolkit";
+import { compact, unionBy } from "es-toolkit";
 import { isLikelyExploited } from "./epss/epss-rules";
 import type { EpssScore } from "./epss/epss-table";
 import type { CveFacts, NvdFacts } from "./facts";
-import { distinctNames, findProduct } from "./names/product-names";
+import { findFixedVersions } from "./fixed-versions";
+import { deduplicateNames } from "./names/product-names";
 import type { StoredCve } from "./stored-cve";
 
-/** A CVE without the fields that tell when things happened to it here. */
+/** A stored CVE without the timestamps that depend on when it was ingested. */
 export type DerivedCve = Omit<StoredCve, "updatedAt" | "criticalSince" | "exploitedNewsAt">;
 
 /** The one place where the sources are combined. Null if no provider knows the CVE. */
@@ -18,8 +19,8 @@ export function deriveCve(
   epssThreshold: number,
 ): DerivedCve | null {
   const { nvd, kev, euvd, exploitedOn } = facts;
-  const exploitedSince = earliest(kev?.dateAdded, euvd?.dateAdded);
-  const firstExploited = earliest(exploitedSince, exploitedOn);
+  const exploitedSince = getEarliestDay(kev?.dateAdded, euvd?.dateAdded);
+  const firstExploited = getEarliestDay(exploitedSince, exploitedOn);
   const published = nvd?.publishedAt ?? exploitedSince;
   if (!published) return null;
   const rejected = nvd?.rejected ?? false;
@@ -34,7 +35,8 @@ export function deriveCve(
     rejected,
     description: (nvd ?? kev)?.description ?? "ENISA lists this flaw as exploited.",
     publishedAt: new Date(published).toISOString(),
-    references: (nvd ?? kev)?.references ?? [],
+    // KEV's required action refers to the links in its notes.
+    references: unionBy(nvd?.references ?? [], kev?.references ?? [], ({ url }) => url),
 
     cvssScore: nvd?.cvssScore ?? null,
     cvssVector: nvd?.cvssVector ?? null,
@@ -43,10 +45,10 @@ export function deriveCve(
     severity: severityOfScore(nvd?.cvssScore ?? null),
 
     ...name,
-    names: distinctNames([kev?.vendor, kev?.product, ...(nvd?.names ?? [])]),
+    names: deduplicateNames([kev?.vendor, kev?.product, kev?.rawVendor, ...(nvd?.names ?? [])]),
     affected: nvd?.affected ?? [],
     affectedCount: nvd?.affectedCount ?? 0,
-    fixedVersions: findProduct(nvd?.affected ?? [], name)?.fixedIn ?? [],
+    fixedVersions: nvd ? findFixedVersions(name, nvd) : [],
 
     kev: kev !== null,
     kevDateAdded: kev?.dateAdded ?? null,
@@ -58,6 +60,7 @@ export function deriveCve(
     enisaId: euvd?.euvdId ?? null,
     euCatalog: euvd?.euCatalog ?? false,
     exploitedSince,
+    lastCatalogDay: compact([kev?.dateAdded, euvd?.dateAdded]).sort().at(-1) ?? null,
     zeroDay: nvd !== null && firstExploited !== null && firstExploited <= utcDay(nvd.publishedAt),
 
     ...score,
@@ -65,6 +68,6 @@ export function deriveCve(
   };
 }
 
-function earliest(...days: (string | null | undefined)[]): string | null {
+function getEarliestDay(...days: (string | null | undefined)[]): string | null {
   return compact(days).sort()[0] ?? null;
 }

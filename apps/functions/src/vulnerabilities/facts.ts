@@ -14,6 +14,8 @@ export interface NvdFacts
 }
 
 export interface KevFacts extends Pick<Cve, "vendor" | "product" | "description" | "references"> {
+  /** The catalog's own spelling, which alerts match as well. */
+  rawVendor: string | null;
   dateAdded: string;
   name: string | null;
   requiredAction: string | null;

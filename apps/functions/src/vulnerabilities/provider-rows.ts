@@ -1,45 +1,53 @@
 import { findCveIds } from "@dawnwatch/shared/cve-ids";
+import { warn } from "firebase-functions/logger";
 import { z } from "zod";
 import { shorten } from "../content/shorten";
 import { inputRefusal } from "../platform/refusals";
 import type { CveChange } from "./facts";
 
 /** The CVE format's own limit on a description. */
-const MAX_PROSE_LENGTH = 4096;
+const MAX_TEXT_LENGTH = 4096;
 
-export const Prose = z
+export const BoundedText = z
   .string()
   .trim()
-  .overwrite((text) => shorten(text, MAX_PROSE_LENGTH));
+  .overwrite((text) => shorten(text, MAX_TEXT_LENGTH));
 
-export interface Rows {
+export interface ParsedRows {
   changes: CveChange[];
-  unreadable: { id: string | undefined; cause: string }[];
+  invalidRows: { id: string | undefined; cause: string }[];
 }
 
-/** Reads each row by itself, so that a bad one costs no other. */
-export function readRows(rows: unknown[], shape: z.ZodType<CveChange>): Rows {
-  const read: Rows = { changes: [], unreadable: [] };
+/** Parses each row separately, so that an invalid row does not fail the others. */
+export function parseRows(rows: unknown[], schema: z.ZodType<CveChange>): ParsedRows {
+  const parsed: ParsedRows = { changes: [], invalidRows: [] };
   for (const row of rows) {
-    const { data, error } = shape.safeParse(row);
-    if (data) read.changes.push(data);
+    const { data, error } = schema.safeParse(row);
+    if (data) parsed.changes.push(data);
     else {
       const [id] = findCveIds(JSON.stringify(row));
-      read.unreadable.push({ id, cause: inputRefusal(error).message });
+      parsed.invalidRows.push({ id, cause: inputRefusal(error).message });
     }
   }
-  return read;
+  return parsed;
 }
 
-export function formatError(cause: string): Error {
-  return new Error(`The reply is not in the provider's format (${cause})`);
+export function logInvalidRows(provider: string, invalidRows: ParsedRows["invalidRows"]): void {
+  for (const { id = "without a CVE id", cause } of invalidRows)
+    warn(`Skipped ${provider} row ${id}: ${cause}`);
 }
 
-/** The envelope of a provider's JSON reply. */
-export function readReply<Reply>(json: string, shape: z.ZodType<Reply>): Reply {
+export function createFormatError(cause: string): Error {
+  return new Error(`The response is not in the provider's format (${cause})`);
+}
+
+/** Parses the envelope of a provider's JSON response. */
+export function parseResponse<Envelope>(json: string, schema: z.ZodType<Envelope>): Envelope {
   try {
-    return shape.parse(JSON.parse(json));
+    return schema.parse(JSON.parse(json));
   } catch (error) {
-    throw formatError(error instanceof z.ZodError ? inputRefusal(error).message : "not valid JSON");
+    throw createFormatError(
+      error instanceof z.ZodError ? inputRefusal(error).message : "not valid JSON",
+    );
   }
 }

@@ -1,3 +1,4 @@
+import { stripPreamble } from "@dawnwatch/shared/cve-description";
 import type { Cve } from "@dawnwatch/shared/models/cve";
 import { CveRow } from "@dawnwatch/shared/models/cve-row";
 import { pick } from "es-toolkit";
@@ -13,6 +14,8 @@ export interface StoredCve extends Omit<Cve, "relatedArticles"> {
   criticalSince: string | null;
   /** When it entered its first catalog, if that was news: not in the catalog's first load. */
   exploitedNewsAt: string | null;
+  /** The day of its latest addition to a catalog; `exploitedSince` is that of the first. */
+  lastCatalogDay: string | null;
   /** What the other fields derive from, but for the EPSS score. */
   facts: CveFacts;
 }
@@ -25,6 +28,6 @@ export const CVE_ROW_FIELDS = CveRow.keyof().options;
 const ROW_DESCRIPTION_LENGTH = 160;
 
 export function toCveRow(cve: CveRow): CveRow {
-  const description = shorten(cve.description.replace(/\s+/g, " "), ROW_DESCRIPTION_LENGTH);
+  const description = shorten(stripPreamble(cve.description), ROW_DESCRIPTION_LENGTH);
   return { ...pick(cve, CVE_ROW_FIELDS), description };
 }

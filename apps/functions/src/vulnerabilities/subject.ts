@@ -44,7 +44,7 @@ export const vulnerabilities = {
   ],
   workers: [
     worker(nvdCatchUpQueue, NVD_TASK, async () => catchUpWithNvd),
-    worker(nvdBackfillQueue, NVD_TASK, async () => (await import("./nvd/backfill")).backfill),
+    worker(nvdBackfillQueue, NVD_TASK, async () => (await import("./nvd/backfill")).runBackfill),
     worker(
       nvdLookUpQueue,
       NVD_TASK,

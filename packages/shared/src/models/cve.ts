@@ -24,7 +24,6 @@ export const Cve = CveRow.extend({
   kevDueDate: Day.nullable(),
   /** The first of `affectedCount` products. */
   affected: z.array(AffectedProduct),
-  affectedCount: z.int(),
   /** Of the product named in `product`. */
   fixedVersions: z.array(z.string()),
   references: z.array(z.object({ url: z.string(), tags: z.array(z.string()) })),

@@ -1,9 +1,9 @@
 import { Day } from "@dawnwatch/shared/models/common";
 import { z } from "zod";
 import type { Providers } from "../../platform/services";
-import type { Rows } from "../provider-rows";
+import type { ParsedRows } from "../provider-rows";
 
-export interface CatalogFile extends Rows {
+export interface CatalogFile extends ParsedRows {
   /** How many entries the file says it has. */
   statedCount?: number;
   /** In milliseconds. */

@@ -1,7 +1,7 @@
 import { CveId } from "@dawnwatch/shared/models/common";
 import { z } from "zod";
 import type { CveChange } from "../facts";
-import { readReply, readRows } from "../provider-rows";
+import { parseResponse, parseRows } from "../provider-rows";
 import { CatalogDay, type Catalog } from "./catalog";
 
 /** ENISA's documentation has spelled it both ways. */
@@ -24,5 +24,5 @@ export const EUVD: Catalog = {
   name: "euvd",
   flag: "enisaExploited",
   url: (providers) => `${providers.euvdUrl}/kev/dump`,
-  read: (json) => readRows(readReply(json, z.array(z.unknown())), EuvdRow),
+  read: (json) => parseRows(parseResponse(json, z.array(z.unknown())), EuvdRow),
 };

@@ -1,12 +1,12 @@
 import { CveId } from "@dawnwatch/shared/models/common";
 import { z } from "zod";
 import type { CveChange } from "../facts";
-import { statedName, vendorName } from "../names/written-names";
-import { Prose, readReply, readRows } from "../provider-rows";
+import { cleanName, normalizeVendor } from "../names/normalize-names";
+import { BoundedText, parseResponse, parseRows } from "../provider-rows";
 import { chooseReferences } from "../references";
 import { CatalogDay, type Catalog } from "./catalog";
 
-const Name = z.string().transform(statedName);
+const Name = z.string().transform(cleanName);
 
 const KevRow = z
   .object({
@@ -14,18 +14,19 @@ const KevRow = z
     vendorProject: Name,
     product: Name,
     dateAdded: CatalogDay,
-    vulnerabilityName: Prose.nullish(),
-    shortDescription: Prose.nullish(),
-    requiredAction: Prose.nullish(),
+    vulnerabilityName: BoundedText.nullish(),
+    shortDescription: BoundedText.nullish(),
+    requiredAction: BoundedText.nullish(),
     dueDate: CatalogDay.nullable().catch(null),
-    knownRansomwareCampaignUse: Prose.nullish(),
-    notes: Prose.nullish(),
+    knownRansomwareCampaignUse: BoundedText.nullish(),
+    notes: BoundedText.nullish(),
   })
   .transform((row): CveChange => ({
     id: row.cveID,
     facts: {
       kev: {
-        vendor: row.vendorProject && vendorName(row.vendorProject),
+        vendor: row.vendorProject && normalizeVendor(row.vendorProject),
+        rawVendor: row.vendorProject,
         product: row.product,
         dateAdded: row.dateAdded,
         name: row.vulnerabilityName || null,
@@ -52,8 +53,8 @@ export const KEV: Catalog = {
   flag: "kev",
   url: (providers) => providers.kevUrl,
   read(json) {
-    const { count, dateReleased = "", vulnerabilities } = readReply(json, KevFile);
+    const { count, dateReleased = "", vulnerabilities } = parseResponse(json, KevFile);
     const releasedAt = Date.parse(dateReleased) || undefined;
-    return { ...readRows(vulnerabilities, KevRow), statedCount: count, releasedAt };
+    return { ...parseRows(vulnerabilities, KevRow), statedCount: count, releasedAt };
   },
 };

@@ -2,7 +2,7 @@ import { text } from "node:stream/consumers";
 import type { Validators } from "../../platform/download";
 import { stableId } from "../../platform/hashes";
 import type { JobWork } from "../../platform/jobs";
-import { askProvider } from "../ask-provider";
+import { downloadFromProvider } from "../provider-requests";
 import { applyCatalog } from "./apply-catalog";
 import type { Catalog } from "./catalog";
 import { EUVD } from "./euvd";
@@ -21,7 +21,12 @@ interface CatalogCursor {
 function poll(catalog: Catalog): JobWork<CatalogCursor> {
   return async (ctx, { cursor, saveCursor }) => {
     const options = { ...LIMITS, validators: cursor?.validators };
-    const reply = await askProvider(ctx, catalog.name, catalog.url(ctx.providers), options);
+    const reply = await downloadFromProvider(
+      ctx,
+      catalog.name,
+      catalog.url(ctx.providers),
+      options,
+    );
     if (!reply) return NO_CHANGE;
     const json = await text(reply.body);
     const digest = stableId(json);

@@ -4,7 +4,7 @@ import { Day } from "@dawnwatch/shared/models/common";
 import { parse } from "csv-parse";
 import { noop } from "es-toolkit";
 import { stableId } from "../../platform/hashes";
-import { formatError } from "../provider-rows";
+import { createFormatError } from "../provider-rows";
 import type { EpssEdition } from "./epss-store";
 import { addScore, type EpssTable } from "./epss-table";
 
@@ -34,7 +34,7 @@ export async function readEpssFile(gzipped: Buffer): Promise<EpssFile> {
     const scores = await readScores(lines, date);
     return { ...scores, edition: { date, digest: stableId(gzipped.toString("base64")) } };
   } catch (error) {
-    throw formatError((error as Error).message);
+    throw createFormatError((error as Error).message);
   }
 }
 

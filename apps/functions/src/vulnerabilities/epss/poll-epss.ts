@@ -1,7 +1,7 @@
 import { buffer } from "node:stream/consumers";
 import type { Validators } from "../../platform/download";
 import type { JobWork } from "../../platform/jobs";
-import { askProvider } from "../ask-provider";
+import { downloadFromProvider } from "../provider-requests";
 import { applyEpssFile } from "./apply-epss-file";
 import { readEpssFile } from "./epss-file";
 import type { EpssEdition } from "./epss-store";
@@ -14,7 +14,7 @@ interface EpssCursor extends EpssEdition {
 }
 
 export const pollEpss: JobWork<EpssCursor> = async (ctx, { cursor, saveCursor }) => {
-  const reply = await askProvider(ctx, "epss", ctx.providers.epssUrl, {
+  const reply = await downloadFromProvider(ctx, "epss", ctx.providers.epssUrl, {
     ...LIMITS,
     validators: cursor?.validators,
   });

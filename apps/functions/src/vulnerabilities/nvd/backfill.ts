@@ -11,22 +11,23 @@ const HISTORY_MS = ENTITLEMENTS.professional.searchWindowDays * DAY_MS;
 
 type BackfillCursor = Window | "complete";
 
-/** Starts the backfill, or revives one whose task was lost. */
+/** Starts the backfill, or resumes one whose task was lost. */
 export async function queueBackfill(ctx: Context, task: BackfillTask): Promise<void> {
   const record = (await jobRecords(ctx).doc(JOB.id).get()).data();
   if (record?.cursor !== "complete") await ctx.tasks.enqueue(nvdBackfillQueue, task);
 }
 
-/** Ingests one page, and queues the next. */
-export async function backfill(ctx: Context, task: BackfillTask): Promise<void> {
+/** Ingests one page, skipping empty windows, and queues the next. */
+export async function runBackfill(ctx: Context, task: BackfillTask): Promise<void> {
   const outcome = await runLeased<BackfillCursor>(ctx, JOB, async (_, run) => {
-    let cursor = run.cursor ?? windowBefore(ctx, task.before);
+    let cursor = run.cursor ?? createPreviousWindow(ctx, task.before);
     let counts: Counts = {};
-    // An empty window is not worth a task of its own.
-    while (cursor !== "complete" && sum(Object.values(counts)) === 0) {
+    while (cursor !== "complete") {
       const page = await ingestPage(ctx, cursor);
       counts = page.counts;
-      cursor = page.rest ?? windowBefore(ctx, cursor.start);
+      cursor = page.remainder ?? createPreviousWindow(ctx, cursor.start);
+      const isEmptyWindow = !page.remainder && sum(Object.values(counts)) === 0;
+      if (!isEmptyWindow) break;
     }
     await run.saveCursor(cursor);
     return counts;
@@ -36,7 +37,7 @@ export async function backfill(ctx: Context, task: BackfillTask): Promise<void> 
 }
 
 /** NVD serves a window oldest first, so windows start short and double: recent weeks come first. */
-function windowBefore(ctx: Context, end: string): BackfillCursor {
+function createPreviousWindow(ctx: Context, end: string): BackfillCursor {
   const ageMs = ctx.contentNow().getTime() - Date.parse(end);
   if (ageMs >= HISTORY_MS) return "complete";
   const start = addMs(end, -clamp(ageMs, DAY_MS, MAX_WINDOW_DAYS * DAY_MS));

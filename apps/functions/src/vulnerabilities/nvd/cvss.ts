@@ -1,6 +1,6 @@
 import { sortBy } from "es-toolkit";
 import type { Cvss } from "../facts";
-import { spellOutVendor } from "../names/written-names";
+import { formatVendorIdentifier } from "../names/normalize-names";
 import type { NvdRecord } from "./record-shape";
 import scorers from "./scorers.json";
 
@@ -23,17 +23,17 @@ export function chooseCvss({ metrics, sourceIdentifier }: NvdRecord): Cvss {
     ]).map(({ source, cvssData }) => ({ source, version, ...cvssData })),
   );
   const best = ranked.find(({ baseScore }) => baseScore > 0) ?? ranked[0];
-  const unnamed = best?.source === sourceIdentifier ? "the issuer" : "a third party";
+  const fallbackName = best?.source === sourceIdentifier ? "the issuer" : "a third party";
   return {
     cvssScore: best?.baseScore ?? null,
     cvssVector: best?.vectorString ?? null,
     cvssVersion: best?.version ?? null,
-    scoredBy: best?.source ? (scorerName(best.source.toLowerCase()) ?? unnamed) : null,
+    scoredBy: best?.source ? (getScorerName(best.source.toLowerCase()) ?? fallbackName) : null,
   };
 }
 
-/** NVD names a source by a mail address, whose domain tells who it is, or by a bare UUID. */
-function scorerName(source: string): string | undefined {
+/** NVD names a source by a mail address, whose domain identifies it, or by a bare UUID. */
+function getScorerName(source: string): string | undefined {
   const organisation = /[@.]([\w-]{1,63})(?:\.(?:com?|org?|gov|net))?\.[a-z]+$/.exec(source)?.[1];
-  return SCORERS.get(source) ?? (organisation && spellOutVendor(organisation));
+  return SCORERS.get(source) ?? (organisation && formatVendorIdentifier(organisation));
 }

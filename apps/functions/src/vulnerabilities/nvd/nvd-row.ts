@@ -2,18 +2,17 @@ import { z } from "zod";
 import type { CveChange, NvdFacts } from "../facts";
 import { chooseReferences } from "../references";
 import { chooseCvss } from "./cvss";
-import { readProducts } from "./products";
+import { parseDescription } from "./description";
+import { parseProducts } from "./products";
 import { NvdRecord } from "./record-shape";
 
-/** One element of an NVD reply's `vulnerabilities`. */
+/** One element of an NVD response's `vulnerabilities`. */
 export const NvdRow = z
   .object({ cve: NvdRecord })
-  .transform(({ cve }): CveChange => ({ id: cve.id, facts: { nvd: factsOf(cve) } }));
+  .transform(({ cve }): CveChange => ({ id: cve.id, facts: { nvd: toNvdFacts(cve) } }));
 
-function factsOf(record: NvdRecord): NvdFacts {
-  const { descriptions } = record;
-  const english = descriptions.find(({ lang }) => /^en\b/i.test(lang)) ?? descriptions[0];
-  const description = english?.value ?? "";
+function toNvdFacts(record: NvdRecord): NvdFacts {
+  const description = parseDescription(record);
   return {
     description,
     publishedAt: record.published,
@@ -22,6 +21,6 @@ function factsOf(record: NvdRecord): NvdFacts {
     hasIssuerProducts: record.affected.length > 0,
     references: chooseReferences(record.references),
     ...chooseCvss(record),
-    ...readProducts(record, description),
+    ...parseProducts(record, description),
   };
 }

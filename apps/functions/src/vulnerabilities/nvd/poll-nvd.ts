@@ -10,11 +10,11 @@ import { MAX_IDS_PER_REQUEST, requestByIds } from "./request-page";
 import { ingestPage, MAX_WINDOW_DAYS, type Window } from "./windows";
 
 const FIRST_LOAD_MS = 4 * DAY_MS;
-/** A change may show in the API later than the moment that it is stamped with. */
+/** A change can appear in the API later than its `lastModified` time. */
 const OVERLAP_MS = 30 * MINUTE_MS;
 /** Leaves the slowest page time to finish before the job's timeout. Tasks do the rest. */
-const LAST_REQUEST_AFTER_MS = 4 * MINUTE_MS;
-const MAX_UNREADABLE_IDS = 5000;
+const REQUEST_DEADLINE_MS = 4 * MINUTE_MS;
+const MAX_INVALID_IDS = 5000;
 
 interface NvdCursor {
   /** Records published before this are the backfill's. */
@@ -22,27 +22,25 @@ interface NvdCursor {
   /** Every change up to this is stored, once `window` is finished. */
   polledUntil: string;
   window: Window | null;
-  /** Asked for again by later runs, until NVD or our reader is mended. */
-  unreadableIds: string[];
+  /** Records that failed validation. Later runs request them again by id. */
+  invalidIds: string[];
 }
 
 export const pollNvd: JobWork<NvdCursor> = async (ctx, run) => {
   const now = ctx.contentNow().toISOString();
-  const deadline = addMs(ctx.realNow(), LAST_REQUEST_AFTER_MS);
+  const deadline = addMs(ctx.realNow(), REQUEST_DEADLINE_MS);
   const totals = { added: 0, updated: 0, unchanged: 0, skipped: 0 };
-  const count = (counts: Counts): Counts =>
-    mergeWith(totals, counts, (sum: number, more: number) => sum + more);
+  const addCounts = (counts: Counts): Counts =>
+    mergeWith(totals, counts, (total: number, count: number) => total + count);
 
-  let cursor = run.cursor ?? firstCursor(now);
+  let cursor = run.cursor ?? createInitialCursor(now);
   do {
-    const window = cursor.window ?? windowAfter(cursor.polledUntil, now);
+    const window = cursor.window ?? createNextWindow(cursor.polledUntil, now);
     const page = await ingestPage(ctx, window);
-    const unreadableIds = union(cursor.unreadableIds, page.unreadableIds).slice(
-      -MAX_UNREADABLE_IDS,
-    );
-    cursor = { ...cursor, polledUntil: window.end, window: page.rest, unreadableIds };
+    const invalidIds = union(cursor.invalidIds, page.invalidIds).slice(-MAX_INVALID_IDS);
+    cursor = { ...cursor, polledUntil: window.end, window: page.remainder, invalidIds };
     await run.saveCursor(cursor);
-    count(page.counts);
+    addCounts(page.counts);
     if (ctx.realNow() > deadline) {
       await ctx.tasks.enqueue(nvdCatchUpQueue, {});
       return totals;
@@ -51,10 +49,10 @@ export const pollNvd: JobWork<NvdCursor> = async (ctx, run) => {
 
   await queueBackfill(ctx, { before: cursor.firstLoadFrom });
 
-  if (run.cursor?.unreadableIds.length) {
-    const retried = await retryUnreadable(ctx, cursor.unreadableIds);
-    await run.saveCursor({ ...cursor, unreadableIds: retried.unreadableIds });
-    count(retried.counts);
+  if (run.cursor?.invalidIds.length) {
+    const retried = await retryInvalidRecords(ctx, cursor.invalidIds);
+    await run.saveCursor({ ...cursor, invalidIds: retried.invalidIds });
+    addCounts(retried.counts);
   }
 
   let lookUpCursor: string | null = null;
@@ -64,19 +62,19 @@ export const pollNvd: JobWork<NvdCursor> = async (ctx, run) => {
       break;
     }
     const page = await lookUpPage(ctx, lookUpCursor);
-    count(page.counts);
+    addCounts(page.counts);
     lookUpCursor = page.nextCursor;
   } while (lookUpCursor);
   return totals;
 };
 
-function firstCursor(now: string): NvdCursor {
+function createInitialCursor(now: string): NvdCursor {
   const start = addMs(now, -FIRST_LOAD_MS).toISOString();
   const window: Window = { by: "pub", start, end: now, index: 0 };
-  return { firstLoadFrom: start, polledUntil: now, window, unreadableIds: [] };
+  return { firstLoadFrom: start, polledUntil: now, window, invalidIds: [] };
 }
 
-function windowAfter(polledUntil: string, now: string): Window {
+function createNextWindow(polledUntil: string, now: string): Window {
   const start = Math.min(Date.parse(polledUntil), Date.parse(now)) - OVERLAP_MS;
   const end = Math.min(start + MAX_WINDOW_DAYS * DAY_MS, Date.parse(now));
   return {
@@ -87,16 +85,16 @@ function windowAfter(polledUntil: string, now: string): Window {
   };
 }
 
-/** Asks for the first of `ids`. Those still unreadable go to the back of the line. */
-async function retryUnreadable(
+/** Requests the first page of `ids`, and moves those that are still invalid to the end. */
+async function retryInvalidRecords(
   ctx: Context,
   ids: string[],
-): Promise<{ counts: Counts; unreadableIds: string[] }> {
-  const asked = ids.slice(0, MAX_IDS_PER_REQUEST);
-  const { changes, unreadable } = await requestByIds(ctx, asked);
-  const stillUnreadable = asked.filter((id) => unreadable.some((row) => row.id === id));
+): Promise<{ counts: Counts; invalidIds: string[] }> {
+  const requestedIds = ids.slice(0, MAX_IDS_PER_REQUEST);
+  const { changes, invalidRows } = await requestByIds(ctx, requestedIds);
+  const stillInvalidIds = requestedIds.filter((id) => invalidRows.some((row) => row.id === id));
   return {
     counts: await updateCves(ctx, changes, { backlog: false }),
-    unreadableIds: [...difference(ids, asked), ...stillUnreadable],
+    invalidIds: [...difference(ids, requestedIds), ...stillInvalidIds],
   };
 }

@@ -1,77 +1,88 @@
-import type { AffectedProduct } from "@dawnwatch/shared/models/cve";
 import { compact, memoize, negate } from "es-toolkit";
 import {
-  spellingsIn,
-  spellOut,
-  spellOutVendor,
-  statedName,
-  vendorName,
-} from "../names/written-names";
+  cleanName,
+  findSpellings,
+  formatIdentifier,
+  formatVendorIdentifier,
+  normalizeVendor,
+} from "../names/normalize-names";
+import type { ProductName } from "../names/product-names";
 import type { IssuerRow, NvdRecord } from "./record-shape";
-import { cpeVersions, issuerVersions } from "./version-ranges";
+import { parseCpeVersions, parseIssuerVersions, type Versions } from "./version-ranges";
 
-export interface ProductRow extends AffectedProduct {
-  /** The record's own spellings, which a reader may follow as well. */
-  written: (string | null)[];
-  isCpe?: boolean;
+export interface ProductRow extends ProductName, Versions {
+  /** The record's own spellings, which alerts match as well. */
+  rawNames: (string | null)[];
+  packageName: string | null;
+  isCpe: boolean;
 }
 
-/** The products that the issuer lists, and those that others, such as distributors, added. */
-export function listedRows({
+/** Parses the issuer's `affected` rows, and those that third parties such as distributors added. */
+export function parseAffectedRows({
   affected,
   sourceIdentifier,
-}: NvdRecord): Record<"issuers" | "others", ProductRow[]> {
-  const own = affected.find(({ source }) => source === sourceIdentifier) ?? affected[0];
-  const issuers = own?.affectedData ?? [];
-  const others = affected.filter((list) => list !== own).flatMap((list) => list.affectedData);
+}: NvdRecord): Record<"issuerRows" | "thirdPartyRows", ProductRow[]> {
+  const issuerList = affected.find(({ source }) => source === sourceIdentifier) ?? affected[0];
+  const issuerRows = issuerList?.affectedData ?? [];
+  const thirdPartyRows = affected
+    .filter((list) => list !== issuerList)
+    .flatMap((list) => list.affectedData);
+  // An issuer that marks every product unaffected has only omitted the versions.
+  const omitsVersions = issuerRows.every(isUnaffected);
   return {
-    // An issuer that seems to clear every product has only left out the versions.
-    issuers: (issuers.every(isCleared) ? issuers : issuers.filter(negate(isCleared))).flatMap(
-      toRow,
-    ),
-    others: others.filter(negate(isCleared)).flatMap(toRow),
+    issuerRows: issuerRows.filter((row) => omitsVersions || !isUnaffected(row)).flatMap(parseRow),
+    thirdPartyRows: thirdPartyRows.filter(negate(isUnaffected)).flatMap(parseRow),
   };
 }
 
-function toRow(row: IssuerRow): ProductRow[] {
-  const vendor = statedName(row.vendor);
-  const product = statedName(row.product) ?? statedName(row.packageName);
+function parseRow(row: IssuerRow): ProductRow[] {
+  const vendor = cleanName(row.vendor);
+  const packageName = cleanName(row.packageName);
+  const product = cleanName(row.product) ?? packageName;
   if (!vendor && !product) return [];
   return [
-    { vendor: vendor && vendorName(vendor), product, written: [vendor], ...issuerVersions(row) },
+    {
+      vendor: vendor && normalizeVendor(vendor),
+      product,
+      rawNames: [vendor],
+      packageName,
+      isCpe: false,
+      ...parseIssuerVersions(row),
+    },
   ];
 }
 
-/** Some also list the products that they checked and found sound. */
-function isCleared({ defaultStatus, versions }: IssuerRow): boolean {
+/** Some sources also list the products that they checked and found unaffected. */
+function isUnaffected({ defaultStatus, versions }: IssuerRow): boolean {
   return (
     defaultStatus === "unaffected" &&
     versions.every(({ status, changes }) => status === "unaffected" && changes.length === 0)
   );
 }
 
-/** The products that NVD's analysts marked vulnerable, spelled as `description` spells them. */
-export function cpeRows({ configurations }: NvdRecord, description: string): ProductRow[] {
+/** Parses the CPEs that NVD marked vulnerable, with names spelled as in `description`. */
+export function parseCpeRows({ configurations }: NvdRecord, description: string): ProductRow[] {
   const matches = configurations
     .flatMap(({ nodes }) => nodes.flatMap((node) => node.cpeMatch))
     .filter((match) => match.vulnerable);
   if (matches.length === 0) return [];
-  const seen = spellingsIn(description);
-  const spellVendor = memoize((identifier: string) => spellOutVendor(identifier, seen));
-  const spellProduct = memoize((identifier: string) => spellOut(identifier, seen));
+  const spellings = findSpellings(description);
+  const formatVendor = memoize((vendor: string) => formatVendorIdentifier(vendor, spellings));
+  const formatProduct = memoize((product: string) => formatIdentifier(product, spellings));
   return matches
     .map((match) => {
       // cpe:2.3:part:vendor:product:version:update:…, with punctuation escaped by a backslash.
       const [vendor = null, product = null, ...release] = match.criteria
         .split(/(?<!\\):/, 7)
         .slice(3)
-        .map((part) => statedName(part.replaceAll("\\", "")));
+        .map((part) => cleanName(part.replaceAll("\\", "")));
       return {
-        vendor: vendor && spellVendor(vendor),
-        product: product && spellProduct(product),
-        written: [vendor, product],
+        vendor: vendor && formatVendor(vendor),
+        product: product && formatProduct(product),
+        rawNames: [vendor, product],
+        packageName: null,
         isCpe: true,
-        ...cpeVersions(match, compact(release).join(" ")),
+        ...parseCpeVersions(match, compact(release).join(" ")),
       };
     })
     .filter((row) => row.product);

@@ -1,6 +1,6 @@
 import { CveId } from "@dawnwatch/shared/models/common";
 import { z } from "zod";
-import { Prose } from "../provider-rows";
+import { BoundedText } from "../provider-rows";
 
 const Text = z.string().nullish();
 
@@ -61,7 +61,7 @@ export const NvdRecord = z.object({
   published: NvdMoment,
   lastModified: NvdMoment,
   vulnStatus: Text,
-  descriptions: z.array(z.object({ lang: z.string(), value: Prose })),
+  descriptions: z.array(z.object({ lang: z.string(), value: BoundedText })),
   metrics: z
     .object({
       cvssMetricV31: Metrics,

@@ -1,97 +1,108 @@
-import type { AffectedProduct } from "@dawnwatch/shared/models/cve";
 import { compact } from "es-toolkit";
 import { shorten } from "../../content/shorten";
-import { statedName } from "../names/written-names";
+import { cleanName } from "../names/normalize-names";
 import type { CpeMatch, IssuerRow } from "./record-shape";
 
-export type Versions = Pick<AffectedProduct, "versions" | "fixedIn">;
-
-type Written = string | null | undefined;
-type Entry = IssuerRow["versions"][number];
-
-interface Range {
-  only?: Written;
-  from?: Written;
-  before?: Written;
-  through?: Written;
+/** One affected version (`exact`), or a range with any of the other bounds. */
+export interface VersionRange {
+  exact?: string | null;
+  from?: string | null;
+  before?: string | null;
+  through?: string | null;
 }
 
+export interface Versions {
+  ranges: VersionRange[];
+  fixedIn: string[];
+}
+
+type VersionEntry = IssuerRow["versions"][number];
+
 const MAX_VERSION_LENGTH = 60;
-const COMMIT_HASH = /^[\da-f]{40}$/;
+/** A zero lower bound, a commit hash (full or abbreviated) or a URL. */
+const NOT_A_VERSION = /^(0(\.0)*|(?=.*[a-f])(?!\d+[a-f]$)[\da-f]{7,64}|https?:.*)$/;
 /** Many issuers write a range as text: ">= 1.2, < 1.4.1", or "All versions prior to 1.7". */
 const RANGE_AS_TEXT =
-  /^(?:>= ?(?<from>[^\s,]+),? ?)?(?:<= ?(?<through>\S+)|(?:< ?|(?:all )?(?:versions )?(?:before|prior to) )(?<before>\S+))?$/i;
+  /^(?:>= ?(?<from>[^\s,]+),? ?)?(?:<= ?(?<through>\S+)|(?:(?:< ?)+|(?:all )?(?:versions )?(?:before|prior to) )(?<before>\S+))?$/i;
 
-export function issuerVersions({ versions: entries }: IssuerRow): Versions {
-  const unaffected = entries.filter(({ status }) => status === "unaffected");
-  const affected = entries.filter(({ status }) => status === "affected");
-  const ranges = affected.map((entry) => rangeOf(entry, unaffected));
-  const fixes = exactVersions([
-    ...ranges.map((range) => range.before),
-    ...affected.flatMap(({ changes }) =>
-      changes.filter(({ status }) => status === "unaffected").map(({ at }) => at),
-    ),
-    ...unaffected.filter((entry) => endOf(entry)?.endsWith("*")).map(({ version }) => version),
+export function parseIssuerVersions(row: IssuerRow): Versions {
+  const unaffected = row.versions.filter(({ status }) => status === "unaffected");
+  const affected = row.versions.filter(({ status }) => status === "affected");
+  const ranges = affected.map((entry) => parseRange(entry, unaffected));
+  // The kernel ends the range of an unpatched branch at the next release number, which is no fix.
+  const upperBounds = row.vendor === "Linux" ? [] : ranges.map(({ before }) => before);
+  const statusChanges = affected.flatMap(({ changes }) => changes);
+  const fixes = parseFixes([
+    ...upperBounds,
+    ...statusChanges.filter(({ status }) => status === "unaffected").map(({ at }) => at),
+    ...unaffected.filter(isStartOfFixedBranch).map(({ version }) => version),
   ]);
-  // Beside stated fixes, a lone unaffected version is a branch that never had the flaw.
-  const lone = unaffected.filter((entry) => !endOf(entry)).map(({ version }) => version);
+  // Next to stated fixes, a single unaffected version is a branch that never had the flaw.
+  const singles = unaffected.filter((entry) => !getUpperBound(entry)).map(({ version }) => version);
   return {
-    versions: compact(ranges.map(inWords)),
-    fixedIn: fixes.length > 0 ? fixes : exactVersions(lone),
+    ranges: ranges.map(cleanRange),
+    fixedIn: fixes.length > 0 ? fixes : parseFixes(singles),
   };
 }
 
-export function cpeVersions(match: CpeMatch, only: string): Versions {
+export function parseCpeVersions(match: CpeMatch, exact: string): Versions {
   const range = {
-    only,
+    exact,
     from: match.versionStartExcluding
       ? `after ${match.versionStartExcluding}`
       : match.versionStartIncluding,
     before: match.versionEndExcluding,
     through: match.versionEndIncluding,
   };
-  return { versions: compact([inWords(range)]), fixedIn: exactVersions([range.before]) };
+  return { ranges: [cleanRange(range)], fixedIn: parseFixes([range.before]) };
 }
 
-function endOf(entry: Entry): Written {
+function getUpperBound(entry: VersionEntry): string | null | undefined {
   return entry.lessThan ?? entry.lessThanOrEqual;
 }
 
-function rangeOf(entry: Entry, unaffected: Entry[]): Range {
+/** "6.1.3 to 6.1.*" is unaffected because of a fix; "6.1 to 6.1.*" never had the flaw. */
+function isStartOfFixedBranch(entry: VersionEntry): boolean {
+  const upperBound = getUpperBound(entry) ?? "";
+  return upperBound.endsWith("*") && upperBound !== `${entry.version}.*`;
+}
+
+function parseRange(entry: VersionEntry, unaffected: VersionEntry[]): VersionRange {
   const { version, versionType, lessThan, lessThanOrEqual } = entry;
-  // Such a range ends at a build of that release: 14.1 before 47.48 is fixed in 14.1-47.48.
-  if (versionType === "patch" && version && lessThan && !lessThan.startsWith(version))
-    return { from: version, before: readable(version) ? `${version}-${lessThan}` : lessThan };
-  if (endOf(entry)) return { from: version, before: lessThan, through: lessThanOrEqual };
-  // The Linux kernel names the release that brought the flaw in, and clears all before it.
+  // A "patch" range ends at a build of its release: 14.1 before 47.48 is fixed in 14.1-47.48.
+  if (versionType === "patch" && version && lessThan && !lessThan.startsWith(version)) {
+    const build = cleanVersion(version)?.replace(/^\S+/, (release) => `${release}-${lessThan}`);
+    return { from: version, before: build ?? lessThan };
+  }
+  if (getUpperBound(entry)) return { from: version, before: lessThan, through: lessThanOrEqual };
+  // The kernel names the release that introduced the flaw, and marks all before it unaffected.
   if (unaffected.some((other) => other.lessThan === version)) return { from: version };
-  const text = readable(version) ?? "";
-  return RANGE_AS_TEXT.exec(text)?.groups ?? { only: text.replace(/^= ?/, "") };
+  const text = cleanVersion(version) ?? "";
+  return RANGE_AS_TEXT.exec(text)?.groups ?? { exact: text.replace(/^= ?/, "") };
 }
 
-/** Null for "any version" and for a commit, which tells a reader nothing. */
-function readable(written: Written): string | null {
-  const version = statedName(written);
-  if (!version || /^0(\.0)*$/.test(version) || COMMIT_HASH.test(version)) return null;
-  return shorten(version, MAX_VERSION_LENGTH);
+function cleanRange({ exact, from, before, through }: VersionRange): VersionRange {
+  return {
+    exact: cleanVersion(exact),
+    from: cleanVersion(from),
+    before: cleanVersion(before),
+    through: cleanVersion(through),
+  };
 }
 
-function exactVersions(written: Written[]): string[] {
-  const versions = compact(written).flatMap((text) => {
-    const parts = text.split(/, ?/);
-    return parts.every((part) => /^\S*\.\d/.test(part.slice(0, MAX_VERSION_LENGTH)))
-      ? parts
-      : [text];
+function cleanVersion(raw: string | null | undefined): string | null {
+  const version = cleanName(raw);
+  return !version || NOT_A_VERSION.test(version) ? null : shorten(version, MAX_VERSION_LENGTH);
+}
+
+/** Splits lists such as "2.3, 1.7-h6", and drops values that name no single release. */
+function parseFixes(values: (string | null | undefined)[]): string[] {
+  const versions = compact(values).flatMap((value) => {
+    const parts = value.split(/, ?| & /);
+    const isList = parts.every((part) => /^\S*\.\d/.test(part.slice(0, MAX_VERSION_LENGTH)));
+    return isList ? parts : [value];
   });
-  return compact(versions.map(readable)).filter(
-    (version) => /\d/.test(version) && !/[*<>]/.test(version),
+  return compact(versions.map(cleanVersion)).filter(
+    (version) => /\d/.test(version) && !/[*<>…]/.test(version),
   );
-}
-
-function inWords(range: Range): string | null {
-  const [from, before, through] = [range.from, range.before, range.through].map(readable);
-  if (before) return from && from !== before ? `${from} to before ${before}` : `before ${before}`;
-  if (through && from) return from === through ? from : `${from} to ${through}`;
-  if (through) return `up to ${through}`;
-  return from ? `from ${from}` : readable(range.only);
 }
