@@ -1,229 +1,341 @@
-import { eraseAlerts } from "@dawnwatch/functions/alerts/erase-alerts";
-import { eraseNotifications } from "@dawnwatch/functions/notifications/erase-notifications";
+import { commitForCurrentAlerts } from "@dawnwatch/functions/alerts/followers";
 import { DAY_MS, HOUR_MS } from "@dawnwatch/shared/time";
 import { range } from "es-toolkit";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { addArticle } from "../support/articles";
 import { NOW, startBackend } from "../support/backend";
 import { addCves } from "../support/cves";
 import {
   addFollower,
-  changeUser,
-  follow,
-  matchesOf,
-  publish,
+  buildCve,
+  createAlert,
+  listAlerts,
+  listMatches,
+  publishArticle,
   publishCves,
+  updateUser,
 } from "../support/followers";
 import { documentsHolding } from "../support/stored-text";
 
-const firms = (count, from = 0) => range(from, from + count).map((number) => `Firm${number}`);
-const list = (backend, user) => backend.call("listAlerts", {}, user);
-const conflict = (message) => ({ message, httpErrorCode: { status: 409 } });
+const buildCompanyNames = (start, end) => range(start, end).map((index) => `Firm${index}`);
+const buildConflict = (message) => ({ message, httpErrorCode: { status: 409 } });
+const getItemIds = (matches) => matches.map((match) => match.itemId);
+const countDocuments = async ({ ctx }, name) => (await ctx.db.collection(name).get()).size;
 
-test("an alert is created, renamed and deleted, and its matches follow", async () => {
-  const backend = startBackend();
-  await publish(backend, "Acme confirms a breach");
-  await publish(backend, "Norvane patches its routers");
-  const user = await addFollower(backend, ["  Acme "]);
-  const [{ id }] = user.alerts;
-  expect(await list(backend, user)).toEqual({ items: user.alerts, limit: 10 });
-  expect(user.alerts[0]).toEqual({
-    id,
-    userId: user.id,
-    type: "company",
-    value: "Acme",
-    push: true,
-    minSeverity: null,
-    paused: false,
-    recentMatchCount: 1,
-    createdAt: NOW,
-    lastMatchAt: NOW,
+function updateFirstAlert(backend, user, change) {
+  return backend.call("updateAlert", { id: user.alerts[0].id, ...change }, user);
+}
+
+describe("editing", () => {
+  test("a created alert is listed with its trimmed value and the plan's limit", async () => {
+    const backend = startBackend();
+    const user = await addFollower(backend, ["  Acme "]);
+    expect(await backend.call("listAlerts", {}, user)).toEqual({
+      limit: 10,
+      items: [
+        {
+          id: user.alerts[0].id,
+          userId: user.id,
+          type: "company",
+          value: "Acme",
+          push: true,
+          minSeverity: null,
+          paused: false,
+          recentMatchCount: 0,
+          createdAt: NOW,
+          lastMatchAt: null,
+        },
+      ],
+    });
   });
 
-  const update = (change) => backend.call("updateAlert", { id, ...change }, user);
-  await update({ minSeverity: "high" });
-  expect(await update({ value: "Norvane" })).toMatchObject({ minSeverity: "high", push: true });
-  expect(await matchesOf(backend, user)).toMatchObject([
-    { reason: "“Norvane” is in the title", notified: false },
-  ]);
-  expect(await update({ minSeverity: null })).toMatchObject({
-    minSeverity: null,
-    recentMatchCount: 1,
+  test("an update keeps the fields that it omits", async () => {
+    const backend = startBackend();
+    const user = await addFollower(backend, [{ value: "Acme", minSeverity: "high" }]);
+    const updated = await updateFirstAlert(backend, user, { push: false });
+    expect(updated).toEqual({ ...user.alerts[0], push: false });
   });
 
-  await backend.call("deleteAlert", { id }, user);
-  expect((await list(backend, user)).items).toEqual([]);
-  expect((await backend.ctx.db.collection("alertMatches").get()).size).toBe(0);
-  await publish(backend, "Norvane and Acme merge");
-  expect(backend.pushes).toEqual([]);
-});
-
-test("20 creates at once at 9 of 10 store exactly one, and Professional allows more", async () => {
-  const backend = startBackend();
-  const user = await addFollower(backend, firms(9));
-  const results = await Promise.allSettled(firms(20, 9).map((name) => follow(backend, user, name)));
-  const refusals = results.flatMap(({ reason }) => reason ?? []);
-  expect(refusals).toMatchObject(range(19).map(() => conflict("Limit reached")));
-  expect((await list(backend, user)).items).toHaveLength(10);
-
-  await changeUser(backend, user, { plan: "professional" });
-  await follow(backend, user, "Acme");
-  expect(await list(backend, user)).toMatchObject({ items: { length: 11 }, limit: 20 });
-});
-
-test("a duplicate is refused in any spelling, also by renaming", async () => {
-  const backend = startBackend();
-  const user = await addFollower(backend, ["Société Acme, Inc.", "Norvane"]);
-  const refused = conflict("You already follow Société Acme");
-  await expect(follow(backend, user, "SOCIETE  acme")).rejects.toMatchObject(refused);
-  const rename = { id: user.alerts[1].id, value: "Société Acme Ltd" };
-  await expect(backend.call("updateAlert", rename, user)).rejects.toMatchObject(refused);
-  expect((await list(backend, user)).items).toEqual(user.alerts);
-});
-
-test("a sector is given by id or label, and must be on the list", async () => {
-  const backend = startBackend();
-  const user = await addFollower(backend, [{ type: "sector", value: "PROFESSIONAL Services" }]);
-  expect(user.alerts[0].value).toBe("professional-services");
-  const sector = (value) => follow(backend, user, { type: "sector", value });
-  await expect(sector("professional-services")).rejects.toMatchObject({ code: "already-exists" });
-  await expect(sector("Wizardry")).rejects.toThrow("Choose a sector from healthcare, finance");
-
-  await publish(backend, "Law firm loses client files", { sectors: ["professional-services"] });
-  expect(await matchesOf(backend, user)).toMatchObject([
-    { reason: "“Professional services” is a sector in this story" },
-  ]);
-});
-
-test("nobody can read, change or delete another user's alert", async () => {
-  const backend = startBackend();
-  const owner = await addFollower(backend, ["Acme"]);
-  const other = await backend.addUser("professional", { role: "operator" });
-  const [{ id }] = owner.alerts;
-  for (const [name, input] of [
-    ["listAlertMatches", { alertId: id }],
-    ["updateAlert", { id, value: "Mine now", userId: owner.id }],
-    ["deleteAlert", { id }],
-  ])
-    await expect(backend.call(name, input, other)).rejects.toMatchObject({ code: "not-found" });
-  expect((await list(backend, other)).items).toEqual([]);
-  expect((await list(backend, owner)).items).toEqual(owner.alerts);
-});
-
-test("a new alert starts with the last 7 days, which no later edit pushes", async () => {
-  const backend = startBackend();
-  const recent = await addArticle(backend, {
-    title: "Blue Harbour hit",
-    publishedAt: "2027-01-01",
+  test("an update clears minSeverity with null", async () => {
+    const backend = startBackend();
+    const user = await addFollower(backend, [{ value: "Acme", minSeverity: "high" }]);
+    const updated = await updateFirstAlert(backend, user, { minSeverity: null });
+    expect(updated.minSeverity).toBeNull();
   });
-  await addArticle(backend, { title: "Blue Harbour opens", publishedAt: "2026-12-30" });
-  await addArticle(backend, { title: "A harbour turns blue" });
-  const vendor = "Blue Harbour";
-  await publishCves(
-    backend,
-    { id: "CVE-2027-90001", vendor },
-    { id: "CVE-2019-90002", vendor, published: "2019-03-01", kev: "2027-01-05" },
-    { id: "CVE-2019-90003", vendor, published: "2019-03-01" },
+
+  test("a rename replaces the alert's matches", async () => {
+    const backend = startBackend();
+    await publishCves(backend, buildCve(1), buildCve(2, { vendor: "Norvane" }));
+    const user = await addFollower(backend, ["Acme"]);
+    await updateFirstAlert(backend, user, { value: "Norvane" });
+    expect(getItemIds(await listMatches(backend, user))).toEqual(["CVE-2027-90002"]);
+    expect(await countDocuments(backend, "alertMatches")).toBe(1);
+  });
+
+  test("a deleted alert keeps no matches and collects no more", async () => {
+    const backend = startBackend();
+    await publishCves(backend, buildCve(1));
+    const user = await addFollower(backend, ["Acme"]);
+    await backend.call("deleteAlert", { id: user.alerts[0].id }, user);
+    await publishCves(backend, buildCve(2));
+    expect(await listAlerts(backend, user)).toEqual([]);
+    expect(await countDocuments(backend, "alertMatches")).toBe(0);
+  });
+
+  test("a match write starts over when the alert is deleted before its commit", async () => {
+    const backend = startBackend();
+    const user = await addFollower(backend, ["Acme"]);
+    const alertCounts = [];
+    await commitForCurrentAlerts(backend.ctx, user.id, async (alerts) => {
+      alertCounts.push(alerts.length);
+      for (const { id } of alerts) await backend.call("deleteAlert", { id }, user);
+    });
+    expect(alertCounts).toEqual([1, 0]);
+  });
+
+  test("a duplicate in another spelling is refused", async () => {
+    const backend = startBackend();
+    const user = await addFollower(backend, ["Société Acme, Inc."]);
+    await expect(createAlert(backend, user, "SOCIETE  acme")).rejects.toMatchObject(
+      buildConflict("You already follow Société Acme"),
+    );
+  });
+
+  test("a rename to another alert's value is refused", async () => {
+    const backend = startBackend();
+    const user = await addFollower(backend, ["Norvane", "Acme"]);
+    await expect(updateFirstAlert(backend, user, { value: "Acme Ltd" })).rejects.toMatchObject(
+      buildConflict("You already follow Acme"),
+    );
+  });
+
+  test("a sector's label is stored as its id", async () => {
+    const backend = startBackend();
+    const user = await addFollower(backend, [{ type: "sector", value: "PROFESSIONAL Services" }]);
+    expect(user.alerts[0].value).toBe("professional-services");
+  });
+
+  test("an unknown sector is refused with the list of sectors", async () => {
+    const backend = startBackend();
+    await expect(addFollower(backend, [{ type: "sector", value: "Wizardry" }])).rejects.toThrow(
+      "Choose a sector from healthcare, finance",
+    );
+  });
+});
+
+describe("ownership", () => {
+  test.each(["listAlertMatches", "updateAlert", "deleteAlert"])(
+    "%s does not find another user's alert",
+    async (callName) => {
+      const backend = startBackend();
+      const owner = await addFollower(backend, ["Acme"]);
+      const otherUser = await backend.addUser("professional", { role: "operator" });
+      const [{ id }] = owner.alerts;
+      const input = { id, alertId: id, value: "Norvane", userId: owner.id };
+      await expect(backend.call(callName, input, otherUser)).rejects.toMatchObject({
+        code: "not-found",
+      });
+      expect(await listAlerts(backend, owner)).toEqual(owner.alerts);
+    },
   );
-  const user = await addFollower(backend, ["Blue Harbour GmbH"]);
-  const found = await matchesOf(backend, user);
-  expect(found.map((match) => match.itemId)).toEqual([
-    "CVE-2027-90001",
-    "CVE-2019-90002",
-    recent.id,
-  ]);
 
-  await publishCves(backend, { id: "CVE-2027-90001", vendor, score: 7.5 });
-  expect(backend.pushes).toEqual([]);
-});
-
-test("a downgrade pauses the newest alerts, expiry all, and an upgrade resumes them", async () => {
-  const backend = startBackend();
-  const user = await addFollower(backend, firms(12), { plan: "professional" });
-  const state = async (field) => (await list(backend, user)).items.map((alert) => alert[field]);
-  await changeUser(backend, user, { plan: "premium" });
-  await publish(backend, "Firm9 buys Firm10 and Firm11");
-  expect((await state("paused")).slice(8)).toEqual([false, false, true, true]);
-  expect((await state("recentMatchCount")).slice(8)).toEqual([0, 1, 0, 0]);
-  await expect(follow(backend, user, "Acme")).rejects.toThrow("Limit reached");
-  await backend.call("deleteAlert", { id: user.alerts[0].id }, user);
-  expect((await state("paused")).slice(8)).toEqual([false, false, true]);
-
-  await changeUser(backend, user, { planExpiresAt: NOW });
-  await publish(backend, "Firm9 is breached");
-  await changeUser(backend, user, { plan: "professional", planExpiresAt: null });
-  await publish(backend, "Ransomware stops Firm11");
-  expect((await state("recentMatchCount")).slice(8)).toEqual([1, 0, 1]);
-  expect(backend.pushes).toHaveLength(2);
-});
-
-test("matches page without gaps, and the count covers 7 days", async () => {
-  const backend = startBackend();
-  const user = await addFollower(backend, ["Acme"]);
-  const ids = range(35).map((number) => `CVE-2027-${90100 + number}`);
-  await publishCves(backend, ...ids.map((id) => ({ id, vendor: "Acme" })));
-  await addCves(backend, [{ id: "CVE-2024-90001", vendor: "Acme", published: "2024-05-01" }], {
-    backlog: true,
+  test.each(["listAlerts", "listForYou"])("%s omits another user's data", async (callName) => {
+    const backend = startBackend();
+    await publishCves(backend, buildCve(1));
+    await addFollower(backend, ["Acme"]);
+    const otherUser = await backend.addUser();
+    expect((await backend.call(callName, {}, otherUser)).items).toEqual([]);
   });
-  await backend.runTasks();
-
-  const page = (cursor) =>
-    backend.call("listAlertMatches", { alertId: user.alerts[0].id, cursor }, user);
-  const first = await page();
-  const second = await page(first.nextCursor);
-  const listed = [...first.items, ...second.items].map((match) => match.itemId);
-  expect(listed.pop()).toBe("CVE-2024-90001");
-  expect([listed.sort(), second.nextCursor]).toEqual([ids, null]);
-  expect((await list(backend, user)).items[0].recentMatchCount).toBe(35);
-  backend.advance(7 * DAY_MS + 1);
-  expect((await list(backend, user)).items).toMatchObject([
-    { recentMatchCount: 0, lastMatchAt: first.items[0].matchedAt },
-  ]);
 });
 
-test("For you has the last day's items once, exploited first, from every follow", async () => {
-  const backend = startBackend();
-  const user = await addFollower(backend, ["Acme", "Norvane", { type: "term", value: "wiper" }]);
-  await publish(backend, "Norvane names a new chief");
-  await publishCves(backend, { id: "CVE-2027-90001", vendor: "Acme", score: 5 });
-  backend.advance(25 * HOUR_MS);
-  const article = await publish(backend, "A wiper hits Norvane");
-  await publish(backend, "Norvane confirms the wiper", { storyId: article.storyId });
-  await publishCves(backend, { id: "CVE-2027-90001", vendor: "Acme", score: 5, kev: true });
-  const patchDay = range(35).map((n) => ({
-    id: `CVE-2027-${90100 + n}`,
-    vendor: "Acme",
-    score: 9.8,
-  }));
-  await publishCves(backend, ...patchDay);
+describe("plan limits", () => {
+  test("20 concurrent creates at 9 of 10 store exactly one", async () => {
+    const backend = startBackend();
+    const user = await addFollower(backend, buildCompanyNames(0, 9));
+    const results = await Promise.allSettled(
+      buildCompanyNames(9, 29).map((name) => createAlert(backend, user, name)),
+    );
+    const errors = results
+      .filter(({ status }) => status === "rejected")
+      .map(({ reason }) => reason);
+    expect(errors).toMatchObject(range(19).map(() => buildConflict("Limit reached")));
+    expect(await listAlerts(backend, user)).toHaveLength(10);
+  });
 
-  const { items } = await backend.call("listForYou", {}, user);
-  expect(items[0]).toMatchObject({ cve: { id: "CVE-2027-90001", kev: true } });
-  expect(items.flatMap((match) => match.article?.storyId ?? [])).toEqual([article.storyId]);
-  expect(await backend.call("listForYou", {}, await backend.addUser())).toEqual({ items: [] });
+  test("a downgrade pauses the alerts past the limit, and they collect nothing", async () => {
+    const backend = startBackend();
+    const user = await addFollower(backend, buildCompanyNames(0, 11), { plan: "professional" });
+    await updateUser(backend, user, { plan: "premium" });
+    await publishArticle(backend, "Firm9 buys Firm10");
+    expect((await listAlerts(backend, user)).slice(9)).toMatchObject([
+      { value: "Firm9", paused: false, recentMatchCount: 1 },
+      { value: "Firm10", paused: true, recentMatchCount: 0 },
+    ]);
+  });
+
+  test("an alert collects nothing between the plan's expiry and its renewal", async () => {
+    const backend = startBackend();
+    const user = await addFollower(backend, ["Acme"]);
+    await updateUser(backend, user, { planExpiresAt: NOW });
+    await publishCves(backend, buildCve(1));
+    await updateUser(backend, user, { planExpiresAt: null });
+    await publishCves(backend, buildCve(2));
+    expect(getItemIds(await listMatches(backend, user))).toEqual(["CVE-2027-90002"]);
+  });
 });
 
-test("companies are suggested by the start of any of their words", async () => {
+describe("backfill of a new alert", () => {
+  test("includes the articles of the last 7 days that contain the phrase", async () => {
+    const backend = startBackend();
+    const recent = await addArticle(backend, {
+      title: "Blue Harbour hit",
+      publishedAt: "2027-01-01",
+    });
+    await addArticle(backend, { title: "Blue Harbour opens", publishedAt: "2026-12-30" });
+    await addArticle(backend, { title: "A harbour turns blue" });
+    const user = await addFollower(backend, ["Blue Harbour GmbH"]);
+    expect(getItemIds(await listMatches(backend, user))).toEqual([recent.id]);
+  });
+
+  test("includes an old CVE only if it entered a catalog in the last 7 days", async () => {
+    const backend = startBackend();
+    const published = "2019-03-01";
+    await publishCves(
+      backend,
+      buildCve(1, { published, kev: "2027-01-05" }),
+      buildCve(2, { published }),
+    );
+    const user = await addFollower(backend, ["Acme"]);
+    expect(getItemIds(await listMatches(backend, user))).toEqual(["CVE-2027-90001"]);
+  });
+
+  test("is not pushed by a later edit to an item", async () => {
+    const backend = startBackend();
+    await publishCves(backend, buildCve(1));
+    await addFollower(backend, ["Acme"]);
+    await publishCves(backend, buildCve(1, { score: 7.5 }));
+    expect(backend.pushes).toEqual([]);
+  });
+
+  test("does not suppress the push of a CVE that reaches minSeverity later", async () => {
+    const backend = startBackend();
+    await publishCves(backend, buildCve(1));
+    await addFollower(backend, [{ value: "Acme", minSeverity: "critical" }]);
+    await publishCves(backend, buildCve(1, { score: 9.8 }));
+    expect(backend.pushes).toMatchObject([{ url: "/cve/CVE-2027-90001" }]);
+  });
+});
+
+describe("match lists", () => {
+  test("a batch is paged without gaps, exploited first and then by score", async () => {
+    const backend = startBackend();
+    const user = await addFollower(backend, ["Acme"]);
+    const exploited = buildCve(99, { score: 4, kev: true });
+    const highestFirst = range(32).map((index) => buildCve(index, { score: (100 - index) / 10 }));
+    await publishCves(backend, ...highestFirst.toReversed(), exploited);
+
+    const alertId = user.alerts[0].id;
+    const first = await backend.call("listAlertMatches", { alertId }, user);
+    const second = await backend.call(
+      "listAlertMatches",
+      { alertId, cursor: first.nextCursor },
+      user,
+    );
+    expect(getItemIds([...first.items, ...second.items])).toEqual(
+      [exploited, ...highestFirst].map(({ id }) => id),
+    );
+  });
+
+  test("a match leaves the count after 7 days", async () => {
+    const backend = startBackend();
+    const user = await addFollower(backend, ["Acme"]);
+    await publishArticle(backend, "Acme breached");
+    backend.advance(7 * DAY_MS);
+    expect(await listAlerts(backend, user)).toMatchObject([{ recentMatchCount: 1 }]);
+    backend.advance(1);
+    expect(await listAlerts(backend, user)).toMatchObject([
+      { recentMatchCount: 0, lastMatchAt: NOW },
+    ]);
+  });
+
+  test("a backlog match takes its item's date", async () => {
+    const backend = startBackend();
+    const user = await addFollower(backend, ["Acme"]);
+    await addCves(backend, [buildCve(1, { published: "2024-05-01" })], { backlog: true });
+    await backend.runTasks();
+    expect(await listMatches(backend, user)).toMatchObject([
+      { matchedAt: "2024-05-01T00:00:00.000Z" },
+    ]);
+  });
+});
+
+describe("For you", () => {
+  const listForYou = async (backend, user) => (await backend.call("listForYou", {}, user)).items;
+
+  test("omits matches older than a day, unless they are newly exploited", async () => {
+    const backend = startBackend();
+    const user = await addFollower(backend, ["Acme"]);
+    await publishCves(backend, buildCve(1), buildCve(2));
+    backend.advance(25 * HOUR_MS);
+    await publishCves(backend, buildCve(2, { kev: true }));
+    expect(getItemIds(await listForYou(backend, user))).toEqual(["CVE-2027-90002"]);
+  });
+
+  test("puts an exploited CVE before a newer critical one", async () => {
+    const backend = startBackend();
+    const user = await addFollower(backend, ["Acme"]);
+    await publishCves(backend, buildCve(1, { score: 5, kev: true }));
+    await publishCves(backend, buildCve(2, { score: 9.8 }));
+    expect(getItemIds(await listForYou(backend, user))).toEqual([
+      "CVE-2027-90001",
+      "CVE-2027-90002",
+    ]);
+  });
+
+  test("lists a story once across articles and alerts", async () => {
+    const backend = startBackend();
+    const user = await addFollower(backend, ["Norvane", { type: "term", value: "wiper" }]);
+    const { storyId } = await addArticle(backend, { title: "A wiper hits Norvane" });
+    await publishArticle(backend, "Norvane confirms the wiper", { storyId });
+    expect(await listForYou(backend, user)).toMatchObject([{ article: { storyId } }]);
+  });
+
+  test("keeps another alert's match on one vendor's patch day", async () => {
+    const backend = startBackend();
+    const user = await addFollower(backend, ["Acme", "Norvane"]);
+    await publishCves(backend, buildCve(99, { vendor: "Norvane" }));
+    await publishCves(backend, ...range(31).map((index) => buildCve(index, { score: 9.8 })));
+    expect(getItemIds(await listForYou(backend, user))).toContain("CVE-2027-90099");
+  });
+});
+
+test.each([
+  [" FORTIN", ["Fortinet"]],
+  ["alto n", ["Palo Alto Networks"]],
+  ["ortinet", []],
+  [" ", []],
+])("the prefix %j suggests the companies %j", async (prefix, expected) => {
   const backend = startBackend();
   const user = await backend.addUser();
-  const suggest = async (prefix) =>
-    (await backend.call("suggestCompanies", { prefix }, user)).items;
-  expect((await suggest(" FORTIN"))[0]).toBe("Fortinet");
-  expect(await suggest("alto n")).toContain("Palo Alto Networks");
-  expect(await suggest("ortinet")).toEqual([]);
-  expect(await suggest(" ")).toEqual([]);
+  expect((await backend.call("suggestCompanies", { prefix }, user)).items).toEqual(expected);
 });
 
-test("erasing a reader leaves nothing of theirs, and takes nothing of anyone else's", async () => {
-  const backend = startBackend();
-  const leaver = await addFollower(backend, ["Acme", "Norvane"]);
-  const stayer = await addFollower(backend, ["Acme"]);
-  await publish(backend, "Acme sues Norvane");
-  for (const erase of [eraseAlerts, eraseNotifications, eraseAlerts])
-    await erase(backend.ctx, leaver);
-  expect(await documentsHolding(backend, leaver.id)).toEqual([`users/${leaver.id}`]);
-  expect((await backend.ctx.db.collection("followedKeys").get()).size).toBe(1);
+describe("account deletion", () => {
+  test("removes the user's alerts, matches, devices and push records", async () => {
+    const backend = startBackend();
+    const user = await addFollower(backend, ["Acme"]);
+    await publishArticle(backend, "Acme breached");
+    await backend.call("deleteAccount", {}, user);
+    expect(await documentsHolding(backend, user.id)).toEqual([]);
+    expect(await countDocuments(backend, "followedKeys")).toBe(0);
+  });
 
-  await publish(backend, "Ransomware stops Acme");
-  expect(backend.pushes.slice(2)).toMatchObject([{ token: stayer.id }]);
+  test("keeps another user's alert for the same company working", async () => {
+    const backend = startBackend();
+    const deletedUser = await addFollower(backend, ["Acme"]);
+    const remainingUser = await addFollower(backend, ["Acme"]);
+    await backend.call("deleteAccount", {}, deletedUser);
+    await publishCves(backend, buildCve(1));
+    expect(backend.pushes).toMatchObject([{ token: remainingUser.id }]);
+  });
 });

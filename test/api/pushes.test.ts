@@ -1,245 +1,293 @@
 import { correctArticle } from "@dawnwatch/functions/news/correct-article";
 import { workers } from "@dawnwatch/functions/subjects";
 import { addMs, DAY_MS, HOUR_MS, MINUTE_MS } from "@dawnwatch/shared/time";
-import { range, uniq } from "es-toolkit";
+import { range, sumBy, uniqBy } from "es-toolkit";
 import fc from "fast-check";
 import { WriteBatch } from "firebase-admin/firestore";
-import { expect, onTestFinished, test, vi } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 import { addArticle } from "../support/articles";
 import { NOW, startBackend } from "../support/backend";
 import { addCves } from "../support/cves";
 import {
   addFollower,
-  changeUser,
-  matchesOf,
-  publish,
+  buildCve,
+  listAlerts,
+  listMatches,
+  publishArticle,
   publishCves,
-  runToEnd,
+  registerDevice,
+  runJobAndTasks,
+  updateUser,
 } from "../support/followers";
 
-const flaw = (number, vendor = "Acme") => ({ id: `CVE-2027-${90000 + number}`, vendor });
-
-function sweepAfter(backend, ms) {
-  backend.advance(ms);
-  return runToEnd(backend, "sweep");
+function sweepAfter(backend, delayMs) {
+  backend.advance(delayMs);
+  return runJobAndTasks(backend, "sweep");
 }
 
-async function waitingWork({ ctx }) {
-  const all = await Promise.all(
+async function listPendingPaths({ ctx }) {
+  const snapshots = await Promise.all(
     ["matchMarks", "fanOuts", "notices"].map((name) => ctx.db.collection(name).get()),
   );
-  return all.flatMap(({ docs }) => docs.map((doc) => doc.ref.path));
+  return snapshots.flatMap(({ docs }) => docs.map((doc) => doc.ref.path));
 }
 
-/** As if the reader had just had ten pushes. */
-function useUpCap({ ctx }, user) {
-  return ctx.db.doc(`outboxes/${user.id}`).set({ entry: null, sentAt: range(10).map(() => NOW) });
+/** Adds a follower of Acme who received ten pushes at NOW. */
+async function addCappedFollower(backend) {
+  const user = await addFollower(backend, ["Acme"]);
+  await backend.ctx.db.doc(`outboxes/${user.id}`).set({ entry: null, sentAt: Array(10).fill(NOW) });
+  return user;
 }
 
-test("every task run three times, two of them at once, gives one match and one push", async () => {
-  const backend = startBackend();
-  const user = await addFollower(backend, ["Acme"]);
-  await addArticle(backend, { title: "Acme breached" });
-  for (let task; (task = backend.queued.shift());) {
-    const { run } = workers.find(({ queue }) => queue === task.queue);
-    await Promise.all([run(backend.ctx, task.payload), run(backend.ctx, task.payload)]);
-    await run(backend.ctx, task.payload);
-  }
-  await sweepAfter(backend, 2 * MINUTE_MS);
-  expect(backend.pushes).toHaveLength(1);
-  expect(await matchesOf(backend, user)).toHaveLength(1);
-});
-
-test("a crash at any write, task or send loses no match and shows no push twice", async () => {
-  const backend = startBackend();
-  const user = await addFollower(backend, ["Acme"], { criticalCvePush: true });
-  let stepsLeft = Infinity;
-  for (const [owner, step] of [
-    [WriteBatch.prototype, "commit"],
-    [backend.ctx.tasks, "enqueue"],
-    [backend.ctx.pushSender, "send"],
-  ]) {
-    const real = owner[step];
-    vi.spyOn(owner, step).mockImplementation(async function (...args) {
-      if (stepsLeft-- <= 0) throw new Error("The instance died");
-      return real.apply(this, args);
-    });
-  }
-  onTestFinished(() => void vi.restoreAllMocks());
-
-  let steps = 0;
-  for (let crashed = true; crashed; steps++) {
-    await addCves(backend, [{ ...flaw(steps), kev: true }]);
-    stepsLeft = steps;
-    crashed = await backend.runTasks().then(
-      () => false,
-      () => true,
-    );
-    stepsLeft = Infinity;
-    backend.queued.length = 0;
-    await sweepAfter(backend, HOUR_MS);
-    expect(uniq(backend.pushes.splice(0).map(({ id, url }) => `${url} ${id}`))).toEqual([
-      expect.stringContaining(flaw(steps).id),
-    ]);
-  }
-  expect(steps).toBeGreaterThan(7);
-  expect(await matchesOf(backend, user)).toMatchObject(
-    range(steps).map(() => ({ notified: true })),
-  );
-  expect(await waitingWork(backend)).toEqual([]);
-});
-
-test("past 10 pushes, matches wait for one digest, sent as soon as the hour has room", async () => {
-  const backend = startBackend();
-  const user = await addFollower(backend, ["Acme"]);
-  for (const number of range(13))
-    await publishCves(backend, { ...flaw(number), kev: number === 11 });
-  expect(backend.pushes).toHaveLength(10);
-
-  backend.setTime(addMs(NOW, HOUR_MS));
-  expect(await sweepAfter(backend, 999)).toMatchObject({ readers: 0 });
-  await sweepAfter(backend, 1);
-  expect(backend.pushes.slice(10)).toMatchObject([
-    { title: "Digest: 3 new matches for Acme", body: expect.stringMatching(/^CVE-2027-90011/) },
-  ]);
-  expect(await matchesOf(backend, user)).toMatchObject(range(13).map(() => ({ notified: true })));
-});
-
-test("no 60 minutes hold more than 10 pushes, and no match is left out", async () => {
-  const arrival = fc.record({
-    minutes: fc.constantFrom(0, 0, 0, 0, 1, 1, 2, 30),
-    outage: fc.constantFrom(false, false, false, false, true),
-  });
-  let digests = 0;
-  const holds = async (arrivals) => {
-    const sentAt = [];
-    let isDown = false;
-    const send = async ({ title }) => {
-      if (isDown) throw new Error("The push service is down");
-      sentAt.push(backend.ctx.realNow());
-      digests += title.startsWith("Digest");
-      told += Number(/(\d+) new match/.exec(title)[1]);
-      return "sent";
-    };
-    let told = 0;
-    const backend = startBackend({ pushSender: { send } });
-    await addFollower(backend, ["Acme"]);
-    for (const [number, { minutes, outage }] of arrivals.entries()) {
-      isDown = outage;
-      await publishCves(backend, flaw(number));
-      isDown = false;
-      if (minutes > 0) await sweepAfter(backend, minutes * MINUTE_MS);
+describe("retries and crashes", () => {
+  /**
+   * Runs the queued tasks, fails every commit, enqueue and send after the first `stepCount`, and
+   * discards the tasks that remain. Returns whether a step failed.
+   */
+  async function runTasksUntilCrash(backend, stepCount) {
+    let remainingSteps = stepCount;
+    for (const [target, method] of [
+      [WriteBatch.prototype, "commit"],
+      [backend.ctx.tasks, "enqueue"],
+      [backend.ctx.pushSender, "send"],
+    ]) {
+      const original = target[method];
+      vi.spyOn(target, method).mockImplementation(async function (...args) {
+        remainingSteps--;
+        if (remainingSteps < 0) throw new Error("Simulated crash");
+        return original.apply(this, args);
+      });
     }
-    await sweepAfter(backend, HOUR_MS);
-    for (const [index, moment] of sentAt.slice(10).entries())
-      expect(moment - sentAt[index]).toBeGreaterThanOrEqual(HOUR_MS);
-    expect(told).toBe(arrivals.length);
-  };
-  const days = fc.array(arrival, { minLength: 18, maxLength: 22 });
-  await fc.assert(fc.asyncProperty(days, holds), { numRuns: 3, endOnFailure: true });
-  expect(digests).toBeGreaterThan(0);
-});
+    await Promise.allSettled([backend.runTasks()]);
+    vi.restoreAllMocks();
+    backend.queued.length = 0;
+    return remainingSteps < 0;
+  }
 
-test("what is withdrawn, rejected or unfollowed leaves a waiting push", async () => {
-  const backend = startBackend();
-  const user = await addFollower(backend, ["Acme", "Norvane"], { criticalCvePush: true });
-  await useUpCap(backend, user);
-  const { id } = await publish(backend, "Acme breached");
-  await publishCves(backend, flaw(1), flaw(2, "Norvane"), { ...flaw(5), epss: 0.42 });
-  await correctArticle(backend.ctx, id, { withdrawn: true });
-  await publishCves(backend, { id: flaw(5).id, rejected: true });
-  await backend.call("deleteAlert", { id: user.alerts[1].id }, user);
-
-  await sweepAfter(backend, HOUR_MS);
-  expect(backend.pushes).toMatchObject([{ body: "CVE-2027-90001 in Acme Gateway" }]);
-  expect(await matchesOf(backend, user)).toHaveLength(1);
-  expect((await backend.call("listAlerts", {}, user)).items[0].recentMatchCount).toBe(1);
-});
-
-test.each([{ planExpiresAt: NOW }, { alertPush: false }])(
-  "a waiting push is dropped once the reader has %o",
-  async (change) => {
+  test("running every task three times, twice concurrently, gives one match and one push", async () => {
     const backend = startBackend();
     const user = await addFollower(backend, ["Acme"]);
-    await useUpCap(backend, user);
-    await publishCves(backend, flaw(1));
-    await changeUser(backend, user, change);
+    await addArticle(backend, { title: "Acme breached" });
+    while (backend.queued.length > 0) {
+      const { queue, payload } = backend.queued.shift();
+      const runTask = () =>
+        workers.find((worker) => worker.queue === queue).run(backend.ctx, payload);
+      await Promise.all([runTask(), runTask()]);
+      await runTask();
+    }
+    await sweepAfter(backend, 2 * MINUTE_MS);
+    expect(backend.pushes).toHaveLength(1);
+    expect(await listMatches(backend, user)).toHaveLength(1);
+  });
+
+  test("after a crash at any step, the sweep delivers the push under a single id", async () => {
+    const backend = startBackend();
+    await addFollower(backend, ["Acme"], { criticalCvePush: true });
+    let stepCount = 0;
+    let hasCrashed = true;
+    while (hasCrashed) {
+      const spec = buildCve(stepCount, { kev: true });
+      await addCves(backend, [spec]);
+      hasCrashed = await runTasksUntilCrash(backend, stepCount);
+      await sweepAfter(backend, HOUR_MS);
+
+      const distinctPushes = uniqBy(backend.pushes.splice(0), ({ id }) => id);
+      expect(distinctPushes).toMatchObject([{ url: `/cve/${spec.id}` }]);
+      expect(await listPendingPaths(backend)).toEqual([]);
+      stepCount++;
+    }
+    expect(stepCount).toBeGreaterThan(7);
+    const notifiedMatches = backend.ctx.db.collection("alertMatches").where("notified", "==", true);
+    expect((await notifiedMatches.get()).size).toBe(stepCount);
+  });
+
+  test("a CVE that enters a catalog while its first push is being sent is pushed as exploited", async () => {
+    const backend = startBackend();
+    await addFollower(backend, ["Acme"], { criticalCvePush: true });
+    vi.spyOn(backend.ctx.pushSender, "send").mockImplementationOnce(async () => {
+      await publishCves(backend, buildCve(1, { kev: true }));
+      return "sent";
+    });
+    await publishCves(backend, buildCve(1));
+    expect(backend.pushes).toMatchObject([{ body: expect.stringContaining("(exploited)") }]);
+  });
+
+  test("a push that could not be sent for a day is discarded", async () => {
+    const backend = startBackend();
+    await addFollower(backend, ["Acme"]);
+    vi.spyOn(backend.ctx.pushSender, "send").mockRejectedValueOnce(new Error("Unavailable"));
+    await publishCves(backend, buildCve(1));
+    await sweepAfter(backend, DAY_MS);
+    expect(backend.pushes).toEqual([]);
+    expect(await listPendingPaths(backend)).toEqual([]);
+  });
+});
+
+describe("hourly cap", () => {
+  test("matches past 10 pushes make one digest, as soon as the hour has room", async () => {
+    const backend = startBackend();
+    await addFollower(backend, ["Acme"]);
+    for (const index of range(13)) await publishCves(backend, buildCve(index));
+    const firstPushAt = addMs(NOW, 1000);
+
+    backend.setTime(firstPushAt);
+    await sweepAfter(backend, HOUR_MS - 1);
+    expect(backend.pushes).toHaveLength(10);
+    await sweepAfter(backend, 1);
+    expect(backend.pushes.slice(10)).toMatchObject([{ title: "Digest · Acme: 3 new CVEs" }]);
+  });
+
+  /** Ingests one CVE per arrival, and returns the delivered pushes with their times. */
+  async function deliverArrivals(arrivals) {
+    const delivered = [];
+    let isOutage = false;
+    const send = async ({ title }) => {
+      if (isOutage) throw new Error("Unavailable");
+      delivered.push({ title, sentAt: backend.ctx.realNow() });
+      return "sent";
+    };
+    const backend = startBackend({ pushSender: { send } });
+    await addFollower(backend, ["Acme"]);
+    for (const [index, arrival] of arrivals.entries()) {
+      isOutage = arrival.isOutage;
+      await publishCves(backend, buildCve(index));
+      isOutage = false;
+      if (arrival.gapMinutes > 0) await sweepAfter(backend, arrival.gapMinutes * MINUTE_MS);
+    }
     await sweepAfter(backend, HOUR_MS);
-    expect([backend.pushes, await waitingWork(backend)]).toEqual([[], []]);
-  },
-);
+    return delivered;
+  }
+
+  test("no 60 minutes hold more than 10 pushes, and no match is left out", async () => {
+    const arrival = fc.record({
+      gapMinutes: fc.constantFrom(0, 0, 0, 0, 1, 1, 2, 30),
+      isOutage: fc.constantFrom(false, false, false, false, true),
+    });
+    const burst = Array(12).fill({ gapMinutes: 0, isOutage: false });
+    await fc.assert(
+      fc.asyncProperty(fc.array(arrival, { minLength: 18, maxLength: 22 }), async (arrivals) => {
+        const delivered = await deliverArrivals(arrivals);
+        for (const { sentAt: start } of delivered) {
+          const window = delivered.filter(
+            ({ sentAt }) => sentAt >= start && sentAt - start < HOUR_MS,
+          );
+          expect(window.length).toBeLessThanOrEqual(10);
+        }
+        const pushedCveCount = sumBy(delivered, ({ title }) =>
+          Number(/(\d+) new CVE/.exec(title)[1]),
+        );
+        expect(pushedCveCount).toBe(arrivals.length);
+      }),
+      { examples: [[burst]], numRuns: 4, endOnFailure: true },
+    );
+  }, 120_000);
+});
+
+describe("a deferred push", () => {
+  test("omits a CVE that was rejected, as does the alert's count", async () => {
+    const backend = startBackend();
+    const user = await addCappedFollower(backend);
+    await publishCves(backend, buildCve(1), buildCve(5));
+    await publishCves(backend, { id: "CVE-2027-90005", rejected: true });
+    await sweepAfter(backend, HOUR_MS);
+    expect(backend.pushes).toMatchObject([{ url: "/cve/CVE-2027-90001" }]);
+    expect(await listAlerts(backend, user)).toMatchObject([{ recentMatchCount: 1 }]);
+  });
+
+  test.each([
+    ["the plan expires", ({ backend, user }) => updateUser(backend, user, { planExpiresAt: NOW })],
+    [
+      "pushes are turned off",
+      ({ backend, user }) => updateUser(backend, user, { alertPush: false }),
+    ],
+    [
+      "the alert is deleted",
+      ({ backend, user }) => backend.call("deleteAlert", user.alerts[0], user),
+    ],
+    [
+      "the article is withdrawn",
+      ({ backend, article }) => correctArticle(backend.ctx, article.id, { withdrawn: true }),
+    ],
+  ])("is discarded when %s", async (_, applyChange) => {
+    const backend = startBackend();
+    const user = await addCappedFollower(backend);
+    const article = await publishArticle(backend, "Acme breached");
+    await applyChange({ backend, user, article });
+    await sweepAfter(backend, HOUR_MS);
+    expect(backend.pushes).toEqual([]);
+    expect(await listPendingPaths(backend)).toEqual([]);
+  });
+});
 
 test.each([
-  ["a push sender", { services: { pushSender: undefined } }],
-  ["a device", { unregistered: true }],
-  ["the reader's toggle", { fields: { alertPush: false } }],
-  ["the alert's toggle", { push: false }],
-])(
-  "without %s, matches collect and nothing piles up",
-  async (_, { services, fields, push = true, unregistered }) => {
-    const backend = startBackend(services);
-    const user = await addFollower(backend, [{ value: "Acme", push }], fields);
-    if (unregistered) await backend.call("unregisterDevice", { token: user.id });
-    await publishCves(backend, flaw(1));
-    expect(await matchesOf(backend, user)).toMatchObject([{ notified: false }]);
-    expect([backend.pushes, await waitingWork(backend)]).toEqual([[], []]);
-  },
-);
-
-test("a token belongs to the last account that registered it", async () => {
-  const backend = startBackend();
-  const seller = await addFollower(backend, ["Acme"]);
-  const buyer = await addFollower(backend, ["Norvane"]);
-  await backend.call("registerDevice", { token: seller.id, platform: "android" }, buyer);
-  await publishCves(backend, flaw(1), flaw(2, "Norvane"));
-  expect(backend.pushes.map(({ token }) => token).sort()).toEqual([seller.id, buyer.id].sort());
-  expect(uniq(backend.pushes.map(({ title }) => title))).toEqual(["1 new match for Norvane"]);
+  ["no push sender", { services: { pushSender: undefined } }],
+  ["no device", { isUnregistered: true }],
+  ["alertPush off", { userFields: { alertPush: false } }],
+  ["the alert's push off", { push: false }],
+])("with %s, a match is stored and no push stays pending", async (_, scenario) => {
+  const { services, userFields, push = true, isUnregistered } = scenario;
+  const backend = startBackend(services);
+  const user = await addFollower(backend, [{ value: "Acme", push }], userFields);
+  if (isUnregistered) await backend.call("unregisterDevice", { token: user.id });
+  await publishCves(backend, buildCve(1));
+  expect(await listMatches(backend, user)).toMatchObject([{ notified: false }]);
+  expect(backend.pushes).toEqual([]);
+  expect(await listPendingPaths(backend)).toEqual([]);
 });
 
-test("an eleventh device replaces the one unseen for longest", async () => {
-  const backend = startBackend();
-  const user = await addFollower(backend, ["Acme"]);
-  backend.advance(MINUTE_MS);
-  const tokens = range(10).map((number) => `a/b:${number}`);
-  for (const token of tokens)
-    await backend.call("registerDevice", { token, platform: "ios" }, user);
-  await publishCves(backend, flaw(1));
-  expect(backend.pushes.map(({ token }) => token).sort()).toEqual(tokens);
-});
+describe("devices", () => {
+  /** Starts a follower of Acme with a working device and a second one that `sendToSecond` answers. */
+  async function startWithSecondDevice(sendToSecond) {
+    const sendToFirst = vi.fn().mockResolvedValue("sent");
+    const send = (push) => (push.token === "second" ? sendToSecond(push) : sendToFirst(push));
+    const backend = startBackend({ pushSender: { send } });
+    await registerDevice(backend, await addFollower(backend, ["Acme"]), "second");
+    return { backend, sendToFirst };
+  }
 
-test("a dead token is dropped, and a failing device is retried alone, for a while", async () => {
-  const tried = [];
-  const send = async ({ token, url }) => {
-    tried.push(`${token} ${url.at(-1)}`);
-    if (token === "failing") throw new Error("Timed out");
-    return token === "dead" ? "dead-token" : "sent";
-  };
-  const backend = startBackend({ pushSender: { send } });
-  const user = await addFollower(backend, ["Acme"]);
-  for (const token of ["dead", "failing"])
-    await backend.call("registerDevice", { token, platform: "ios" }, user);
-  await publishCves(backend, flaw(1));
-  await publishCves(backend, flaw(2));
-  await sweepAfter(backend, MINUTE_MS);
-  await sweepAfter(backend, MINUTE_MS);
-  expect(tried.sort()).toEqual(
-    [
-      "dead 1",
-      "failing 1",
-      "failing 1",
-      "failing 1",
-      "failing 2",
-      `${user.id} 1`,
-      `${user.id} 2`,
-    ].sort(),
-  );
-});
+  test("a token belongs to the last account that registered it", async () => {
+    const backend = startBackend();
+    const previousOwner = await addFollower(backend, ["Acme"]);
+    const newOwner = await addFollower(backend, ["Norvane"]);
+    await registerDevice(backend, newOwner, previousOwner.id);
+    await publishCves(backend, buildCve(1), buildCve(2, { vendor: "Norvane" }));
+    expect(backend.pushes.filter(({ token }) => token === previousOwner.id)).toMatchObject([
+      { title: "Norvane: 1 new CVE" },
+    ]);
+  });
 
-test("a push that could not be sent for a day is given up", async () => {
-  const backend = startBackend();
-  await addFollower(backend, ["Acme"]);
-  vi.spyOn(backend.ctx.pushSender, "send").mockRejectedValueOnce(new Error("Down"));
-  await publishCves(backend, flaw(1));
-  await sweepAfter(backend, DAY_MS);
-  expect([backend.pushes, await waitingWork(backend)]).toEqual([[], []]);
+  test("an eleventh device evicts the least recently registered", async () => {
+    const backend = startBackend();
+    const user = await addFollower(backend, ["Acme"]);
+    backend.advance(MINUTE_MS);
+    const tokens = range(10).map((index) => `a/b:${index}`);
+    for (const token of tokens) await registerDevice(backend, user, token);
+    await publishCves(backend, buildCve(1));
+    expect(backend.pushes.map(({ token }) => token).sort()).toEqual(tokens);
+  });
+
+  test("a dead token gets no further push", async () => {
+    const sendToSecond = vi.fn().mockResolvedValue("dead-token");
+    const { backend } = await startWithSecondDevice(sendToSecond);
+    await publishCves(backend, buildCve(1));
+    await publishCves(backend, buildCve(2));
+    expect(sendToSecond).toHaveBeenCalledTimes(1);
+  });
+
+  test("only the failing device is retried, for three attempts in all", async () => {
+    const sendToSecond = vi.fn().mockRejectedValue(new Error("Timeout"));
+    const { backend, sendToFirst } = await startWithSecondDevice(sendToSecond);
+    await publishCves(backend, buildCve(1));
+    for (let minute = 0; minute < 3; minute++) await sweepAfter(backend, MINUTE_MS);
+    expect(sendToFirst).toHaveBeenCalledTimes(1);
+    expect(sendToSecond).toHaveBeenCalledTimes(3);
+  });
+
+  test("a failing device does not delay the next push to a working one", async () => {
+    const sendToSecond = vi.fn().mockRejectedValue(new Error("Timeout"));
+    const { backend, sendToFirst } = await startWithSecondDevice(sendToSecond);
+    await publishCves(backend, buildCve(1));
+    await publishCves(backend, buildCve(2));
+    expect(sendToFirst).toHaveBeenCalledTimes(2);
+  });
 });

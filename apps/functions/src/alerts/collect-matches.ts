@@ -1,81 +1,104 @@
 import type { User } from "@dawnwatch/shared/models/account";
 import { ENTITLEMENTS, planInForce } from "@dawnwatch/shared/plans";
-import { isEqual } from "es-toolkit";
+import { isEqual, memoize, omit } from "es-toolkit";
 import type { WriteBatch } from "firebase-admin/firestore";
 import type { MatchMark } from "../content/match-marks";
-import { readByIds } from "../platform/collections";
 import type { Context } from "../platform/context";
-import { activeAlerts, changeAlerts, type StoredAlert } from "./followers";
+import { loadByIds } from "./batched-reads";
+import { commitForCurrentAlerts, getActiveAlerts, type StoredAlert } from "./followers";
 import type { Item } from "./items";
-import { matches, matchIdOf, quietMatch } from "./matches";
+import { buildMatch, getMatchId, getSilentMatchTime, matches, type StoredMatch } from "./matches";
 import { putNotice, type Cause } from "./notices";
 import { findPassage } from "./passages";
 import { isBreaking, isPushDue, isSevereEnough } from "./weigh-match";
 
-interface Sighting {
+interface MarkedItem {
   item: Item;
   mark: MatchMark;
 }
 
-/** Stores a reader's matches in a batch, with one notice for all. True if a push now waits. */
-export async function collectMatches(
-  ctx: Context,
-  reader: User,
-  sightings: Sighting[],
-): Promise<boolean> {
-  const plan = planInForce(reader, ctx.realNow());
-  if (!ENTITLEMENTS[plan].alerts) return false;
-  const exploitations = sightings
-    .filter(({ mark }) => reader.criticalCvePush && isBreaking(mark))
-    .map(({ item }) => causeOf(item, null));
-
-  let hasNotice = false;
-  await changeAlerts(ctx, reader.id, async (alerts, batch) => {
-    const matched = await putMatches(ctx, batch, activeAlerts(alerts, plan), sightings);
-    const causes = [...exploitations, ...(reader.alertPush ? matched : [])];
-    hasNotice = causes.length > 0 && ctx.pushSender !== undefined;
-    if (hasNotice) putNotice(ctx, batch, reader.id, { kind: "news", causes });
-    return alerts;
-  });
-  return hasNotice;
+interface BatchMatcher {
+  newlyExploitedItems: Item[];
+  findMatchingItems(phrase: string[]): MarkedItem[];
 }
 
-/** Writes the matches that are new or changed, and returns those that their alerts push. */
-async function putMatches(
+/** Evaluates each distinct phrase against the batch once, however many users follow it. */
+export function createBatchMatcher(marks: MatchMark[], items: Map<string, Item>): BatchMatcher {
+  const markedItems = marks.flatMap((mark) => {
+    const item = items.get(mark.itemId);
+    return item ? { item, mark } : [];
+  });
+  return {
+    newlyExploitedItems: markedItems.filter(({ mark }) => isBreaking(mark)).map(({ item }) => item),
+    findMatchingItems: memoize(
+      (phrase: string[]) => markedItems.filter(({ item }) => findPassage(item.passages, phrase)),
+      { getCacheKey: (phrase) => phrase.join(" ") },
+    ),
+  };
+}
+
+/** Commits a user's matches together with one notice for all. Returns whether it wrote a notice. */
+export async function collectMatches(
+  ctx: Context,
+  user: User,
+  matcher: BatchMatcher,
+): Promise<boolean> {
+  const plan = planInForce(user, ctx.realNow());
+  if (!ENTITLEMENTS[plan].alerts) return false;
+  const exploitationCauses = user.criticalCvePush
+    ? matcher.newlyExploitedItems.map((item) => toCause(item, null))
+    : [];
+
+  return commitForCurrentAlerts(ctx, user.id, async (alerts, batch) => {
+    const alertCauses = await stageMatches(ctx, batch, getActiveAlerts(alerts, plan), matcher);
+    const causes = [...exploitationCauses, ...(user.alertPush ? alertCauses : [])];
+    if (causes.length === 0 || !ctx.pushSender) return false;
+    putNotice(ctx, batch, user.id, { kind: "news", causes });
+    return true;
+  });
+}
+
+/** Adds the new and changed matches to `batch`, and returns those that are due a push. */
+async function stageMatches(
   ctx: Context,
   batch: WriteBatch,
   alerts: StoredAlert[],
-  sightings: Sighting[],
+  matcher: BatchMatcher,
 ): Promise<Cause[]> {
-  const found = sightings.flatMap(({ item, mark }) =>
-    alerts
-      .filter((alert) => findPassage(item.passages, alert.phrase))
-      .map((alert) => ({ id: matchIdOf(alert, item), alert, item, mark })),
+  const candidates = alerts.flatMap((alert) =>
+    matcher
+      .findMatchingItems(alert.phrase)
+      .map(({ item, mark }) => ({ id: getMatchId(alert, item), alert, item, mark })),
   );
-  const stored = await readByIds(
-    matches(ctx),
-    found.map(({ id }) => id),
-  );
+  const matchIds = candidates.map(({ id }) => id);
+  const storedMatches = await loadByIds(matches(ctx), matchIds);
   const now = ctx.contentNow();
 
-  return found.flatMap(({ id, alert, item, mark }) => {
-    const before = stored.get(id);
-    const match = before ?? quietMatch(alert, item, now);
-    const isNews = before ? isBreaking(mark) : !mark.silent;
-    const isDue = isPushDue(match, mark) && isSevereEnough(item, alert);
-    const change = {
-      matchedAt: isNews ? now.toISOString() : match.matchedAt,
-      exploited: item.exploited,
-      settled: match.settled || isDue,
-    };
+  const causes: Cause[] = [];
+  for (const { id, alert, item, mark } of candidates) {
+    const stored = storedMatches.get(id);
+    const match = buildMatch(alert, item, getMatchTime(stored, { item, mark }, now));
+    const isDue = isPushDue(stored ?? match, mark) && isSevereEnough(item, alert);
+    // An update must not write `notified`, which a concurrent push may be setting.
+    const fields = { ...omit(match, ["notified"]), settled: stored?.settled || isDue };
     const ref = matches(ctx).doc(id);
-    // An update leaves `notified` alone, which a push may be setting at this moment.
-    if (!before) batch.set(ref, { ...match, ...change });
-    else if (!isEqual({ ...before, ...change }, before)) batch.update(ref, change);
-    return isDue && alert.push ? causeOf(item, alert.id) : [];
-  });
+    if (!stored) batch.create(ref, { ...match, ...fields });
+    else if (!isEqual({ ...stored, ...fields }, stored)) batch.update(ref, fields);
+    if (isDue && alert.push) causes.push(toCause(item, alert.id));
+  }
+  return causes;
 }
 
-function causeOf({ itemType, itemId }: Item, alertId: string | null): Cause {
+/** A stored match moves to the top of its list only when its CVE becomes known to be exploited. */
+function getMatchTime(
+  stored: StoredMatch | undefined,
+  { item, mark }: MarkedItem,
+  now: Date,
+): string {
+  if (stored) return isBreaking(mark) ? now.toISOString() : stored.matchedAt;
+  return mark.silent ? getSilentMatchTime(item, now) : now.toISOString();
+}
+
+function toCause({ itemType, itemId }: Item, alertId: string | null): Cause {
   return { itemType, itemId, alertId };
 }

@@ -5,10 +5,10 @@ import { isEqual, isUndefined, omitBy, without } from "es-toolkit";
 import type { CallHandler } from "../platform/calls";
 import { deleteAll } from "../platform/collections";
 import { refusal } from "../platform/refusals";
-import { fillAlert } from "./fill-alert";
-import { changeAlerts, findAlert, type StoredAlert } from "./followers";
+import { backfillAlert } from "./backfill-alert";
+import { changeAlerts, requireAlert, type StoredAlert } from "./followers";
 import { describeAlert, isPaused } from "./list-alerts";
-import { listIdOf, matchesOf } from "./matches";
+import { getListId, queryMatches } from "./matches";
 import { nameOf, phraseOf, sectorNamed } from "./phrases";
 
 export const createAlert: CallHandler<"createAlert"> = async (ctx, draft, { user, plan }) => {
@@ -20,41 +20,36 @@ export const createAlert: CallHandler<"createAlert"> = async (ctx, draft, { user
     createdAt: ctx.contentNow().toISOString(),
   });
   await changeAlerts(ctx, user.id, (alerts) => {
-    refuseDuplicate(alert, alerts);
+    assertNotDuplicate(alert, alerts);
     if (alerts.length >= ENTITLEMENTS[plan].alertLimit) throw refusal("aborted", "Limit reached");
     return [...alerts, alert];
   });
-  await fillAlert(ctx, alert);
+  await backfillAlert(ctx, alert);
   return describeAlert(ctx, alert, false);
 };
 
 export const updateAlert: CallHandler<"updateAlert"> = async (ctx, change, { user, plan }) => {
-  let previous: StoredAlert[] = [];
-  const stored = await changeAlerts(ctx, user.id, (alerts) => {
-    previous = alerts;
-    const alert = toStoredAlert({
-      ...findAlert(alerts, change.id),
-      ...omitBy(change, isUndefined),
-    });
-    refuseDuplicate(alert, alerts);
-    return alerts.map((other) => (other.id === alert.id ? alert : other));
+  const { before, after } = await changeAlerts(ctx, user.id, (alerts) => {
+    const current = requireAlert(alerts, change.id);
+    const updated = toStoredAlert({ ...current, ...omitBy(change, isUndefined) });
+    assertNotDuplicate(updated, alerts);
+    return alerts.map((alert) => (alert === current ? updated : alert));
   });
-  const [before, alert] = [findAlert(previous, change.id), findAlert(stored, change.id)];
-  const paused = isPaused(alert, stored, plan);
-  if (listIdOf(alert) !== listIdOf(before)) {
-    if (!paused) await fillAlert(ctx, alert);
-    await deleteAll(matchesOf(ctx, before));
+  const previous = requireAlert(before, change.id);
+  const updated = requireAlert(after, change.id);
+  const paused = isPaused(updated, after, plan);
+  if (getListId(updated) !== getListId(previous)) {
+    if (!paused) await backfillAlert(ctx, updated);
+    await deleteAll(queryMatches(ctx, previous));
   }
-  return describeAlert(ctx, alert, paused);
+  return describeAlert(ctx, updated, paused);
 };
 
 export const deleteAlert: CallHandler<"deleteAlert"> = async (ctx, { id }, { user }) => {
-  let previous: StoredAlert[] = [];
-  await changeAlerts(ctx, user.id, (alerts) => {
-    previous = alerts;
-    return without(alerts, findAlert(alerts, id));
-  });
-  await deleteAll(matchesOf(ctx, findAlert(previous, id)));
+  const { before } = await changeAlerts(ctx, user.id, (alerts) =>
+    without(alerts, requireAlert(alerts, id)),
+  );
+  await deleteAll(queryMatches(ctx, requireAlert(before, id)));
   return {};
 };
 
@@ -67,11 +62,11 @@ function toStoredAlert(alert: Omit<StoredAlert, "phrase">): StoredAlert {
   return { ...alert, value, phrase: phraseOf(alert) };
 }
 
-function refuseDuplicate(alert: StoredAlert, alerts: StoredAlert[]): void {
-  const twin = alerts.find(
+function assertNotDuplicate(alert: StoredAlert, alerts: StoredAlert[]): void {
+  const duplicate = alerts.find(
     ({ id, type, phrase }) =>
       id !== alert.id && type === alert.type && isEqual(phrase, alert.phrase),
   );
-  if (twin)
-    throw refusal("already-exists", `You already follow ${nameOf(twin)}`, { field: "value" });
+  if (duplicate)
+    throw refusal("already-exists", `You already follow ${nameOf(duplicate)}`, { field: "value" });
 }

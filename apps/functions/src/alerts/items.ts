@@ -9,29 +9,42 @@ import type { Context } from "../platform/context";
 import { cves, toCveRow, type StoredCve } from "../vulnerabilities/stored-cve";
 import { articlePassages, cvePassages, type Passage } from "./passages";
 
-/** An article or a CVE, as alerts and pushes see both. */
-export type Item = ItemRef & {
+interface ItemBase extends ItemRef {
   passages: Passage[];
   severity: Severity | null;
   exploited: boolean;
-  /** When it was last news: its publication, or its entry into an exploitation catalog. */
-  newsAt: string;
-} & ({ article: ArticleRow; cve: null } | { article: null; cve: CveRow });
+  /** The later of its publication and its entry into an exploitation catalog. */
+  lastEventAt: string;
+}
 
-export function articleItem(article: StoredArticle): Item {
+interface ArticleItem extends ItemBase {
+  article: ArticleRow;
+  cve: null;
+}
+
+export interface CveItem extends ItemBase {
+  article: null;
+  cve: CveRow;
+  productCount: number;
+}
+
+/** The view of an article or a CVE that matching and pushes use. */
+export type Item = ArticleItem | CveItem;
+
+export function toArticleItem(article: StoredArticle): ArticleItem {
   return {
     itemType: "article",
     itemId: article.id,
     passages: articlePassages(article),
     severity: article.severity,
     exploited: article.exploitation,
-    newsAt: article.publishedAt,
+    lastEventAt: article.publishedAt,
     article: toArticleRow(article),
     cve: null,
   };
 }
 
-export function cveItem(cve: StoredCve): Item {
+export function toCveItem(cve: StoredCve): CveItem {
   const exploitedAt = cve.exploitedSince ? new Date(cve.exploitedSince).toISOString() : "";
   return {
     itemType: "cve",
@@ -39,33 +52,40 @@ export function cveItem(cve: StoredCve): Item {
     passages: cvePassages(cve),
     severity: cve.severity,
     exploited: cve.kev || cve.enisaExploited,
-    newsAt: exploitedAt > cve.publishedAt ? exploitedAt : cve.publishedAt,
+    lastEventAt: exploitedAt > cve.publishedAt ? exploitedAt : cve.publishedAt,
     article: null,
     cve: toCveRow(cve),
+    productCount: cve.affectedCount,
   };
 }
 
-/** By item id. Withdrawn articles and rejected CVEs are left out. */
-export async function readItems(ctx: Context, refs: ItemRef[]): Promise<Map<string, Item>> {
-  const idsOf = (type: ItemType): string[] =>
-    refs.filter((ref) => ref.itemType === type).map((ref) => ref.itemId);
+/** By item id. Withdrawn articles and rejected CVEs are omitted. */
+export async function readItems(
+  ctx: Context,
+  refs: readonly ItemRef[],
+): Promise<Map<string, Item>> {
+  const getIds = (itemType: ItemType): string[] =>
+    refs.filter((ref) => ref.itemType === itemType).map((ref) => ref.itemId);
   const [storedArticles, storedCves] = await Promise.all([
-    readByIds(articles(ctx), idsOf("article")),
-    readByIds(cves(ctx), idsOf("cve")),
+    readByIds(articles(ctx), getIds("article")),
+    readByIds(cves(ctx), getIds("cve")),
   ]);
   const items = [
-    ...[...storedArticles.values()].filter((article) => article.visible).map(articleItem),
-    ...[...storedCves.values()].filter((cve) => !cve.rejected).map(cveItem),
+    ...[...storedArticles.values()].filter((article) => article.visible).map(toArticleItem),
+    ...[...storedCves.values()].filter((cve) => !cve.rejected).map(toCveItem),
   ];
   return new Map(items.map((item) => [item.itemId, item]));
 }
 
-/** Sorts the exploited first, then the most severe, then the newest. */
-export function byUrgency(a: Item, b: Item): number {
+/** Fixed-width digits that order items by exploitation, then severity, then CVSS score. */
+export function getUrgencyKey({ exploited, severity, cve }: Item): string {
+  const score = String(Math.round((cve?.cvssScore ?? 0) * 10)).padStart(3, "0");
+  return `${Number(exploited)}${severityRank(severity)}${score}`;
+}
+
+/** Sorts the most urgent first, then the newest. */
+export function compareUrgency(a: Item, b: Item): number {
   return (
-    Number(b.exploited) - Number(a.exploited) ||
-    severityRank(b.severity) - severityRank(a.severity) ||
-    (b.cve?.cvssScore ?? 0) - (a.cve?.cvssScore ?? 0) ||
-    b.newsAt.localeCompare(a.newsAt)
+    getUrgencyKey(b).localeCompare(getUrgencyKey(a)) || b.lastEventAt.localeCompare(a.lastEventAt)
   );
 }

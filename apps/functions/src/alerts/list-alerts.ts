@@ -5,8 +5,8 @@ import { omit } from "es-toolkit";
 import type { CallHandler } from "../platform/calls";
 import { readAll } from "../platform/collections";
 import type { Context } from "../platform/context";
-import { activeAlerts, readAlerts, type StoredAlert } from "./followers";
-import { matchesOf, RECENT_MS } from "./matches";
+import { getActiveAlerts, readAlerts, type StoredAlert } from "./followers";
+import { queryMatches, RECENT_WINDOW_MS } from "./matches";
 
 export const listAlerts: CallHandler<"listAlerts"> = async (ctx, _, { user, plan }) => {
   const alerts = await readAlerts(ctx, user.id);
@@ -16,8 +16,8 @@ export const listAlerts: CallHandler<"listAlerts"> = async (ctx, _, { user, plan
   return { items, limit: ENTITLEMENTS[plan].alertLimit };
 };
 
-export function isPaused(alert: StoredAlert, among: StoredAlert[], plan: Plan): boolean {
-  return !activeAlerts(among, plan).includes(alert);
+export function isPaused(alert: StoredAlert, alerts: StoredAlert[], plan: Plan): boolean {
+  return !getActiveAlerts(alerts, plan).includes(alert);
 }
 
 /** The count and the date come from the matches themselves, so they always agree with the list. */
@@ -26,10 +26,10 @@ export async function describeAlert(
   alert: StoredAlert,
   paused: boolean,
 ): Promise<Alert> {
-  const newestFirst = matchesOf(ctx, alert).orderBy("matchedAt", "desc");
-  const since = addMs(ctx.contentNow(), -RECENT_MS).toISOString();
+  const newestFirst = queryMatches(ctx, alert).orderBy("sortKey", "desc");
+  const since = addMs(ctx.contentNow(), -RECENT_WINDOW_MS).toISOString();
   const [recent, [newest]] = await Promise.all([
-    newestFirst.where("matchedAt", ">=", since).count().get(),
+    newestFirst.where("sortKey", ">=", since).count().get(),
     readAll(newestFirst.limit(1)),
   ]);
   return {

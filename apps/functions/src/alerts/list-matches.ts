@@ -7,54 +7,54 @@ import type { CallHandler } from "../platform/calls";
 import { readAll } from "../platform/collections";
 import type { Context } from "../platform/context";
 import { readPage } from "../platform/paging";
-import { activeAlerts, findAlert, readAlerts, type StoredAlert } from "./followers";
-import { byUrgency, readItems, type Item } from "./items";
-import { listIdOf, matches, matchesOf, type StoredMatch } from "./matches";
+import { getActiveAlerts, readAlerts, requireAlert, type StoredAlert } from "./followers";
+import { compareUrgency, readItems, type Item } from "./items";
+import { getListId, matches, queryMatches, type StoredMatch } from "./matches";
 import { findPassage, reasonFor } from "./passages";
 
 export const listAlertMatches: CallHandler<"listAlertMatches"> = async (ctx, input, { user }) => {
-  const alert = findAlert(await readAlerts(ctx, user.id), input.alertId);
-  const page = await readPage(matchesOf(ctx, alert), "matchedAt", input.cursor);
-  const explained = await explain(ctx, [alert], page.items);
-  return { ...page, items: explained.map(({ match }) => match) };
+  const alert = requireAlert(await readAlerts(ctx, user.id), input.alertId);
+  const page = await readPage(queryMatches(ctx, alert), "sortKey", input.cursor);
+  const joined = await joinItems(ctx, [alert], page.items);
+  return { ...page, items: joined.map(({ match }) => match) };
 };
 
 export const listForYou: CallHandler<"listForYou"> = async (ctx, _, { user, plan }) => {
-  const alerts = activeAlerts(await readAlerts(ctx, user.id), plan);
+  const alerts = getActiveAlerts(await readAlerts(ctx, user.id), plan);
   if (alerts.length === 0) return { items: [] };
   const since = addMs(ctx.contentNow(), -DAY_MS).toISOString();
   const readLastDay = (query: Query<StoredMatch>): Promise<StoredMatch[]> =>
-    readAll(query.where("matchedAt", ">=", since).orderBy("matchedAt", "desc").limit(PAGE_SIZE));
-  const [exploited, ...lists] = await Promise.all([
+    readAll(query.where("sortKey", ">=", since).orderBy("sortKey", "desc").limit(PAGE_SIZE));
+  const [exploitedMatches, ...matchesByAlert] = await Promise.all([
     readLastDay(
-      matches(ctx).where("listId", "in", alerts.map(listIdOf)).where("exploited", "==", true),
+      matches(ctx).where("listId", "in", alerts.map(getListId)).where("exploited", "==", true),
     ),
-    ...alerts.map((alert) => readLastDay(matchesOf(ctx, alert))),
+    ...alerts.map((alert) => readLastDay(queryMatches(ctx, alert))),
   ]);
 
-  // The alerts take turns, so that one vendor's patch day crowds out no other follow.
-  const inTurns = compact(unzip(lists).flat());
-  const chosen = uniqBy([...exploited, ...inTurns], (match) => match.itemId).slice(0, PAGE_SIZE);
-  const explained = (await explain(ctx, alerts, chosen)).sort((a, b) => byUrgency(a.item, b.item));
-  const rows = explained.map(({ match }) => match);
+  // Round-robin across alerts, so that one vendor's patch day cannot fill the page.
+  const interleaved = compact(unzip(matchesByAlert).flat());
+  const distinct = uniqBy([...exploitedMatches, ...interleaved], (match) => match.itemId);
+  const joined = await joinItems(ctx, alerts, distinct.slice(0, PAGE_SIZE));
+  const rows = joined.sort((a, b) => compareUrgency(a.item, b.item)).map(({ match }) => match);
   return { items: uniqBy(rows, ({ article, itemId }) => article?.storyId ?? itemId) };
 };
 
-/** Adds each match's item and reason. One that has just ceased to hold is left out. */
-async function explain(
+/** Adds each match's item and reason. Omits a match whose item no longer contains the phrase. */
+async function joinItems(
   ctx: Context,
   alerts: StoredAlert[],
-  stored: StoredMatch[],
+  storedMatches: StoredMatch[],
 ): Promise<{ match: AlertMatch; item: Item }[]> {
-  const items = await readItems(ctx, stored);
-  const alertsByList = new Map(alerts.map((alert) => [listIdOf(alert), alert]));
-  return stored.flatMap((found) => {
-    const alert = alertsByList.get(found.listId);
-    const item = items.get(found.itemId);
-    const passage = item && findPassage(item.passages, found.phrase);
+  const items = await readItems(ctx, storedMatches);
+  const alertsByListId = new Map(alerts.map((alert) => [getListId(alert), alert]));
+  return storedMatches.flatMap((stored) => {
+    const alert = alertsByListId.get(stored.listId);
+    const item = items.get(stored.itemId);
+    const passage = item && findPassage(item.passages, stored.phrase);
     if (!alert || !passage) return [];
     const match = {
-      ...pick(found, ["itemType", "itemId", "matchedAt", "notified"]),
+      ...pick(stored, ["itemType", "itemId", "matchedAt", "notified"]),
       ...pick(item, ["article", "cve"]),
       alertId: alert.id,
       reason: reasonFor(alert, passage),

@@ -6,45 +6,52 @@ import { collection } from "../platform/collections";
 import type { Context } from "../platform/context";
 import { stableId } from "../platform/hashes";
 import type { StoredAlert } from "./followers";
-import type { Item } from "./items";
+import { getUrgencyKey, type Item } from "./items";
 
 export interface StoredMatch extends ItemRef {
   userId: string;
-  /** Of the alert and its phrase, so that a renamed alert has a fresh list at once. */
+  /** Derived from the alert's id and phrase, so that a renamed alert starts with an empty list. */
   listId: string;
   phrase: string[];
   matchedAt: string;
+  /** `matchedAt`, then urgency: the exploited CVEs of a large batch sort before the rest of it. */
+  sortKey: string;
   exploited: boolean;
-  /** It has had its chance of a push. Only the start of exploitation gives it another. */
+  /** The push decision was made. Only the start of exploitation reopens it. */
   settled: boolean;
   notified: boolean;
 }
 
 export const matches = collection<StoredMatch>("alertMatches");
 
-/** The span of an alert's count, and of the matches that a new alert starts with. */
-export const RECENT_MS = 7 * DAY_MS;
+/** The window of an alert's match count and of a new alert's backfill. */
+export const RECENT_WINDOW_MS = 7 * DAY_MS;
 
-export function listIdOf(alert: StoredAlert): string {
+export function getListId(alert: StoredAlert): string {
   return stableId(alert.id, ...alert.phrase);
 }
 
-export function matchIdOf(alert: StoredAlert, { itemId }: ItemRef): string {
+export function getMatchId(alert: StoredAlert, { itemId }: ItemRef): string {
   return stableId(alert.id, itemId, ...alert.phrase);
 }
 
-export function matchesOf(ctx: Context, alert: StoredAlert): Query<StoredMatch> {
-  return matches(ctx).where("listId", "==", listIdOf(alert));
+export function queryMatches(ctx: Context, alert: StoredAlert): Query<StoredMatch> {
+  return matches(ctx).where("listId", "==", getListId(alert));
 }
 
-/** A match that is no news is dated by its item, so that a backlog swells no count. */
-export function quietMatch(alert: StoredAlert, item: Item, now: Date): StoredMatch {
+export function buildMatch(alert: StoredAlert, item: Item, matchedAt: string): StoredMatch {
   return {
     ...pick(item, ["itemType", "itemId", "exploited"]),
     ...pick(alert, ["userId", "phrase"]),
-    listId: listIdOf(alert),
-    matchedAt: new Date(item.newsAt) < now ? item.newsAt : now.toISOString(),
+    listId: getListId(alert),
+    matchedAt,
+    sortKey: `${matchedAt} ${getUrgencyKey(item)}`,
     settled: false,
     notified: false,
   };
+}
+
+/** A silent match takes its item's date, so that a backlog does not inflate the 7-day count. */
+export function getSilentMatchTime(item: Item, now: Date): string {
+  return new Date(item.lastEventAt) < now ? item.lastEventAt : now.toISOString();
 }

@@ -1,9 +1,12 @@
 import type { Queue } from "../platform/services";
 
-/** One page of a batch's readers is to be given its matches. */
+/** Stores one batch's matches for one page of users. `id` names a document in `fanOuts`. */
 export const fanOutQueue: Queue<{ id: string }> = "fanOutMatches";
 
-/** These readers have notices waiting. */
+/** Sends the pending notices of `userIds`. */
 export const pushQueue: Queue<{ userIds: string[] }> = "sendPushes";
 
-export const READERS_PER_TASK = 100;
+export const USERS_PER_TASK = 100;
+
+/** Bounds a task's memory when each user has hundreds of matches, as on Patch Tuesday. */
+export const USER_CONCURRENCY = 30;

@@ -1,21 +1,22 @@
 import { compact } from "es-toolkit";
-import { POSTS_HEADING, WHY_SENT, type Issue } from "./issue";
+import { FOOTER_TEXT, POSTS_HEADING, type Issue } from "./issue";
 
-export function issueText(issue: Issue, unsubscribeUrl: string): string {
-  const { title, dateline, items, locked, action, posts } = issue;
+export function renderIssueText(issue: Issue, unsubscribeUrl: string): string {
+  const { title, dateline, items, lockedNote, action, posts } = issue;
   const paragraphs = [
     [`Dawnwatch · ${dateline}`, title],
-    ...items.map(({ order, headline, labels, text, takeaway, credit }) => [
-      `${order}. ${headline.text}`,
-      labels.map((label) => label.text).join(" · "),
-      text,
-      takeaway,
-      `Source: ${credit.text}, ${credit.url}`,
+    ...items.map((item) => [
+      `${item.order}. ${item.headline.text}`,
+      [item.category, ...item.badges.map((badge) => badge.text)].join(" · "),
+      item.text,
+      item.takeaway,
+      `Source: ${item.credit.text}, ${item.publishedOn}`,
+      item.credit.url,
     ]),
-    [locked, `${action.text}: ${action.url}`],
+    [lockedNote, `${action.text}: ${action.url}`],
     ...(posts.length > 0 ? [[POSTS_HEADING]] : []),
     ...posts.map((post) => [`${post.text} (${post.sourceName})`, post.url]),
-    [WHY_SENT, `Unsubscribe: ${unsubscribeUrl}`],
+    [FOOTER_TEXT, `Unsubscribe: ${unsubscribeUrl}`],
   ];
   return `${paragraphs.map((lines) => compact(lines).join("\n")).join("\n\n")}\n`;
 }

@@ -1,82 +1,117 @@
 import { appPaths } from "@dawnwatch/shared/app-paths";
 import type { ArticleLink } from "@dawnwatch/shared/models/article";
 import type { BriefingItem } from "@dawnwatch/shared/models/briefing";
-import { SEVERITY_LABELS } from "@dawnwatch/shared/severity";
+import { SEVERITY_LABELS, type Severity } from "@dawnwatch/shared/severity";
 import { CATEGORY_LABELS } from "@dawnwatch/shared/vocabulary";
-import { compact } from "es-toolkit";
 import type { ReadableEdition } from "../briefings/edition-for-plan";
+import { toSingleLine } from "../notifications/single-line";
 import { formatCount, formatDay } from "../reports/format";
-import type { Ink } from "./layout";
 
 export interface Link {
   text: string;
   url: string;
 }
 
-export interface IssueItem extends Pick<BriefingItem, "order" | "text" | "takeaway"> {
-  labels: { text: string; ink: Ink }[];
-  headline: Link;
-  credit: Link;
+export interface Badge {
+  text: string;
+  color: Severity;
 }
 
-/** All that one day's mail says, which its HTML and text parts each lay out. */
+export interface IssueItem extends Pick<BriefingItem, "order" | "text" | "takeaway"> {
+  category: string;
+  badges: Badge[];
+  headline: Link;
+  credit: Link;
+  publishedOn: string;
+}
+
+export interface IssuePost extends Link {
+  sourceName: string;
+}
+
+/** The content of one day's mail, shared by its HTML and text parts. Every text is one line. */
 export interface Issue {
+  date: string;
   title: string;
   dateline: string;
   items: IssueItem[];
-  /** What the reader's plan leaves out. */
-  locked: string | null;
+  /** Counts the items that the recipient's plan excludes. */
+  lockedNote: string | null;
   action: Link;
-  posts: (Link & { sourceName: string })[];
+  posts: IssuePost[];
 }
 
 export const POSTS_HEADING = "From the blogs";
-export const WHY_SENT = "You get this mail because you subscribed to the Dawnwatch daily briefing.";
+export const FOOTER_TEXT =
+  "You get this mail because you subscribed to the Dawnwatch daily briefing.";
+
+const SHORT_DAY_FORMAT = new Intl.DateTimeFormat("en-GB", {
+  day: "numeric",
+  month: "short",
+  timeZone: "UTC",
+});
 
 export function composeIssue(
   edition: ReadableEdition,
   posts: ArticleLink[],
   appUrl: string,
 ): Issue {
-  const { title, date, readMinutes, lockedCount } = edition;
-  const editionPath = appPaths.briefing(date);
-  const pathOf = ({ articleId, cveId }: BriefingItem): string =>
-    (articleId && appPaths.article(articleId)) || (cveId && appPaths.cve(cveId)) || editionPath;
+  const { date, readMinutes, lockedCount } = edition;
+  const isPreview = lockedCount > 0;
+  const itemArticleIds = edition.items.map((item) => item.articleId);
   return {
-    title,
-    dateline: `${formatDay(date)} · ${lockedCount > 0 ? "Free edition" : `${readMinutes} min read`}`,
-    items: edition.items.map((item) => issueItem(item, appUrl + pathOf(item))),
-    locked:
-      lockedCount > 0 ? `${formatCount(lockedCount, "more item")} in today’s full briefing` : null,
-    action:
-      lockedCount > 0
-        ? { text: "Read it all with Premium", url: appUrl + appPaths.paywall }
-        : { text: "Open in Dawnwatch", url: appUrl + editionPath },
-    posts: posts.map((post) => ({
-      text: post.title,
-      url: appUrl + appPaths.article(post.id),
-      sourceName: post.sourceName,
-    })),
+    date,
+    title: toSingleLine(edition.title),
+    dateline: `${formatDay(date)} · ${isPreview ? "Free edition" : `${readMinutes} min read`}`,
+    items: edition.items.map((item) => toIssueItem(item, appUrl + getItemPath(item, date))),
+    lockedNote: isPreview
+      ? `${formatCount(lockedCount, "more item")} in today’s full briefing`
+      : null,
+    action: isPreview
+      ? { text: "Read it all with Premium", url: appUrl + appPaths.paywall }
+      : { text: "Open in Dawnwatch", url: appUrl + appPaths.briefing(date) },
+    posts: posts
+      .filter((post) => !itemArticleIds.includes(post.id))
+      .map((post) => ({
+        text: toSingleLine(post.title),
+        url: appUrl + appPaths.article(post.id),
+        sourceName: toSingleLine(post.sourceName),
+      })),
   };
 }
 
-function issueItem(item: BriefingItem, url: string): IssueItem {
-  const { order, text, takeaway, severity, sourceName, sourceUrl, sourceCount } = item;
+function getItemPath({ articleId, cveId }: BriefingItem, editionDate: string): string {
+  if (articleId) return appPaths.article(articleId);
+  return cveId ? appPaths.cve(cveId) : appPaths.briefing(editionDate);
+}
+
+function toIssueItem(item: BriefingItem, itemUrl: string): IssueItem {
+  const otherSources =
+    item.sourceCount > 1 ? ` and ${formatCount(item.sourceCount - 1, "other")}` : "";
   return {
-    order,
-    text,
-    takeaway,
-    labels: compact<IssueItem["labels"][number] | false | null>([
-      { text: CATEGORY_LABELS[item.category], ink: "muted" },
-      severity && { text: SEVERITY_LABELS[severity], ink: severity },
-      item.kev && { text: "Known exploited", ink: "critical" },
-      item.zeroDay && { text: "Zero-day", ink: "critical" },
-    ]),
-    headline: { text: item.headline, url },
+    order: item.order,
+    category: CATEGORY_LABELS[item.category],
+    badges: getBadges(item),
+    headline: { text: toSingleLine(item.headline), url: itemUrl },
+    text: toSingleLine(item.text),
+    takeaway: item.takeaway && toSingleLine(item.takeaway),
     credit: {
-      text:
-        sourceCount > 1 ? `${sourceName} and ${formatCount(sourceCount - 1, "other")}` : sourceName,
-      url: /^https?:\/\//i.test(sourceUrl) ? sourceUrl : url,
+      text: toSingleLine(item.sourceName) + otherSources,
+      url: normaliseHttpUrl(item.sourceUrl) ?? itemUrl,
     },
+    publishedOn: SHORT_DAY_FORMAT.format(new Date(item.publishedAt)),
   };
+}
+
+function getBadges({ severity, kev, zeroDay }: BriefingItem): Badge[] {
+  const badges: Badge[] = [];
+  if (severity) badges.push({ text: SEVERITY_LABELS[severity], color: severity });
+  if (kev) badges.push({ text: "Known exploited", color: "critical" });
+  if (zeroDay) badges.push({ text: "Zero-day", color: "critical" });
+  return badges;
+}
+
+/** Null unless `url` is a valid http or https URL. */
+function normaliseHttpUrl(url: string): string | null {
+  return /^https?:\/\//i.test(url) && URL.canParse(url) ? new URL(url).href : null;
 }

@@ -1,10 +1,11 @@
 import { html } from "hono/html";
-import { BUTTON, heading, paragraph, renderDocument } from "./layout";
+import { BUTTON_STYLE, renderDocument, renderHeading, renderParagraph } from "./layout";
 
 /** With `button`, the page posts back to its own address. */
 function page(title: string, text: string, button?: string): Promise<string> {
-  const form = button && html`<form method="post"><button ${BUTTON}>${button}</button></form>`;
-  return renderDocument(title, html`${heading(title)} ${paragraph(text)} ${form}`);
+  const form =
+    button && html`<form method="post"><button ${BUTTON_STYLE}>${button}</button></form>`;
+  return renderDocument(title, html`${renderHeading(title)} ${renderParagraph(text)} ${form}`);
 }
 
 export const pages = {

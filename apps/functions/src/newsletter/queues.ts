@@ -1,6 +1,6 @@
-import type { Round } from "../notifications/due-readers";
+import type { DailyTask } from "../notifications/daily-delivery";
 import type { Queue } from "../platform/services";
 
 export type MailingList = "accounts" | "subscribers";
 
-export const newsletterQueue: Queue<Round<MailingList>> = "sendNewsletters";
+export const newsletterQueue: Queue<DailyTask<MailingList>> = "sendNewsletters";

@@ -9,7 +9,7 @@ import { keyedHash } from "../platform/hashes";
 import { refundAllowances, spendAllowances } from "../platform/refundable-allowances";
 import { refusal } from "../platform/refusals";
 import { confirmUrl } from "./links";
-import { confirmationMail } from "./mails";
+import { buildConfirmationMail } from "./mails";
 import {
   addressIdOf,
   CONFIRMATION_HOURS,
@@ -46,7 +46,7 @@ export const subscribeNewsletter: CallHandler<"subscribeNewsletter"> = async (
       purgeAt,
     });
   try {
-    await ctx.mail.send(await confirmationMail(email, confirmUrl(ctx, token)));
+    await ctx.mail.send(await buildConfirmationMail(email, confirmUrl(ctx, token)));
   } catch (error) {
     warn(`A confirmation mail failed: ${String(error)}`);
     await refundAllowances(ctx, [[PER_ADDRESS, email]]);

@@ -1,5 +1,6 @@
 import { orderBy } from "es-toolkit";
 import type { Query } from "firebase-admin/firestore";
+import { createUserDocumentsLoader } from "../alerts/batched-reads";
 import type { CallHandler } from "../platform/calls";
 import { collection, readAll } from "../platform/collections";
 import type { Context } from "../platform/context";
@@ -12,16 +13,18 @@ interface DeviceToken {
   updatedAt: string;
 }
 
-/** Named after the token, which so belongs to one account at a time. */
+/** Keyed by the token's hash, so that a token belongs to one account at a time. */
 const deviceTokens = collection<DeviceToken>("deviceTokens");
 
-const DEVICES_PER_USER = 10;
+const MAX_DEVICES_PER_USER = 10;
 
-export function devicesOf(ctx: Context, userId: string): Query<DeviceToken> {
+export const loadDevices = createUserDocumentsLoader(deviceTokens);
+
+export function queryDevices(ctx: Context, userId: string): Query<DeviceToken> {
   return deviceTokens(ctx).where("userId", "==", userId);
 }
 
-export async function dropDevice(ctx: Context, token: string): Promise<void> {
+export async function deleteDevice(ctx: Context, token: string): Promise<void> {
   await deviceTokens(ctx).doc(stableId(token)).delete();
 }
 
@@ -29,14 +32,14 @@ export const registerDevice: CallHandler<"registerDevice"> = async (ctx, device,
   await deviceTokens(ctx)
     .doc(stableId(device.token))
     .set({ ...device, userId: user.id, updatedAt: ctx.realNow().toISOString() });
-  const all = await readAll(devicesOf(ctx, user.id));
-  const others = all.filter(({ token }) => token !== device.token);
-  const longestUnseen = orderBy(others, ["updatedAt"], ["desc"]).slice(DEVICES_PER_USER - 1);
-  await Promise.all(longestUnseen.map(({ token }) => dropDevice(ctx, token)));
+  const devices = await readAll(queryDevices(ctx, user.id));
+  const others = devices.filter(({ token }) => token !== device.token);
+  const evicted = orderBy(others, ["updatedAt"], ["desc"]).slice(MAX_DEVICES_PER_USER - 1);
+  await Promise.all(evicted.map(({ token }) => deleteDevice(ctx, token)));
   return {};
 };
 
 export const unregisterDevice: CallHandler<"unregisterDevice"> = async (ctx, { token }) => {
-  await dropDevice(ctx, token);
+  await deleteDevice(ctx, token);
   return {};
 };

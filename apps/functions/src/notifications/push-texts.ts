@@ -1,104 +1,158 @@
 import { appPaths } from "@dawnwatch/shared/app-paths";
 import type { BriefingRow } from "@dawnwatch/shared/models/briefing";
-import type { CveRow } from "@dawnwatch/shared/models/cve-row";
 import { compact, partition, uniq } from "es-toolkit";
 import type { StoredAlert } from "../alerts/followers";
-import type { Item } from "../alerts/items";
+import type { CveItem, Item } from "../alerts/items";
 import { findPassage } from "../alerts/passages";
 import { nameOf } from "../alerts/phrases";
+import { formatProductName } from "../briefings/product-name";
 import { shorten } from "../content/shorten";
 import type { PushMessage } from "../platform/services";
 import { formatCount } from "../reports/format";
-import type { News } from "./untold-news";
+import type { PushEvent } from "./push-events";
+import { toSingleLine } from "./single-line";
 
 export type PushText = Pick<PushMessage, "title" | "body" | "url">;
 
-const NAMED_ITEMS = 3;
-const NAMED_FOLLOWS = 2;
-const LINE_LENGTH = 160;
+const MAX_LISTED_ITEMS = 3;
+const MAX_NAMED_ALERTS = 2;
+const MAX_LINE_LENGTH = 160;
+const MAX_PRODUCT_LENGTH = 60;
 
-/** `news` comes most urgent first. `follows` are all the reader's active alerts. */
-export function newsText(news: News[], follows: StoredAlert[], isDigest: boolean): PushText {
-  const itemsOf = (some: News[]): Item[] => uniq(some.map(({ item }) => item));
-  const exploited = itemsOf(news.filter(({ alert }) => !alert));
-  const items = uniq([...exploited, ...itemsOf(news)]);
-  const matched = news.filter(({ item }) => !exploited.includes(item));
-  const alerts = uniq(compact(matched.map(({ alert }) => alert)));
+/** `events` must be sorted most urgent first. */
+export function formatEventPush(
+  events: PushEvent[],
+  activeAlerts: StoredAlert[],
+  { isDigest }: { isDigest: boolean },
+): PushText {
+  const newlyExploited = getItems(events.filter(({ alert }) => !alert));
+  const matchEvents = events.filter(({ item }) => !newlyExploited.includes(item));
+  const matchedItems = getItems(matchEvents);
+  const matchedAlerts = uniq(compact(matchEvents.map(({ alert }) => alert)));
+  const items = [...newlyExploited, ...matchedItems];
 
+  // Lock screens truncate titles, so the followed name comes before the counts.
   const title = compact([
-    exploited.length > 0 &&
-      `Now exploited: ${exploited.length > 1 ? `${exploited.length} CVEs` : exploited[0]?.itemId}`,
-    matched.length > 0 &&
-      `${formatCount(itemsOf(matched).length, "new match", "new matches")} for ${namesOf(alerts)}`,
-  ]).join(", and ");
-  const [onlyAlert] = alerts.length === 1 ? alerts : [];
-  const alertList = onlyAlert ? appPaths.alertMatches(onlyAlert.id) : appPaths.alerts;
+    isDigest && "Digest",
+    newlyExploited.length > 0 && `Now exploited: ${formatExploitedSubject(newlyExploited)}`,
+    matchedItems.length > 0 &&
+      `${formatAlertNames(matchedAlerts)}: ${formatMatchCounts(matchedItems)}`,
+  ]).join(" · ");
+  const listPath =
+    newlyExploited.length > 0 ? appPaths.vulnerabilities : getAlertListPath(matchedAlerts);
   return {
-    title: isDigest ? `Digest: ${title}` : title,
-    body: compact([listOf(items), followsTouching(exploited, follows)]).join("\n"),
-    url: pathOf(items, exploited.length > 0 ? appPaths.vulnerabilities : alertList),
+    title,
+    body: formatBody(items, findMatchingAlerts(newlyExploited, activeAlerts)),
+    url: getTargetPath(items, listPath),
   };
 }
 
-/** The day's other critical CVEs, most urgent first. Those that the reader follows lead. */
-export function summaryText(items: Item[], follows: StoredAlert[]): PushText {
-  const followedFirst = partition(items, (item) => follows.some(touches(item))).flat();
+/** `items` must be sorted most urgent first. Those that match an alert are listed first. */
+export function formatSummaryPush(items: Item[], activeAlerts: StoredAlert[]): PushText {
+  const isFollowed = (item: Item): boolean => findMatchingAlerts([item], activeAlerts).length > 0;
   return {
     title: `Daily summary: ${formatCount(items.length, "new critical CVE")}`,
-    body: compact([listOf(followedFirst), followsTouching(items, follows)]).join("\n"),
-    url: pathOf(items, appPaths.vulnerabilities),
+    body: formatBody(partition(items, isFollowed).flat(), findMatchingAlerts(items, activeAlerts)),
+    url: getTargetPath(items, appPaths.vulnerabilities),
   };
 }
 
-/** An edition's title draws on its free items alone, so every plan may read it. */
-export function briefingText({ date, title, readMinutes }: BriefingRow): PushText {
+/** An edition's title derives from its free items only, so every plan may read it. */
+export function formatBriefingPush({ date, title, readMinutes }: BriefingRow): PushText {
   return {
     title: `Your daily briefing (${readMinutes} min)`,
-    body: shorten(title, LINE_LENGTH),
+    body: toShortLine(title),
     url: appPaths.briefing(date),
   };
 }
 
-const touches = (item: Item) => (alert: StoredAlert) => findPassage(item.passages, alert.phrase);
-
-function followsTouching(items: Item[], follows: StoredAlert[]): string | null {
-  const touched = uniq(items.flatMap((item) => follows.filter(touches(item))));
-  return touched.length > 0 ? `You follow ${namesOf(touched)}` : null;
+function getItems(events: PushEvent[]): Item[] {
+  return uniq(events.map(({ item }) => item));
 }
 
-function namesOf(alerts: StoredAlert[]): string {
-  const names = uniq(alerts.map(nameOf));
-  if (names.length <= NAMED_FOLLOWS) return names.join(" and ");
-  return `${names.slice(0, NAMED_FOLLOWS).join(", ")} and ${names.length - NAMED_FOLLOWS} more`;
+function getOnlyElement<Element>(elements: Element[]): Element | undefined {
+  return elements.length === 1 ? elements[0] : undefined;
 }
 
-function listOf(items: Item[]): string {
-  const lines = items
-    .slice(0, NAMED_ITEMS)
-    .map((item) =>
-      item.cve ? cveLine(item.cve, item.exploited) : shorten(item.article.title, LINE_LENGTH),
-    );
-  const unnamed = items.length - lines.length;
-  return [...lines, ...(unnamed > 0 ? [`and ${unnamed} more`] : [])].join("\n");
+function findMatchingAlerts(items: Item[], alerts: StoredAlert[]): StoredAlert[] {
+  return alerts.filter(({ phrase }) => items.some((item) => findPassage(item.passages, phrase)));
 }
 
-/** Such as "CVE-2027-90001 in Acme Router (exploited, CVSS 9.8)". */
-function cveLine(cve: CveRow, exploited: boolean): string {
-  const { vendor, product } = cve;
-  const name =
-    vendor && product?.startsWith(vendor) ? product : compact([vendor, product]).join(" ");
+function formatExploitedSubject(items: Item[]): string {
+  const cve = getOnlyElement(items)?.cve;
+  if (!cve) return formatCount(items.length, "CVE");
+  return toShortLine(formatProductName(cve) ?? cve.id, MAX_PRODUCT_LENGTH);
+}
+
+function formatAlertNames(alerts: StoredAlert[]): string {
+  const names = uniq(alerts.map((alert) => toSingleLine(nameOf(alert))));
+  if (names.length <= MAX_NAMED_ALERTS) return names.join(" and ");
+  return `${names.slice(0, MAX_NAMED_ALERTS).join(", ")} and ${names.length - MAX_NAMED_ALERTS} more`;
+}
+
+/** Such as "1 new story" or "250 new CVEs, 2 exploited, 7 critical". */
+function formatMatchCounts(items: Item[]): string {
+  const cveItems = items.filter((item) => item.cve);
+  const storyCount = items.length - cveItems.length;
+  const exploitedCount = cveItems.filter((item) => item.exploited).length;
+  const criticalCount = cveItems.filter((item) => item.severity === "critical").length;
+  const hasBreakdown = cveItems.length > 1;
+  return compact([
+    storyCount > 0 && formatCount(storyCount, "new story", "new stories"),
+    cveItems.length > 0 && formatCount(cveItems.length, "new CVE"),
+    hasBreakdown && exploitedCount > 0 && `${exploitedCount} exploited`,
+    hasBreakdown && criticalCount > 0 && `${criticalCount} critical`,
+  ]).join(", ");
+}
+
+function formatBody(items: Item[], followedAlerts: StoredAlert[]): string {
+  const itemLines = items
+    .slice(0, MAX_LISTED_ITEMS)
+    .map((item) => (item.cve ? formatCveLine(item) : toShortLine(item.article.title)));
+  const unlistedCount = items.length - itemLines.length;
+  const onlyItem = getOnlyElement(items);
+  return compact([
+    ...itemLines,
+    unlistedCount > 0 && `and ${unlistedCount} more`,
+    followedAlerts.length > 0 && `You follow ${formatAlertNames(followedAlerts)}`,
+    onlyItem && formatDetailLine(onlyItem),
+  ]).join("\n");
+}
+
+/** Such as "CVE-2027-90001 in Acme Router and others (exploited, CVSS 9.8)". */
+function formatCveLine({ cve, exploited, productCount }: CveItem): string {
+  const productName = formatProductName(cve);
+  // A KEV entry's product name already covers all the affected products.
+  const hasOtherProducts = productCount > 1 && !cve.kev;
   const facts = compact([
     exploited && "exploited",
     cve.cvssScore && `CVSS ${cve.cvssScore.toFixed(1)}`,
   ]);
   return compact([
     cve.id,
-    name && `in ${shorten(name, LINE_LENGTH / 2)}`,
+    productName && `in ${toShortLine(productName, MAX_PRODUCT_LENGTH)}`,
+    productName && hasOtherProducts && "and others",
     facts.length > 0 && `(${facts.join(", ")})`,
   ]).join(" ");
 }
 
-/** A tap opens the item if there is only one, and otherwise the list that holds them. */
-function pathOf([first, ...others]: Item[], list: string): string {
-  return first && others.length === 0 ? appPaths[first.itemType](first.itemId) : list;
+function formatDetailLine({ article, cve }: Item): string {
+  return toShortLine(
+    cve ? cve.description : compact([article.sourceName, article.summary]).join(": "),
+  );
+}
+
+function toShortLine(text: string, maxLength = MAX_LINE_LENGTH): string {
+  return shorten(toSingleLine(text), maxLength);
+}
+
+function getAlertListPath(alerts: StoredAlert[]): string {
+  const alert = getOnlyElement(alerts);
+  return alert ? appPaths.alertMatches(alert.id) : appPaths.alerts;
+}
+
+/** A tap opens the item if there is only one, and otherwise `listPath`. */
+function getTargetPath(items: Item[], listPath: string): string {
+  const item = getOnlyElement(items);
+  return item ? appPaths[item.itemType](item.itemId) : listPath;
 }

@@ -1,6 +1,6 @@
 import type { Queue } from "../platform/services";
-import type { Round } from "./due-readers";
+import type { DailyTask } from "./daily-delivery";
 
 export type DailyPush = "briefing" | "criticalSummary";
 
-export const dailyPushQueue: Queue<Round<DailyPush>> = "prepareDailyPushes";
+export const dailyPushQueue: Queue<DailyTask<DailyPush>> = "prepareDailyPushes";

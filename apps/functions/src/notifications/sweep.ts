@@ -1,7 +1,7 @@
 import { chunk, uniq } from "es-toolkit";
 import { dropUnfollowedKeys } from "../alerts/alert-index";
 import { notices } from "../alerts/notices";
-import { pushQueue, READERS_PER_TASK } from "../alerts/queues";
+import { pushQueue, USERS_PER_TASK } from "../alerts/queues";
 import { resumeMatching } from "../alerts/resume-matching";
 import type { Context } from "../platform/context";
 import type { JobWork } from "../platform/jobs";
@@ -23,7 +23,7 @@ async function queueDuePushes(ctx: Context): Promise<number> {
   const { docs } = await due.select("userId").limit(NOTICES_PER_RUN).get();
   const readers = uniq(docs.map((doc): string => doc.get("userId")));
   await Promise.all(
-    chunk(readers, READERS_PER_TASK).map((userIds) => ctx.tasks.enqueue(pushQueue, { userIds })),
+    chunk(readers, USERS_PER_TASK).map((userIds) => ctx.tasks.enqueue(pushQueue, { userIds })),
   );
   return readers.length;
 }

@@ -2,6 +2,7 @@ import {
   FieldValue,
   type DocumentData,
   type DocumentReference,
+  type DocumentSnapshot,
   type WriteBatch,
 } from "firebase-admin/firestore";
 import { retryLostRaces } from "./lost-races";
@@ -14,9 +15,10 @@ import { retryLostRaces } from "./lost-races";
 export async function guardedWrite<Stored extends object, Next extends Stored | undefined>(
   ref: DocumentReference<Stored>,
   change: (current: Stored | undefined, batch: WriteBatch) => Next | Promise<Next>,
+  readSnapshot: () => Promise<DocumentSnapshot<Stored>> = () => ref.get(),
 ): Promise<Next> {
   return retryLostRaces(async () => {
-    const snapshot = await ref.get();
+    const snapshot = await readSnapshot();
     const batch = ref.firestore.batch();
     const current = snapshot.data();
     const next = await change(current, batch);
