@@ -2,7 +2,7 @@ import type { Account, User } from "@dawnwatch/shared/models/account";
 import { planInForce } from "@dawnwatch/shared/plans";
 import { pick, sortBy } from "es-toolkit";
 import { claimPurchase } from "../billing/claim-purchase";
-import { readPurchaseHistory } from "../billing/stored-holdings";
+import { readPurchaseHistory } from "../billing/stored-plan-sources";
 import type { CallHandler } from "../platform/calls";
 import { readAll } from "../platform/collections";
 import type { Context } from "../platform/context";

@@ -2,7 +2,7 @@ import type { User } from "@dawnwatch/shared/models/account";
 import { pick } from "es-toolkit";
 import pMap from "p-map";
 import { eraseAlerts } from "../alerts/erase-alerts";
-import { eraseHoldings } from "../billing/stored-holdings";
+import { deletePlanSources } from "../billing/stored-plan-sources";
 import { eraseSubscription } from "../newsletter/erase-subscription";
 import { eraseNotifications } from "../notifications/erase-notifications";
 import { users } from "../platform/callers";
@@ -55,7 +55,7 @@ async function deleteDataByUserId(ctx: Context, user: Pick<User, "id">): Promise
   await eraseAlerts(ctx, user);
   await Promise.all([
     eraseNotifications(ctx, user),
-    eraseHoldings(ctx, user.id),
+    deletePlanSources(ctx, user.id),
     deleteAll(passkeysOf(ctx, user.id)),
     deleteAll(passkeyChallenges(ctx).where("userId", "==", user.id)),
   ]);

@@ -1,6 +1,6 @@
 import type { User } from "@dawnwatch/shared/models/account";
 import { Email } from "@dawnwatch/shared/models/common";
-import { grantPlan } from "../billing/change-holdings";
+import { grantPlan } from "../billing/update-plan-sources";
 import { adoptSubscription } from "../newsletter/adopt-subscription";
 import { users } from "../platform/callers";
 import { readAll } from "../platform/collections";

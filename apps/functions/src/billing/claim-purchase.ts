@@ -3,25 +3,32 @@ import { HOUR_MS } from "@dawnwatch/shared/time";
 import type { Context } from "../platform/context";
 import { spendAllowance, type RateLimit } from "../platform/rate-limits";
 import { refusal } from "../platform/refusals";
-import { askStore } from "./ask-store";
-import { recordPurchase } from "./change-holdings";
-import { confirmedStanding } from "./standing";
+import { getPurchaseRef } from "./stored-plan-sources";
+import { updatePlanSources, writePurchase } from "./update-plan-sources";
+import { getVerifiedValidity } from "./validity";
+import { verifyReceipt } from "./verify-receipt";
 
-const CLAIMS: RateLimit = { name: "purchase-claims", uses: 120, windowMs: HOUR_MS };
+const CLAIMS_PER_USER: RateLimit = { name: "purchase-claims", uses: 120, windowMs: HOUR_MS };
 
-/** Gives the account the plan behind `receipt`, if the store vouches for it. */
+/** Verifies `receipt` with the store, and assigns its purchase to the user. */
 export async function claimPurchase(ctx: Context, userId: string, receipt: string): Promise<User> {
   if (!ctx.purchaseCheck) throw refusal("failed-precondition", "Purchases are not available");
-  await spendAllowance(ctx, CLAIMS, userId);
-  const answer = await askStore(ctx.purchaseCheck, receipt);
-  if (answer === "unreachable")
+  await spendAllowance(ctx, CLAIMS_PER_USER, userId);
+  const result = await verifyReceipt(ctx.purchaseCheck, receipt);
+  if (result === "unreachable")
     throw refusal("unavailable", "The store could not be reached. Restore your purchase later.");
-  if (answer === "not-genuine")
+  if (result === "invalid")
     throw refusal("invalid-argument", "The store does not know this purchase", {
       field: "receipt",
     });
-  const standing = confirmedStanding(answer, ctx.realNow());
-  const user = await recordPurchase(ctx, { ...answer, ...standing, userId, receipt });
+
+  const purchase = { ...result, ...getVerifiedValidity(result, ctx.realNow()), userId, receipt };
+  const user = await updatePlanSources(ctx, userId, async (sources, transaction) => {
+    const ownerId = (await transaction.get(getPurchaseRef(ctx, purchase))).data()?.userId;
+    if (ownerId && ownerId !== userId)
+      throw refusal("already-exists", "This purchase belongs to another Dawnwatch account");
+    return writePurchase(ctx, transaction, sources, purchase);
+  });
   if (!user) throw refusal("unauthenticated", "This account has been deleted");
   return user;
 }

@@ -1,55 +1,72 @@
 import { planInForce } from "@dawnwatch/shared/plans";
+import { isEqual } from "es-toolkit";
 import pMap from "p-map";
 import { readAll } from "../platform/collections";
 import type { Context } from "../platform/context";
 import type { JobWork } from "../platform/jobs";
-import { askStore } from "./ask-store";
-import { changeHoldings, recordPurchase } from "./change-holdings";
-import type { StoredPurchase } from "./holdings";
-import { confirmedStanding, unconfirmedStanding } from "./standing";
-import { grants, purchases } from "./stored-holdings";
+import type { StoredPurchase } from "./plan-sources";
+import { grants, purchases } from "./stored-plan-sources";
+import { updatePlanSources, writePurchase } from "./update-plan-sources";
+import { getUnverifiedValidity, getVerifiedValidity } from "./validity";
+import { verifyReceipt } from "./verify-receipt";
 
-/** Few enough to end within the job's time even if the store hangs on each. */
-const PER_RUN = 1000;
-const IN_PARALLEL = { concurrency: 25, stopOnError: false };
+/** Fits in the job's timeout even if every verification times out. */
+const MAX_ITEMS_PER_RUN = 1000;
+const MAP_OPTIONS = { concurrency: 25, stopOnError: false };
 
-/** Brings renewals, lapses, refunds and ended grants to accounts whose app is closed. */
+/** Applies renewals, expiries, refunds and ended grants without a call from the app. */
 export const reviewPlans: JobWork = async (ctx) => {
   const now = ctx.realNow().toISOString();
-  const [ended, due] = await Promise.all([
-    grants(ctx).where("planExpiresAt", "<=", now).limit(PER_RUN).get(),
-    readAll(purchases(ctx).where("checkAt", "<=", now).limit(PER_RUN)),
+  const [expiredGrants, duePurchases] = await Promise.all([
+    grants(ctx).where("planExpiresAt", "<=", now).limit(MAX_ITEMS_PER_RUN).get(),
+    readAll(purchases(ctx).where("checkAt", "<=", now).limit(MAX_ITEMS_PER_RUN)),
   ]);
-  await pMap(ended.docs, ({ id }) => dropEndedGrant(ctx, id), IN_PARALLEL);
-  const reached = await pMap(due, (purchase) => recheck(ctx, purchase), IN_PARALLEL);
-  const missed = reached.filter((wasReached) => !wasReached).length;
-  if (missed > 0)
-    throw new Error(`The store could not be reached for ${missed} of ${due.length} purchases`);
-  return { purchasesChecked: due.length, grantsEnded: ended.size };
+  await pMap(expiredGrants.docs, ({ id }) => deleteExpiredGrant(ctx, id), MAP_OPTIONS);
+  const results = await pMap(duePurchases, (stored) => recheckPurchase(ctx, stored), MAP_OPTIONS);
+  const failureCount = results.filter((result) => result === "unreachable").length;
+  if (failureCount > 0)
+    throw new Error(`The store was unreachable for ${failureCount} of ${results.length} purchases`);
+  return { purchasesChecked: duePurchases.length, grantsEnded: expiredGrants.size };
 };
 
-/** The account then falls back on what it has bought. */
-function dropEndedGrant(ctx: Context, userId: string): Promise<unknown> {
-  return changeHoldings(ctx, userId, (held, transaction) => {
-    if (planInForce(held.grant, ctx.realNow()) === "free")
+async function deleteExpiredGrant(ctx: Context, userId: string): Promise<void> {
+  await updatePlanSources(ctx, userId, (sources, transaction) => {
+    // The operator may have replaced the grant since the query.
+    if (planInForce(sources.grant, ctx.realNow()) === "free")
       transaction.delete(grants(ctx).doc(userId));
-    return held;
+    return sources;
   });
 }
 
-/** False if the store could not be reached. */
-async function recheck(ctx: Context, stored: StoredPurchase): Promise<boolean> {
-  const answer = ctx.purchaseCheck
-    ? await askStore(ctx.purchaseCheck, stored.receipt)
+async function recheckPurchase(
+  ctx: Context,
+  stored: StoredPurchase,
+): Promise<"checked" | "unreachable"> {
+  const result = ctx.purchaseCheck
+    ? await verifyReceipt(ctx.purchaseCheck, stored.receipt)
     : "unreachable";
-  if (answer === "unreachable") {
-    await recordPurchase(ctx, { ...stored, ...unconfirmedStanding(stored, ctx.realNow()) });
-    return false;
+  const now = ctx.realNow();
+  if (result === "unreachable") {
+    await replaceIfUnchanged(ctx, stored, { ...stored, ...getUnverifiedValidity(stored, now) });
+    return "unreachable";
   }
   const current: StoredPurchase =
-    answer === "not-genuine"
+    result === "invalid"
       ? { ...stored, status: "expired", autoRenews: false }
-      : { ...stored, ...answer, id: stored.id };
-  await recordPurchase(ctx, { ...current, ...confirmedStanding(current, ctx.realNow()) });
-  return true;
+      : { ...stored, ...result, id: stored.id };
+  await replaceIfUnchanged(ctx, stored, { ...current, ...getVerifiedValidity(current, now) });
+  return "checked";
+}
+
+/** A claim made since `expected` was read has a newer receipt, which must not be overwritten. */
+async function replaceIfUnchanged(
+  ctx: Context,
+  expected: StoredPurchase,
+  replacement: StoredPurchase,
+): Promise<void> {
+  await updatePlanSources(ctx, expected.userId, (sources, transaction) =>
+    sources.purchases.some((purchase) => isEqual(purchase, expected))
+      ? writePurchase(ctx, transaction, sources, replacement)
+      : sources,
+  );
 }

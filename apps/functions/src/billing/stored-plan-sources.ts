@@ -3,29 +3,29 @@ import type { DocumentReference, Query } from "firebase-admin/firestore";
 import { collection, deleteAll, readAll } from "../platform/collections";
 import type { Context } from "../platform/context";
 import { stableId } from "../platform/hashes";
-import type { HeldPlan, StoredPurchase } from "./holdings";
+import type { PlanWithExpiry, StoredPurchase } from "./plan-sources";
 
 export const purchases = collection<StoredPurchase>("purchases");
 
 /** By user id. */
-export const grants = collection<HeldPlan>("grants");
+export const grants = collection<PlanWithExpiry>("grants");
 
-/** One document for each of the store's ids, so that a purchase has one owner. */
-export function purchaseRef(ctx: Context, purchase: Purchase): DocumentReference<StoredPurchase> {
-  return purchases(ctx).doc(stableId(purchase.id));
+/** The document id derives from the store's purchase id, so a purchase has only one owner. */
+export function getPurchaseRef(ctx: Context, { id }: Purchase): DocumentReference<StoredPurchase> {
+  return purchases(ctx).doc(stableId(id));
 }
 
-export function purchasesOf(ctx: Context, userId: string): Query<StoredPurchase> {
+export function queryPurchases(ctx: Context, userId: string): Query<StoredPurchase> {
   return purchases(ctx).where("userId", "==", userId);
 }
 
 /** Newest first, without the receipts. */
 export async function readPurchaseHistory(ctx: Context, userId: string): Promise<Purchase[]> {
-  return (await readAll(purchasesOf(ctx, userId)))
+  return (await readAll(queryPurchases(ctx, userId)))
     .map((stored) => Purchase.parse(stored))
     .sort((a, b) => b.purchasedAt.localeCompare(a.purchasedAt));
 }
 
-export async function eraseHoldings(ctx: Context, userId: string): Promise<void> {
-  await Promise.all([deleteAll(purchasesOf(ctx, userId)), grants(ctx).doc(userId).delete()]);
+export async function deletePlanSources(ctx: Context, userId: string): Promise<void> {
+  await Promise.all([deleteAll(queryPurchases(ctx, userId)), grants(ctx).doc(userId).delete()]);
 }
