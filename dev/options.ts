@@ -25,11 +25,11 @@ export function parseDevOptions(args: string[]): DevOptions {
       until: text,
     },
   });
-  const { live, lan, "no-app": noApp, replay: folder, ...period } = values;
+  const { live, lan, "no-app": noApp, replay: directory, ...period } = values;
   const options = { live, lan, app: !noApp };
-  if (folder === undefined) {
-    const [stray] = Object.keys(period);
-    if (stray) throw new Error(`--${stray} needs --replay DIR.`);
+  if (directory === undefined) {
+    const [replayOption] = Object.keys(period);
+    if (replayOption) throw new Error(`--${replayOption} needs --replay DIR.`);
     return options;
   }
   if (live) throw new Error("Choose either --live or --replay.");
@@ -40,7 +40,7 @@ export function parseDevOptions(args: string[]): DevOptions {
   if (!Number.isInteger(days) || days < 1 || days > 3650)
     throw new Error("--days takes a whole number from 1 to 3650.");
   if (until < at) throw new Error(`--until is before the replay's start, ${at.toISOString()}.`);
-  return { ...options, replay: { folder: typedPath(folder), at, days, until } };
+  return { ...options, replay: { directory: typedPath(directory), at, days, until } };
 }
 
 /** UTC unless it names a zone. A bare day means 13:00, when its briefing and EPSS file are out. */
@@ -49,7 +49,7 @@ function parseTime(option: string, text: string): Date {
     .trim()
     .toUpperCase()
     .split(/[T ](.*)/);
-  const moment = DateTime.fromISO(`${day}T${time}`, { zone: "utc" });
-  if (!moment.isValid) throw new Error(`${option} takes a time such as 2026-08-15T13:00Z.`);
-  return moment.toJSDate();
+  const dateTime = DateTime.fromISO(`${day}T${time}`, { zone: "utc" });
+  if (!dateTime.isValid) throw new Error(`${option} takes a time such as 2026-08-15T13:00Z.`);
+  return dateTime.toJSDate();
 }

@@ -35,15 +35,15 @@ export interface RecordedArticle extends FeedItem {
   source: string;
 }
 
-/** Reads a folder with news/, nvd/, kev/, euvd/ and epss/, as docs/development.md describes it. */
-export async function readRecordings(folder: string): Promise<ProviderData> {
-  const kev = await readKev(folder);
+/** Reads a directory with news/, nvd/, kev/, euvd/ and epss/, as docs/development.md describes it. */
+export async function readRecordings(directory: string): Promise<ProviderData> {
+  const kev = await readKev(directory);
   return {
-    outlets: toOutlets(await readRecordedArticles(folder)),
-    nvd: await readNvd(folder),
+    outlets: toOutlets(await readRecordedArticles(directory)),
+    nvd: await readNvd(directory),
     kev,
-    euvd: await readEuvd(folder, kev),
-    epss: await readEpss(folder),
+    euvd: await readEuvd(directory, kev),
+    epss: await readEpss(directory),
   };
 }
 
@@ -70,8 +70,8 @@ export function dropOlder(data: ProviderData, at: Date, newsDays: number): Provi
 }
 
 /** Oldest first. */
-export async function readRecordedArticles(folder: string): Promise<RecordedArticle[]> {
-  const files = await readFiles(folder, "news", /^articles-.*\.jsonl\.gz$/);
+export async function readRecordedArticles(directory: string): Promise<RecordedArticle[]> {
+  const files = await readFiles(directory, "news", /^articles-.*\.jsonl\.gz$/);
   return sortBy(files.flatMap(jsonLines<RecordedArticle>), ["publishedAt"]);
 }
 
@@ -84,8 +84,8 @@ function toOutlets(articles: RecordedArticle[]): Outlet[] {
   }));
 }
 
-async function readNvd(folder: string): Promise<NvdRecord[]> {
-  const files = await readFiles(folder, "nvd", /\.jsonl\.gz$/);
+async function readNvd(directory: string): Promise<NvdRecord[]> {
+  const files = await readFiles(directory, "nvd", /\.jsonl\.gz$/);
   const records = files.flatMap(jsonLines<{ cve: NvdRecord }>).map(({ cve }) => cve);
   // Some mirrors drop `affected`, so of two copies of a version the one that has it wins.
   const fullestFirst = sortBy(records, [(record) => (record.affected ? 0 : 1)]);
@@ -93,19 +93,19 @@ async function readNvd(folder: string): Promise<NvdRecord[]> {
 }
 
 /** The newest catalog holds the earlier ones, by each entry's date. */
-async function readKev(folder: string): Promise<KevEntry[]> {
-  const files = await readFiles(folder, "kev", /\.json$/);
+async function readKev(directory: string): Promise<KevEntry[]> {
+  const files = await readFiles(directory, "kev", /\.json$/);
   return files
     .slice(-1)
     .flatMap((file) => json<{ vulnerabilities: KevEntry[] }>(file).vulnerabilities);
 }
 
 /** The EU's own catalog, and CISA's entries as far as the recordings give their EUVD ids. */
-async function readEuvd(folder: string, kev: KevEntry[]): Promise<EuvdListing[]> {
-  const euCatalog = (await readFiles(folder, "euvd", /^eukev\.json$/)).flatMap(
+async function readEuvd(directory: string, kev: KevEntry[]): Promise<EuvdListing[]> {
+  const euCatalog = (await readFiles(directory, "euvd", /^eukev\.json$/)).flatMap(
     json<{ cveID: string; euvdID: string; dateReported: string }[]>,
   );
-  const searched = (await readFiles(folder, "euvd", /^search-.*\.json$/)).flatMap(
+  const searched = (await readFiles(directory, "euvd", /^search-.*\.json$/)).flatMap(
     (file) => json<{ items: { id: string; aliases: string }[] }>(file).items,
   );
   const euvdIds = new Map([
@@ -124,25 +124,25 @@ async function readEuvd(folder: string, kev: KevEntry[]): Promise<EuvdListing[]>
   ];
 }
 
-async function readEpss(folder: string): Promise<EpssFile[]> {
-  return (await readFiles(folder, "epss", /\.csv\.gz$/)).map((gzip) => {
+async function readEpss(directory: string): Promise<EpssFile[]> {
+  return (await readFiles(directory, "epss", /\.csv\.gz$/)).map((gzip) => {
     const scoredAt = /score_date:(\S+)/.exec(gunzipSync(gzip).toString("utf8", 0, 200))?.[1];
-    if (!scoredAt) throw new Error(`A file in ${join(folder, "epss")} has no score_date`);
+    if (!scoredAt) throw new Error(`A file in ${join(directory, "epss")} has no score_date`);
     return { scoredAt, gzip };
   });
 }
 
 /** In order of name. */
 async function readFiles(
-  folder: string,
+  directory: string,
   provider: string,
   pattern: RegExp,
 ): Promise<Buffer<ArrayBuffer>[]> {
-  const names = await readdir(join(folder, provider)).catch(() => {
-    throw new Error(`${folder} is not a folder of recordings: it has no ${provider}/.`);
+  const names = await readdir(join(directory, provider)).catch(() => {
+    throw new Error(`${directory} is not a directory of recordings: it has no ${provider}/.`);
   });
-  const wanted = names.filter((name) => pattern.test(name)).sort();
-  return Promise.all(wanted.map((name) => readFile(join(folder, provider, name))));
+  const matchingNames = names.filter((name) => pattern.test(name)).sort();
+  return Promise.all(matchingNames.map((name) => readFile(join(directory, provider, name))));
 }
 
 function json<Value>(text: Buffer | string): Value {

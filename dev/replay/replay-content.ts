@@ -7,7 +7,7 @@ const EDITION_DAYS = 3;
 export const DEFAULT_REPLAY = { at: new Date("2026-08-15T13:00Z"), days: 60 };
 
 export interface Replay {
-  folder: string;
+  directory: string;
   at: Date;
   /** Of news before `at`. */
   days: number;
@@ -15,10 +15,10 @@ export interface Replay {
   until?: Date;
 }
 
-export async function replayContent({ folder, at, days, until = at }: Replay): Promise<Content> {
-  const data = dropOlder(await readRecordings(folder), at, days);
+export async function replayContent({ directory, at, days, until = at }: Replay): Promise<Content> {
+  const data = dropOlder(await readRecordings(directory), at, days);
   if (!data.outlets.some(({ items }) => items.some((item) => new Date(item.publishedAt) <= until)))
-    throw new Error(`${folder} holds no news from the ${days} days before ${at.toISOString()}.`);
+    throw new Error(`${directory} holds no news from the ${days} days before ${at.toISOString()}.`);
   return {
     kind: "replay",
     clockOffsetMs: until.getTime() - Date.now(),

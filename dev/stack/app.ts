@@ -39,10 +39,10 @@ export function startApp({ kind, clockOffsetMs }: Content, lanHost?: string): Pr
 /** Exports an Expo project's web build, by default the dev entry's for sample data. */
 export async function exportWebApp(
   project = DEV_APP,
-  folder = join(project, "dist"),
+  directory = join(project, "dist"),
 ): Promise<string> {
   const output: string[] = [];
-  const args = ["export", "--platform", "web", "--output-dir", folder];
+  const args = ["export", "--platform", "web", "--output-dir", directory];
   const { succeeded } = startProgram(process.execPath, [...EXPO, ...args], {
     cwd: project,
     env: {
@@ -55,10 +55,10 @@ export async function exportWebApp(
     onLine: (line) => output.push(line),
   });
   if (!(await succeeded)) throw new Error(`The web export failed:\n${output.join("\n")}`);
-  return folder;
+  return directory;
 }
 
 /** Serves an export as a host would: any path that is not a file gets index.html. */
-export function serveWebApp(folder: string, port = PORTS.app): Promise<LocalServer> {
-  return listen(sirv(folder, { single: true, etag: true }), { port });
+export function serveWebApp(directory: string, port = PORTS.app): Promise<LocalServer> {
+  return listen(sirv(directory, { single: true, etag: true }), { port });
 }
