@@ -23,11 +23,11 @@ export async function claimPurchase(ctx: Context, userId: string, receipt: strin
     });
 
   const purchase = { ...result, ...getVerifiedValidity(result, ctx.realNow()), userId, receipt };
-  const user = await updatePlanSources(ctx, userId, async (sources, transaction) => {
-    const ownerId = (await transaction.get(getPurchaseRef(ctx, purchase))).data()?.userId;
+  const user = await updatePlanSources(ctx, userId, async (sources, batch) => {
+    const ownerId = (await getPurchaseRef(ctx, purchase).get()).data()?.userId;
     if (ownerId && ownerId !== userId)
       throw refusal("already-exists", "This purchase belongs to another Dawnwatch account");
-    return writePurchase(ctx, transaction, sources, purchase);
+    return writePurchase(ctx, batch, sources, purchase);
   });
   if (!user) throw refusal("unauthenticated", "This account has been deleted");
   return user;

@@ -30,10 +30,9 @@ export const reviewPlans: JobWork = async (ctx) => {
 };
 
 async function deleteExpiredGrant(ctx: Context, userId: string): Promise<void> {
-  await updatePlanSources(ctx, userId, (sources, transaction) => {
+  await updatePlanSources(ctx, userId, (sources, batch) => {
     // The operator may have replaced the grant since the query.
-    if (planInForce(sources.grant, ctx.realNow()) === "free")
-      transaction.delete(grants(ctx).doc(userId));
+    if (planInForce(sources.grant, ctx.realNow()) === "free") batch.delete(grants(ctx).doc(userId));
     return sources;
   });
 }
@@ -64,9 +63,9 @@ async function replaceIfUnchanged(
   expected: StoredPurchase,
   replacement: StoredPurchase,
 ): Promise<void> {
-  await updatePlanSources(ctx, expected.userId, (sources, transaction) =>
+  await updatePlanSources(ctx, expected.userId, (sources, batch) =>
     sources.purchases.some((purchase) => isEqual(purchase, expected))
-      ? writePurchase(ctx, transaction, sources, replacement)
+      ? writePurchase(ctx, batch, sources, replacement)
       : sources,
   );
 }

@@ -10,6 +10,9 @@ export const purchases = collection<StoredPurchase>("purchases");
 /** By user id. */
 export const grants = collection<PlanWithExpiry>("grants");
 
+/** By user id. Every change to a user's grant or purchases increments it, which serialises them. */
+export const planRevisions = collection<{ revision: number }>("planRevisions");
+
 /** The document id derives from the store's purchase id, so a purchase has only one owner. */
 export function getPurchaseRef(ctx: Context, { id }: Purchase): DocumentReference<StoredPurchase> {
   return purchases(ctx).doc(stableId(id));
@@ -27,5 +30,9 @@ export async function readPurchaseHistory(ctx: Context, userId: string): Promise
 }
 
 export async function deletePlanSources(ctx: Context, userId: string): Promise<void> {
-  await Promise.all([deleteAll(queryPurchases(ctx, userId)), grants(ctx).doc(userId).delete()]);
+  await Promise.all([
+    deleteAll(queryPurchases(ctx, userId)),
+    grants(ctx).doc(userId).delete(),
+    planRevisions(ctx).doc(userId).delete(),
+  ]);
 }
