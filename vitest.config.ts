@@ -5,6 +5,7 @@ export default defineConfig({
     setupFiles: ["test/support/seed-properties.ts"],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    silent: "passed-only",
     projects: [
       {
         extends: true,
@@ -14,7 +15,13 @@ export default defineConfig({
           exclude: ["dev/app/**", "**/node_modules/**"],
         },
       },
-      { extends: true, test: { name: "emulators", include: ["test/{api,rules}/**/*.test.ts"] } },
+      {
+        extends: true,
+        test: {
+          name: "emulators",
+          include: ["test/{api,indexes,rules}/**/*.test.ts"],
+        },
+      },
     ],
   },
 });

@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { readdirSync, readFileSync } from "node:fs";
-import { join } from "node:path";
+import { readFileSync } from "node:fs";
 import { Preferences, User } from "@dawnwatch/shared/models/account";
 import {
   assertFails,
@@ -10,18 +9,7 @@ import {
 import { difference } from "es-toolkit";
 import { deleteField, setLogLevel } from "firebase/firestore";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
-
-const SERVER_SOURCE = "apps/functions/src";
-const serverCode = readdirSync(SERVER_SOURCE, { recursive: true })
-  .filter((file) => file.endsWith(".ts") && file !== join("platform", "collections.ts"))
-  .map((file) => readFileSync(join(SERVER_SOURCE, file), "utf8"))
-  .join("\n");
-/** Undefined stands for a name that is not written out, which would escape these tests. */
-const COLLECTIONS = [
-  ...new Set(
-    [...serverCode.matchAll(/\bcollection(?:<[^()]*>)?\(\s*(?:"(\w+)")?/g)].map(([, name]) => name),
-  ),
-];
+import { SERVER_COLLECTIONS } from "../support/server-collections";
 
 const PREFERENCES = {
   displayName: "Zoë Łęcka",
@@ -69,7 +57,9 @@ beforeAll(async () => {
   });
   await environment.withSecurityRulesDisabled(async (server) => {
     const db = server.firestore();
-    await Promise.all(COLLECTIONS.map((name) => db.doc(`${name}/owner`).set({ userId: "owner" })));
+    await Promise.all(
+      SERVER_COLLECTIONS.map((name) => db.doc(`${name}/owner`).set({ userId: "owner" })),
+    );
     await db.doc("users/owner").set(RECORD);
   });
   clients = {
@@ -84,7 +74,7 @@ afterAll(async () => {
   await environment.cleanup();
 });
 
-async function assertClosed(db, name) {
+async function assertAccessDenied(db, name) {
   const doc = db.doc(`${name}/owner`);
   await assertFails(doc.get());
   await assertFails(db.collection(name).where("userId", "==", "owner").get());
@@ -94,30 +84,31 @@ async function assertClosed(db, name) {
 }
 
 test("the server's collections are all found", () => {
-  expect(COLLECTIONS).toEqual(expect.arrayContaining(["users", "articles", "passkeyChallenges"]));
-  expect(COLLECTIONS).not.toContain(undefined);
+  expect(SERVER_COLLECTIONS).toEqual(
+    expect.arrayContaining(["users", "articles", "passkeyChallenges"]),
+  );
 });
 
-test.each(difference(COLLECTIONS, ["users"]))(
+test.each(difference(SERVER_COLLECTIONS, ["users"]))(
   "%s is closed to the owner, another user and a signed-out caller",
-  (name) => Promise.all(Object.values(clients).map((db) => assertClosed(db, name))),
+  (name) => Promise.all(Object.values(clients).map((db) => assertAccessDenied(db, name))),
 );
 
-test.each(["another user", "a signed-out caller"])("a user's record is closed to %s", (who) =>
-  assertClosed(clients[who], "users"),
+test.each(["another user", "a signed-out caller"])("a user's record is closed to %s", (caller) =>
+  assertAccessDenied(clients[caller], "users"),
 );
 
 test("someone with no record cannot make one", () =>
   assertFails(clients["another user"].doc("users/other").set(PREFERENCES)));
 
 describe("the owner of a record", () => {
-  const record = () => clients["the owner"].doc("users/owner");
+  const getRecordRef = () => clients["the owner"].doc("users/owner");
 
   test("reads it and writes every preference", async () => {
     expect(Object.keys(PREFERENCES)).toEqual(Object.keys(Preferences.shape));
     for (const [field, value] of Object.entries(PREFERENCES))
-      await assertSucceeds(record().update({ [field]: value }));
-    expect((await record().get()).data()).toEqual({ ...RECORD, ...PREFERENCES });
+      await assertSucceeds(getRecordRef().update({ [field]: value }));
+    expect((await getRecordRef().get()).data()).toEqual({ ...RECORD, ...PREFERENCES });
   });
 
   test.each([
@@ -126,20 +117,20 @@ describe("the owner of a record", () => {
     { timezone: "America/Port-au-Prince" },
     { briefingHour: 0 },
     { displayName: "é".repeat(80) },
-  ])("may write %o", (change) => assertSucceeds(record().update(change)));
+  ])("may write %o", (change) => assertSucceeds(getRecordRef().update(change)));
 
   test("cannot delete it, list users or store anything under it", async () => {
-    await assertFails(record().delete());
-    await assertFails(record().parent.get());
-    await assertFails(record().collection("notes").add({ text: "mine" }));
+    await assertFails(getRecordRef().delete());
+    await assertFails(getRecordRef().parent.get());
+    await assertFails(getRecordRef().collection("notes").add({ text: "mine" }));
   });
 
   test.each(difference(Object.keys(User.shape), Object.keys(Preferences.shape)))(
     "cannot change or remove %s, even beside a valid preference",
     async (field) => {
-      await assertFails(record().update({ briefingHour: 8, [field]: SERVER_FIELDS[field] }));
-      await assertFails(record().update({ briefingHour: 8, [field]: deleteField() }));
-      await assertFails(record().set({ ...RECORD, [field]: SERVER_FIELDS[field] }));
+      await assertFails(getRecordRef().update({ briefingHour: 8, [field]: SERVER_FIELDS[field] }));
+      await assertFails(getRecordRef().update({ briefingHour: 8, [field]: deleteField() }));
+      await assertFails(getRecordRef().set({ ...RECORD, [field]: SERVER_FIELDS[field] }));
     },
   );
 
@@ -147,7 +138,7 @@ describe("the owner of a record", () => {
     "cannot remove %s or give it another type",
     async (field) => {
       for (const value of [deleteField(), null, [PREFERENCES[field]]])
-        await assertFails(record().update({ [field]: value }));
+        await assertFails(getRecordRef().update({ [field]: value }));
     },
   );
 
@@ -162,5 +153,5 @@ describe("the owner of a record", () => {
     { timezone: "<b>Paris</b>" },
     { timezone: "x".repeat(65) },
     { isAdmin: true },
-  ])("cannot write %o", (change) => assertFails(record().update(change)));
+  ])("cannot write %o", (change) => assertFails(getRecordRef().update(change)));
 });
