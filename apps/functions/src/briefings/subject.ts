@@ -8,7 +8,7 @@ export const briefings = {
   jobs: [
     job(
       { name: "briefing", everyMinutes: 5, timeoutSeconds: 120 },
-      async () => (await import("./draft-due-editions")).draftDueEditions,
+      async () => (await import("./draft-due-edition")).draftDueEdition,
     ),
   ],
 } satisfies Subject;

@@ -27,7 +27,8 @@ export const searchEntries: Record<ItemType, Collection<SearchEntry>> = {
 };
 
 const MAX_WORD_LENGTH = 40;
-const MAX_WORDS = 300;
+/** Covers NVD's longest descriptions, and keeps an entry under Firestore's 40,000 index entries. */
+const MAX_WORDS = 800;
 const END_OF_TIME_MS = 9_999_999_999_999;
 
 /** With repeats, for when it matters which word is last. */
@@ -62,7 +63,7 @@ function entryToChange(
   return searchEntries[itemType](ctx).doc(`${newestFirstKey(publishedAt)}_${itemId}`);
 }
 
-/** Give `texts` most telling first: only so many words are kept. */
+/** Indexes the first `MAX_WORDS` distinct words of `texts`, so pass the most relevant text first. */
 export function putSearchEntry(
   ctx: Context,
   batch: WriteBatch,

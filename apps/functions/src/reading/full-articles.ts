@@ -23,7 +23,9 @@ export async function toFullArticles(
 ): Promise<Article[]> {
   const embeddedIds = ({ cveIds }: StoredArticle): string[] =>
     ENTITLEMENTS[plan].vulnerabilities ? cveIds.slice(0, MAX_EMBEDDED_CVES) : [];
-  const storyIds = stored.map((article) => article.storyId);
+  const storyIds = stored
+    .filter((article) => article.otherSourceCount > 0)
+    .map((article) => article.storyId);
   const [links, records] = await Promise.all([
     readArticleLinks(ctx, "storyId", storyIds, MAX_COVERAGE + 1),
     readByIds(cves(ctx), stored.flatMap(embeddedIds)),

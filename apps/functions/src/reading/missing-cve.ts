@@ -4,16 +4,20 @@ import type { Context } from "../platform/context";
 import { readArticleLinks } from "./article-links";
 import { MAX_RELATED_ARTICLES } from "./full-cves";
 
-/** All that can be said of an id that no provider has sent: which articles cite it. */
-export async function readMissingCve(ctx: Context, id: string): Promise<Cve> {
-  const links = await readArticleLinks(ctx, "cveIds", [id], MAX_RELATED_ARTICLES);
-  const namedAt = links.at(-1)?.publishedAt ?? ctx.contentNow().toISOString();
+/** A placeholder for an `id` with no record, with the newest articles that cite it. */
+export async function readMissingCve(
+  ctx: Context,
+  id: string,
+  articleLimit: number = MAX_RELATED_ARTICLES,
+): Promise<Cve> {
+  const links = await readArticleLinks(ctx, "cveIds", [id], articleLimit);
+  const citedAt = links.at(-1)?.publishedAt ?? ctx.contentNow().toISOString();
   return {
     id,
     record: "missing",
     relatedArticles: links.map(toArticleLink),
-    publishedAt: namedAt,
-    updatedAt: namedAt,
+    publishedAt: citedAt,
+    updatedAt: citedAt,
     description: "",
     rejected: false,
     vendor: null,

@@ -44,15 +44,18 @@ export const search: CallHandler<"search"> = async (ctx, { query, scope, cursor 
   const last = hits.length > PAGE_SIZE ? hits[PAGE_SIZE - 1] : undefined;
 
   const cveId = scope === "cves" && !cursor ? asCveId(cleanQuery) : null;
-  if (cveId && !items.some((row) => row.id === cveId))
-    items.unshift(...(await onlyCited(ctx, cveId, since)));
+  if (cveId && !items.some((row) => row.id === cveId)) {
+    const placeholder = await readPlaceholderRow(ctx, cveId, since);
+    if (placeholder) items.unshift(placeholder);
+  }
   return { items, nextCursor: last ? encodeCursor(last.key) : null, windowDays };
 };
 
-/** A row for an id that has no record yet, if an article within the window cites it. */
-async function onlyCited(ctx: Context, id: string, since: Date): Promise<CveRow[]> {
-  if ((await cves(ctx).doc(id).get()).exists) return [];
-  const cve = await readMissingCve(ctx, id);
-  const cited = cve.relatedArticles.some((link) => new Date(link.publishedAt) >= since);
-  return cited ? [toCveRow(cve)] : [];
+/** A row for an `id` that has no record, if an article published after `since` cites it. */
+async function readPlaceholderRow(ctx: Context, id: string, since: Date): Promise<CveRow | null> {
+  if ((await cves(ctx).doc(id).get()).exists) return null;
+  const placeholder = await readMissingCve(ctx, id, 1);
+  const [newestArticle] = placeholder.relatedArticles;
+  const isCited = newestArticle && new Date(newestArticle.publishedAt) >= since;
+  return isCited ? toCveRow(placeholder) : null;
 }

@@ -1,5 +1,6 @@
+import { severityRank } from "@dawnwatch/shared/severity";
 import { DAY_MS } from "@dawnwatch/shared/time";
-import { union, uniqBy } from "es-toolkit";
+import { maxBy, union, uniqBy } from "es-toolkit";
 import type { StoredCve } from "../../vulnerabilities/stored-cve";
 import { belongsToPatchTuesday, isPatchTuesdayRelease } from "../stories/patch-tuesday";
 import type { EventMatcher } from "../stories/same-event";
@@ -27,8 +28,15 @@ export function linkCatalogEntries(
   if (linkedCves.length === 0) return story;
   const cves = sortByUrgency(uniqBy([...story.cves, ...linkedCves], (cve) => cve.id));
   const linkedIds = linkedCves.map((cve) => cve.id);
-  const zeroDay = story.zeroDay || linkedCves.some((cve) => cve.zeroDay);
-  return { ...story, cves, cveIds: union(story.cveIds, linkedIds), exploited: true, zeroDay };
+  const severities = [story, ...linkedCves].map(({ severity }) => severity);
+  return {
+    ...story,
+    cves,
+    cveIds: union(story.cveIds, linkedIds),
+    severity: maxBy(severities, severityRank) ?? null,
+    exploited: true,
+    zeroDay: story.zeroDay || linkedCves.some((cve) => cve.zeroDay),
+  };
 }
 
 function isReportedTogether(story: Story, catalogStory: Story): boolean {

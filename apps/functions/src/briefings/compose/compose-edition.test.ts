@@ -3,7 +3,7 @@ import { addMs, HOUR_MS } from "@dawnwatch/shared/time";
 import { uniq } from "es-toolkit";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { storySignature } from "../../news/stories/story-signature";
+import { buildStorySignature } from "../../news/stories/story-signature";
 import { composeEdition } from "./compose-edition";
 
 // The morning after a Patch Tuesday.
@@ -36,7 +36,7 @@ function createArticles({ title, summary, outletCount = 1, ageHours = 6, ...fiel
       tags: [],
       ...fields,
     };
-    return { ...article, signature: storySignature(article) };
+    return { ...article, signature: buildStorySignature(article) };
   });
 }
 

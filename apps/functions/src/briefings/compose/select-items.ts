@@ -1,5 +1,6 @@
 import { maxBy, sumBy } from "es-toolkit";
 import { EDITION_ITEMS } from "../edition";
+import { isPatchTuesdayRelease } from "../stories/patch-tuesday";
 import type { EventMatcher } from "../stories/same-event";
 import type { Story } from "../stories/story";
 import type { Candidate } from "./candidates";
@@ -37,11 +38,15 @@ export function selectItems(candidates: Candidate[], isSameEvent: EventMatcher):
 function isCoveredByArticle({ story }: Candidate, candidates: Candidate[]): boolean {
   return (
     story.articles.length === 0 &&
-    candidates.some(
-      ({ itemText, story: other }) =>
-        other.cves[0] === story.cves[0] &&
-        other.articles.some(({ id, exploitation }) => id === itemText.articleId && exploitation),
-    )
+    candidates.some((other) => other.story.cves[0] === story.cves[0] && replacesEntry(other))
+  );
+}
+
+/** A report that predates the attacks cannot replace a catalog entry, except on Patch Tuesday. */
+function replacesEntry({ story, itemText }: Candidate): boolean {
+  return (
+    isPatchTuesdayRelease(story) ||
+    story.articles.some(({ id, exploitation }) => id === itemText.articleId && exploitation)
   );
 }
 

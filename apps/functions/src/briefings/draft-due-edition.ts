@@ -1,5 +1,4 @@
 import { addMs, HOUR_MS } from "@dawnwatch/shared/time";
-import { uniq } from "es-toolkit";
 import { articles } from "../news/stored-article";
 import { readByIds } from "../platform/collections";
 import type { Context } from "../platform/context";
@@ -13,15 +12,12 @@ import { countRecentArticles } from "./edition-input";
 /** After a first start or an outage, the sources need about this long to catch up. */
 const CATCH_UP_MS = HOUR_MS;
 
-/** Drafts today's edition and, from its drafting time, tomorrow's. */
-export const draftDueEditions: JobWork = async (ctx) => {
+/** Drafts today's edition or, from its drafting time, tomorrow's. */
+export const draftDueEdition: JobWork = async (ctx) => {
   const settings = await readSettings(ctx);
-  const moments = [ctx.contentNow(), addMs(ctx.contentNow(), DRAFTING_LEAD_MS)];
-  let drafted = 0;
-  for (const date of uniq(moments.map((moment) => getEditionDate(moment, settings)))) {
-    if (await draftIfDue(ctx, date, settings)) drafted++;
-  }
-  return { drafted };
+  const date = getEditionDate(addMs(ctx.contentNow(), DRAFTING_LEAD_MS), settings);
+  const edition = await draftIfDue(ctx, date, settings);
+  return { drafted: edition ? 1 : 0 };
 };
 
 /** A complete edition is redrafted only if it cites a hidden article, so readers see stable text. */
