@@ -7,43 +7,43 @@ import { chooseStory } from "../stories/choose-story";
 import type { ArticleChange } from "./article-change";
 import { readStoryIndex } from "./story-index";
 
-/** Puts each new or restored article in the story that it reports, in the order given. */
+/** Assigns a `storyId` to each new or restored article, in the order of `changes`. */
 export async function joinStories(
   ctx: Context,
   batch: WriteBatch,
   changes: ArticleChange[],
 ): Promise<ArticleChange[]> {
-  const arrivals = changes.filter(seeksStory).map(({ after }) => after);
-  const index = await readStoryIndex(ctx, arrivals);
-  const searches = arrivals.map((article) => {
-    const candidateIds = index.candidateIds(article);
-    index.add(article);
+  const unassigned = changes.filter(needsStory).map(({ after }) => after);
+  const index = await readStoryIndex(ctx, unassigned);
+  const searches = unassigned.map((article) => {
+    const candidateIds = index.findCandidateIds(article);
+    index.addArticle(article);
     return { article, candidateIds };
   });
-  index.save(batch);
+  index.writeChanges(batch);
 
   const storedIds = difference(
     searches.flatMap((search) => search.candidateIds),
-    arrivals.map((article) => article.id),
+    unassigned.map((article) => article.id),
   );
   const stored = await readFieldsByIds(articles(ctx), storedIds, [
     "storyId",
     "signature",
     "visible",
   ]);
-  const placed = new Map<string, StoredArticle>();
+  const assigned = new Map<string, StoredArticle>();
   for (const { article, candidateIds } of searches) {
     const candidates = candidateIds
-      .flatMap((id) => placed.get(id) ?? stored.get(id) ?? [])
+      .flatMap((id) => assigned.get(id) ?? stored.get(id) ?? [])
       .filter((candidate) => candidate.visible);
     const storyId = chooseStory(article.signature, candidates) ?? article.storyId;
-    placed.set(article.id, { ...article, storyId });
+    assigned.set(article.id, { ...article, storyId });
   }
-  return changes.map(({ before, after }) => ({ before, after: placed.get(after.id) ?? after }));
+  return changes.map(({ before, after }) => ({ before, after: assigned.get(after.id) ?? after }));
 }
 
-/** An advert has no keys, so it looks for its story only once it is restored. */
-function seeksStory({ before, after }: ArticleChange): boolean {
+/** An advert has no signature keys, so it is assigned a story only when it is restored. */
+function needsStory({ before, after }: ArticleChange): boolean {
   return (
     after.signature.keys.length > 0 && !before?.signature.keys.length && !after.corrections.storyId
   );

@@ -1,5 +1,5 @@
-import { addMs, DAY_MS } from "@dawnwatch/shared/time";
-import { orderBy, uniqBy } from "es-toolkit";
+import { addMs, DAY_MS, utcDay } from "@dawnwatch/shared/time";
+import { orderBy, range, uniqBy } from "es-toolkit";
 import type { WriteBatch } from "firebase-admin/firestore";
 import { collection, readByIds } from "../../platform/collections";
 import type { Context } from "../../platform/context";
@@ -7,60 +7,82 @@ import { stableId } from "../../platform/hashes";
 import type { StoredArticle } from "../stored-article";
 import { MAX_CANDIDATES, STORY_WINDOW_MS } from "../stories/choose-story";
 
-interface Mention {
+interface IndexEntry {
   articleId: string;
   time: number;
+  keyHashes: string[];
 }
 
-/** For one signature key and one period, the newest articles that have it. */
-const storyKeys = collection<{ mentions: Mention[]; purgeAt: Date }>("storyKeys");
+/**
+ * One document for each UTC day, with the signature keys of that day's articles. The entries are
+ * a JSON string because Firestore encodes and decodes nested values much more slowly.
+ */
+const storyKeys = collection<{ entriesJson: string; purgeAt: Date }>("storyKeys");
 
-/** The window on both sides of any moment touches just two periods. */
-const PERIOD_MS = 2 * STORY_WINDOW_MS;
-const KEPT_MS = 60 * DAY_MS;
+/** Keeps a document under 400 KB. The newest entries are retained. */
+const MAX_ENTRIES_PER_DAY = 2000;
+/** A collision only adds a candidate, which the signature comparison then rejects. */
+const KEY_HASH_LENGTH = 8;
+const RETENTION_MS = 60 * DAY_MS;
 
-export interface StoryIndex {
-  /** The newest articles near this one in time that share a key with it. */
-  candidateIds(article: StoredArticle): string[];
-  add(article: StoredArticle): void;
-  save(batch: WriteBatch): void;
+interface StoryIndex {
+  /** Returns the newest articles within `STORY_WINDOW_MS` that share a key with `article`. */
+  findCandidateIds(article: StoredArticle): string[];
+  addArticle(article: StoredArticle): void;
+  writeChanges(batch: WriteBatch): void;
 }
 
-/** The part of the index that concerns `arrivals`, in one round trip. */
-export async function readStoryIndex(ctx: Context, arrivals: StoredArticle[]): Promise<StoryIndex> {
-  const entries = await readByIds(storyKeys(ctx), arrivals.flatMap(entriesAround));
-  const changed = new Map<string, Mention[]>();
-  const mentionsIn = (id: string): Mention[] => changed.get(id) ?? entries.get(id)?.mentions ?? [];
+/** Reads the days within the story windows of `articles`, in one round trip. */
+export async function readStoryIndex(ctx: Context, articles: StoredArticle[]): Promise<StoryIndex> {
+  const documents = await readByIds(storyKeys(ctx), articles.flatMap(getWindowDays));
+  const entriesByDay = new Map<string, IndexEntry[]>();
+  for (const [day, { entriesJson }] of documents) entriesByDay.set(day, JSON.parse(entriesJson));
+  const getEntries = (day: string): IndexEntry[] => entriesByDay.get(day) ?? [];
+  const changedDays = new Set<string>();
+
   return {
-    candidateIds(article) {
-      const near = entriesAround(article)
-        .flatMap(mentionsIn)
-        .filter(({ articleId }) => articleId !== article.id)
-        .filter(({ time }) => Math.abs(time - Date.parse(article.publishedAt)) <= STORY_WINDOW_MS);
-      return newest(near).map((mention) => mention.articleId);
+    findCandidateIds(article) {
+      const { articleId, time, keyHashes } = createEntry(article);
+      const hashSet = new Set(keyHashes);
+      const candidates = getWindowDays(article)
+        .flatMap(getEntries)
+        .filter((entry) => entry.articleId !== articleId)
+        .filter((entry) => Math.abs(entry.time - time) <= STORY_WINDOW_MS)
+        .filter((entry) => entry.keyHashes.some((hash) => hashSet.has(hash)));
+      return takeNewest(candidates, MAX_CANDIDATES).map((entry) => entry.articleId);
     },
-    add(article) {
-      const mention = { articleId: article.id, time: Date.parse(article.publishedAt) };
-      for (const id of entriesAt(article, 0)) changed.set(id, newest([mention, ...mentionsIn(id)]));
+    addArticle(article) {
+      const day = utcDay(article.publishedAt);
+      const entries = [createEntry(article), ...getEntries(day)];
+      entriesByDay.set(day, takeNewest(entries, MAX_ENTRIES_PER_DAY));
+      changedDays.add(day);
     },
-    save(batch) {
-      const purgeAt = addMs(ctx.realNow(), KEPT_MS);
-      for (const [id, mentions] of changed)
-        batch.set(storyKeys(ctx).doc(id), { mentions, purgeAt });
+    writeChanges(batch) {
+      const purgeAt = addMs(ctx.realNow(), RETENTION_MS);
+      for (const day of changedDays) {
+        const entriesJson = JSON.stringify(getEntries(day));
+        batch.set(storyKeys(ctx).doc(day), { entriesJson, purgeAt });
+      }
     },
   };
 }
 
-function entriesAt({ signature, publishedAt }: StoredArticle, offsetMs: number): string[] {
-  const period = Math.floor((Date.parse(publishedAt) + offsetMs) / PERIOD_MS);
-  return signature.keys.map((key) => stableId(key, String(period)));
+function createEntry({ id, publishedAt, signature }: StoredArticle): IndexEntry {
+  return {
+    articleId: id,
+    time: Date.parse(publishedAt),
+    keyHashes: signature.keys.map((key) => stableId(key).slice(0, KEY_HASH_LENGTH)),
+  };
 }
 
-function entriesAround(article: StoredArticle): string[] {
-  return [...entriesAt(article, -STORY_WINDOW_MS), ...entriesAt(article, STORY_WINDOW_MS)];
+function getWindowDays({ publishedAt }: StoredArticle): string[] {
+  const dayCount = Math.ceil(STORY_WINDOW_MS / DAY_MS);
+  return range(-dayCount, dayCount + 1).map((offset) =>
+    utcDay(addMs(publishedAt, offset * DAY_MS)),
+  );
 }
 
-function newest(mentions: Mention[]): Mention[] {
-  const distinct = uniqBy(mentions, (mention) => mention.articleId);
-  return orderBy(distinct, ["time"], ["desc"]).slice(0, MAX_CANDIDATES);
+function takeNewest(entries: IndexEntry[], limit: number): IndexEntry[] {
+  const distinct = uniqBy(entries, (entry) => entry.articleId);
+  return orderBy(distinct, ["time"], ["desc"]).slice(0, limit);
 }
