@@ -1,46 +1,73 @@
 import { ransomwareBarFilters } from "@dawnwatch/shared/indicator-filters";
 import { DAY_MS } from "@dawnwatch/shared/time";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { countOperations } from "../../bench/support/operations";
 import { addArticle } from "../support/articles";
-import { startNewsroom } from "../support/newsroom";
+import { startNewsBackend } from "../support/news-backend";
 
-const indicatorsOf = (room) => room.call("getIndicators", {}, room.reader);
+const getIndicators = (backend) => backend.call("getIndicators", {}, backend.reader);
 
-const addIncident = (room, category, fields) =>
-  addArticle(room, { title: "Incident", category, incident: true, storyId: null, ...fields });
+const addIncident = (backend, category, fields) =>
+  addArticle(backend, { title: "Incident", category, incident: true, storyId: null, ...fields });
 
-test("each bar equals the rows that it opens, also straight after a change", async () => {
-  const room = await startNewsroom();
-  const attack = (fields) =>
-    addIncident(room, "ransomware", { sectors: ["healthcare"], ...fields });
-  const expectBars = async (bars) => {
-    const indicator = await indicatorsOf(room);
-    const counted = indicator.ransomwareBySector.map(({ sector, count }) => [sector, count]);
-    expect(counted).toEqual(Object.entries(bars));
-    for (const [sector, count] of counted)
-      expect(await room.feed(ransomwareBarFilters(indicator, sector))).toHaveLength(count);
-  };
+describe("ransomware bars", () => {
+  const addAttack = (backend, fields) =>
+    addIncident(backend, "ransomware", { sectors: ["healthcare"], ...fields });
 
-  const { storyId } = await attack();
-  for (const sourceName of ["B", "C", "D", "E"]) await attack({ sourceName, storyId });
-  await attack({ sectors: ["finance", "healthcare"], publishedAt: "2026-12-09T00:00:00Z" });
-  await attack({ publishedAt: "2026-12-08T23:59:59Z" });
-  await attack({ incident: false });
-  await room.runJob("indicators");
-  await expectBars({ healthcare: 2, finance: 1 });
+  /** Asserts the bars in order, and that each count equals the rows of the Feed that it opens. */
+  async function expectBars(backend, expectedCounts) {
+    const indicator = await getIndicators(backend);
+    const bars = indicator.ransomwareBySector.map(({ sector, count }) => [sector, count]);
+    expect(bars).toEqual(Object.entries(expectedCounts));
+    for (const [sector, count] of bars)
+      expect(await backend.listFeed(ransomwareBarFilters(indicator, sector))).toHaveLength(count);
+  }
 
-  const { id } = await attack({ sectors: [] });
-  await expectBars({ healthcare: 2, finance: 1, unknown: 1 });
-  await room.admin("DELETE", `/articles/${id}`);
-  await expectBars({ healthcare: 2, finance: 1 });
-  room.advance(DAY_MS);
-  await expectBars({ healthcare: 1 });
-  expect(await countOperations(() => indicatorsOf(room))).toEqual({ reads: 5, writes: 0 });
+  test("count five outlets on one attack once", async () => {
+    const backend = await startNewsBackend();
+    const { storyId } = await addAttack(backend);
+    for (const sourceName of ["B", "C", "D", "E"])
+      await addAttack(backend, { sourceName, storyId });
+    await expectBars(backend, { healthcare: 1 });
+  });
+
+  test("count incidents by each of their sectors, with the unknown sector last", async () => {
+    const backend = await startNewsBackend();
+    for (const sectors of [[], [], ["finance"], ["finance", "healthcare"]])
+      await addAttack(backend, { sectors });
+    await addAttack(backend, { incident: false });
+    await expectBars(backend, { finance: 2, healthcare: 1, unknown: 2 });
+  });
+
+  test("cover a rolling window of 30 UTC days", async () => {
+    const backend = await startNewsBackend();
+    await addAttack(backend, { publishedAt: "2026-12-09T00:00:00Z" });
+    await addAttack(backend, { publishedAt: "2026-12-08T23:59:59Z" });
+    await expectBars(backend, { healthcare: 1 });
+    backend.advance(DAY_MS);
+    await expectBars(backend, {});
+  });
+
+  test("reflect an article change immediately", async () => {
+    const backend = await startNewsBackend();
+    await backend.runJob("indicators");
+    const { id } = await addAttack(backend);
+    await expectBars(backend, { healthcare: 1 });
+    await backend.callAdmin("DELETE", `/articles/${id}`);
+    await expectBars(backend, {});
+  });
+});
+
+test("cached indicators cost four reads and no write", async () => {
+  const backend = await startNewsBackend();
+  const source = await backend.addSource();
+  await source.publishItems({ title: "Acme confirms data breach" });
+  await backend.runJob("indicators");
+  expect(await countOperations(() => getIndicators(backend))).toEqual({ reads: 4, writes: 0 });
 });
 
 test("with no news there are no bars, 30 empty days and no change", async () => {
-  const indicator = await indicatorsOf(await startNewsroom());
+  const indicator = await getIndicators(await startNewsBackend());
   expect(indicator).toMatchObject({
     windowStart: "2026-12-09",
     windowEnd: "2027-01-07",
@@ -55,10 +82,12 @@ test.each([
   ["2026-11-09", 50],
   ["2026-11-10", null],
 ])("with news collected since %s, the change in breaches is %s", async (since, breachChangePct) => {
-  const room = await startNewsroom();
-  await (await room.addOutlet()).publish({ title: "Glowworm malware spreads", pubDate: since });
-  const blog = await room.addOutlet("Lantern Labs", { blog: true });
-  await blog.publish({ title: "Inside an old botnet", pubDate: "2024-01-01" });
+  const backend = await startNewsBackend();
+  await (
+    await backend.addSource()
+  ).publishItems({ title: "Glowworm malware spreads", pubDate: since });
+  const blog = await backend.addSource("Lantern Labs", { blog: true });
+  await blog.publishItems({ title: "Inside an old botnet", pubDate: "2024-01-01" });
   for (const day of [
     "2026-11-08",
     "2026-11-20",
@@ -67,9 +96,9 @@ test.each([
     "2027-01-07",
     "2027-01-07",
   ])
-    await addIncident(room, "breach", { publishedAt: day });
+    await addIncident(backend, "breach", { publishedAt: day });
 
-  const indicator = await indicatorsOf(room);
+  const indicator = await getIndicators(backend);
   expect(indicator).toMatchObject({ collectedSince: since, breachChangePct });
   expect(indicator.breachDaily.filter(({ count }) => count > 0)).toEqual([
     { date: "2026-12-09", count: 1 },

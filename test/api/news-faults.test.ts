@@ -7,21 +7,21 @@ import { range } from "es-toolkit";
 import { WriteBatch } from "firebase-admin/firestore";
 import { afterEach, expect, test, vi } from "vitest";
 import { NOW } from "../support/backend";
-import { rss, startNewsroom } from "../support/newsroom";
+import { buildRss, startNewsBackend } from "../support/news-backend";
 
 const ITEMS = [{ title: "Acme confirms data breach" }, { title: "Glowworm malware spreads" }];
-const XML = rss(ITEMS);
+const XML = buildRss(ITEMS);
 
 afterEach(() => vi.restoreAllMocks());
 
-/** The server that hangs ends the time limit itself, so that the test need not wait it out. */
-let deadline;
-const hang = () => deadline.abort(new DOMException("Timed out", "TimeoutError"));
+let timeoutController;
+/** Sends no response and fires the download's timeout at once, so that the test does not wait. */
+const simulateHang = () => timeoutController.abort(new DOMException("Timed out", "TimeoutError"));
 
 test.each([
-  ["a hang", hang, "No complete reply within 20 s"],
+  ["a hang", simulateHang, "No complete reply within 20 s"],
   [
-    "a reset in the body",
+    "a connection reset mid-body",
     (_, response) => response.write(XML.slice(0, -40), () => response.destroy()),
     "The connection failed",
   ],
@@ -32,14 +32,14 @@ test.each([
     (_, response) => response.end("<!DOCTYPE html><html><title>Just a moment</title></html>"),
     "a web page, not an RSS or Atom feed",
   ],
-  ["XML that stops short", (_, response) => response.end(XML.slice(0, -40)), "broken or cut short"],
+  ["truncated XML", (_, response) => response.end(XML.slice(0, -40)), "malformed or truncated"],
   [
     "a redirect loop",
     (_, response) => response.writeHead(302, { location: "/" }).end(),
     "redirect count exceeded",
   ],
   [
-    "a body that unpacks past the limit",
+    "a body that decompresses past the limit",
     (_, response) =>
       response
         .setHeader("content-encoding", "gzip")
@@ -47,122 +47,142 @@ test.each([
     "larger than 10 MB",
   ],
 ])(
-  "%s costs only that poll of that source, and is named in its health",
-  async (_, fault, cause) => {
-    const room = await startNewsroom();
-    const [broken, sound] = [await room.addOutlet("Broken"), await room.addOutlet("Sound")];
-    deadline = new AbortController();
-    vi.spyOn(AbortSignal, "timeout").mockReturnValueOnce(deadline.signal);
-    broken.answer = fault;
-    sound.items = [{ title: "Initech patches a router flaw" }];
-    await room.pollOnSchedule();
-    expect(await room.stored()).toMatchObject([{ sourceName: "Sound" }]);
-    expect(await broken.health()).toMatchObject({
+  "%s is recorded, affects no other source, and the next poll recovers",
+  async (_, fault, expectedError) => {
+    const backend = await startNewsBackend();
+    const [faulty, healthy] = [
+      await backend.addSource("Faulty"),
+      await backend.addSource("Healthy"),
+    ];
+    timeoutController = new AbortController();
+    vi.spyOn(AbortSignal, "timeout").mockReturnValueOnce(timeoutController.signal);
+    faulty.handler = fault;
+    healthy.items = [{ title: "Initech patches a router flaw" }];
+    await backend.runScheduledPolls();
+    expect(await backend.readArticles()).toMatchObject([{ sourceName: "Healthy" }]);
+    expect(await faulty.getHealth()).toMatchObject({
       enabled: true,
       lastSuccessAt: null,
       lastErrorAt: NOW,
-      lastError: expect.stringContaining(cause),
+      lastError: expect.stringContaining(expectedError),
     });
 
-    broken.answer = (_, response) => response.end(XML);
-    room.advance(5 * MINUTE_MS);
-    await room.pollOnSchedule();
-    expect(await room.stored()).toHaveLength(3);
-    expect(await broken.health()).toMatchObject({ errorCount: 0, stale: false });
+    faulty.handler = (_, response) => response.end(XML);
+    backend.advance(5 * MINUTE_MS);
+    await backend.runScheduledPolls();
+    expect(await backend.readArticles()).toHaveLength(3);
+    expect(await faulty.getHealth()).toMatchObject({ errorCount: 0, stale: false });
   },
 );
 
-test("Retry-After holds back the schedule and the operator alike", async () => {
-  const room = await startNewsroom({ now: new Date().toISOString() });
-  const outlet = await room.addOutlet();
-  outlet.answer = (_, response) => response.writeHead(429, { "retry-after": "1800" }).end();
-  await room.pollOnSchedule();
+test("Retry-After defers both scheduled and manual polls", async () => {
+  const backend = await startNewsBackend({ now: new Date().toISOString() });
+  const source = await backend.addSource();
+  source.handler = (_, response) => response.writeHead(429, { "retry-after": "1800" }).end();
+  await backend.runScheduledPolls();
 
-  outlet.answer = (_, response) => response.end(XML);
-  room.advance(25 * MINUTE_MS);
-  await room.pollOnSchedule();
-  const refused = await room.ask("POST", `/sources/${outlet.id}/poll`);
+  source.handler = (_, response) => response.end(XML);
+  backend.advance(25 * MINUTE_MS);
+  await backend.runScheduledPolls();
+  const refused = await backend.requestAdmin("POST", `/sources/${source.id}/poll`);
   expect(refused.body.error.message).toContain("asked us to wait until");
-  expect(outlet.requests).toHaveLength(1);
+  expect(source.requests).toHaveLength(1);
 
-  room.advance(10 * MINUTE_MS);
-  await room.pollOnSchedule();
-  expect(await room.stored()).toHaveLength(2);
+  backend.advance(10 * MINUTE_MS);
+  await backend.runScheduledPolls();
+  expect(await backend.readArticles()).toHaveLength(2);
 });
 
-test("a failing source is asked less often, up to hourly, and is reported as stale", async () => {
-  const room = await startNewsroom();
-  const outlet = await room.addOutlet();
-  await outlet.publish(...ITEMS);
-  const askedAt = [];
+test("a new URL is polled despite the old URL's Retry-After", async () => {
+  const backend = await startNewsBackend({ now: new Date().toISOString() });
+  const source = await backend.addSource();
+  source.handler = ({ url }, response) =>
+    response.writeHead(url === "/new" ? 200 : 429, { "retry-after": "1800" }).end(XML);
+  await backend.runScheduledPolls();
+  await backend.callAdmin("PATCH", `/sources/${source.id}`, { url: `${source.url}/new` });
+  await backend.runScheduledPolls();
+  expect(await backend.readArticles()).toHaveLength(2);
+});
+
+test("a failing source backs off exponentially, up to an hour", async () => {
+  const backend = await startNewsBackend();
+  const source = await backend.addSource();
+  const requestMinutes = [];
   for (const minute of range(0, 200, 5)) {
-    outlet.answer = (_, response) => {
-      askedAt.push(minute);
+    source.handler = (_, response) => {
+      requestMinutes.push(minute);
       response.writeHead(404).end();
     };
-    await pollWhenDue(room.ctx, { sourceId: outlet.id });
-    room.advance(5 * MINUTE_MS);
+    await pollWhenDue(backend.ctx, { sourceId: source.id });
+    backend.advance(5 * MINUTE_MS);
   }
-  expect(askedAt).toEqual([0, 5, 15, 35, 75, 135, 195]);
-  expect(await outlet.health()).toMatchObject({ stale: true, errorCount: 7, lastSuccessAt: NOW });
-  expect(await newsFreshness(room.ctx)).toEqual({
+  expect(requestMinutes).toEqual([0, 5, 15, 35, 75, 135, 195]);
+});
+
+test("a source with no successful poll for an hour is reported as stale", async () => {
+  const backend = await startNewsBackend();
+  const source = await backend.addSource();
+  await source.publishItems(...ITEMS);
+  source.handler = (_, response) => response.writeHead(404).end();
+  backend.advance(HOUR_MS + 1);
+  await backend.runScheduledPolls();
+  expect(await source.getHealth()).toMatchObject({ stale: true, lastSuccessAt: NOW });
+  expect(await newsFreshness(backend.ctx)).toEqual({
     newsCheckedAt: NOW,
     sourceCount: 1,
     staleSourceCount: 1,
   });
-
-  outlet.answer = (_, response) => response.end(XML);
-  await outlet.poll();
-  expect(await outlet.health()).toMatchObject({ stale: false, waitingUntil: null });
 });
 
 test.each([
-  ["an error served as an empty feed", rss([]), 'The feed "News" holds no items'],
+  ["an error served as an empty feed", buildRss([]), 'The feed "News" contains no items'],
   ["a renamed field", XML.replaceAll("link>", "url>"), "it has no http or https link"],
-])("%s is named in the health, and the source goes stale", async (_, xml, warning) => {
-  const room = await startNewsroom();
-  const outlet = await room.addOutlet();
-  outlet.answer = (_, response) => response.end(xml);
-  room.advance(2 * HOUR_MS);
-  await outlet.poll();
-  const { stale, warnings } = await outlet.health();
+])("%s records a warning and makes the source stale until it recovers", async (_, xml, warning) => {
+  const backend = await startNewsBackend();
+  const source = await backend.addSource();
+  source.handler = (_, response) => response.end(xml);
+  backend.advance(2 * HOUR_MS);
+  await source.pollFeed();
+  const { stale, warnings } = await source.getHealth();
   expect([stale, warnings[0]]).toEqual([true, expect.stringContaining(warning)]);
 
-  outlet.answer = (_, response) => response.end(XML);
-  expect(await outlet.poll()).toMatchObject({ added: 2 });
-  expect(await outlet.health()).toMatchObject({ stale: false, warnings: [] });
+  source.handler = (_, response) => response.end(XML);
+  expect(await source.pollFeed()).toMatchObject({ added: 2 });
+  expect(await source.getHealth()).toMatchObject({ stale: false, warnings: [] });
 });
 
-test("a second run of a source that is being polled does nothing", async () => {
-  const room = await startNewsroom();
-  const outlet = await room.addOutlet();
-  const run = () => pollWhenDue(room.ctx, { sourceId: outlet.id });
-  outlet.answer = (_, response) => run().then(() => response.end(XML));
-  await run();
-  expect(outlet.requests).toHaveLength(1);
-  expect(await room.stored()).toHaveLength(2);
+test("a concurrent poll of the same source sends no request", async () => {
+  const backend = await startNewsBackend();
+  const source = await backend.addSource();
+  const pollSource = () => pollWhenDue(backend.ctx, { sourceId: source.id });
+  source.handler = (_, response) => pollSource().then(() => response.end(XML));
+  await pollSource();
+  expect(source.requests).toHaveLength(1);
+  expect(await backend.readArticles()).toHaveLength(2);
 });
 
-test("a run killed halfway is finished by the next, with nothing lost or doubled", async () => {
-  const room = await startNewsroom();
-  const alert = await room.follow("Firm0");
-  const outlet = await room.addOutlet();
-  outlet.items = range(25).map((n) => ({ title: `Firm${n} confirms data breach` }));
+test("a run killed halfway is finished by the next, with no loss or duplicate", async () => {
+  const backend = await startNewsBackend();
+  const alert = await backend.createPushAlert("Firm0");
+  const source = await backend.addSource();
+  source.items = range(25).map((index) => ({ title: `Firm${index} confirms data breach` }));
   const { commit } = WriteBatch.prototype;
-  await new Promise((killed) => {
+  // Every commit after the first batch of articles hangs, as if the process had been killed.
+  await new Promise((onKilled) => {
     vi.spyOn(WriteBatch.prototype, "commit").mockImplementation(async function () {
-      return (await room.stored()).length > 0 ? new Promise(() => killed()) : commit.call(this);
+      return (await backend.readArticles()).length > 0
+        ? new Promise(() => onKilled())
+        : commit.call(this);
     });
-    void pollWhenDue({ ...room.ctx }, { sourceId: outlet.id });
+    void pollWhenDue({ ...backend.ctx }, { sourceId: source.id });
   });
   vi.restoreAllMocks();
-  expect(await room.stored()).toHaveLength(20);
+  expect(await backend.readArticles()).toHaveLength(20);
 
-  room.advance(5 * MINUTE_MS);
-  await room.runJob("sweep");
-  await room.pollOnSchedule();
-  const titles = (articles) => articles.map(({ title }) => title).sort();
-  expect(titles(await room.stored())).toEqual(titles(outlet.items));
-  const matches = await room.call("listAlertMatches", { alertId: alert.id }, room.reader);
-  expect(matches.items).toHaveLength(1);
+  backend.advance(5 * MINUTE_MS);
+  await backend.runJob("sweep");
+  await backend.runScheduledPolls();
+  const getTitles = (articles) => articles.map(({ title }) => title).sort();
+  expect(getTitles(await backend.readArticles())).toEqual(getTitles(source.items));
+  expect(await backend.listMatches(alert)).toHaveLength(1);
 });

@@ -6,37 +6,42 @@ import { orderBy } from "es-toolkit";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { addArticle } from "../support/articles";
-import { startNewsroom } from "../support/newsroom";
+import { startNewsBackend } from "../support/news-backend";
 
-// Few moments, at the edges of days, so that ties and boundaries are common.
-const MOMENTS = [
+// Few timestamps, at day boundaries, so that ties and boundary cases are common.
+const TIMESTAMPS = [
   "2027-01-04T23:59:59.999Z",
   "2027-01-05T00:00:00.000Z",
   "2027-01-06T10:00:00.000Z",
 ];
-const mostly = (value, other) => fc.constantFrom(value, value, value, value, value, value, other);
+const usuallyTrue = fc.nat(6).map((value) => value > 0);
 
 const labels = fc.record({
   category: fc.constantFrom(...CATEGORIES),
   severity: fc.constantFrom(...SEVERITIES),
   sectors: fc.subarray(["healthcare", "finance"]),
-  incident: mostly(true, false),
-  isBlog: mostly(true, false),
-  withdrawn: mostly(false, true),
-  publishedAt: fc.constantFrom(...MOMENTS),
+  incident: usuallyTrue,
+  isBlog: usuallyTrue,
+  withdrawn: usuallyTrue.map((value) => !value),
+  publishedAt: fc.constantFrom(...TIMESTAMPS),
 });
-const bound = fc.constantFrom("2027-01-04", "2027-01-05", "2027-01-06T12:00:00+02:00", ...MOMENTS);
-const sometimes = (arbitrary) => fc.option(arbitrary, { freq: 2 });
+const bound = fc.constantFrom(
+  "2027-01-04",
+  "2027-01-05",
+  "2027-01-06T12:00:00+02:00",
+  ...TIMESTAMPS,
+);
+const makeNullable = (arbitrary) => fc.option(arbitrary, { freq: 2 });
 const anyFilters = fc.record({
-  categories: sometimes(fc.array(fc.constantFrom(...CATEGORIES))),
-  severities: sometimes(fc.array(fc.constantFrom(...SEVERITIES))),
-  sector: sometimes(fc.constantFrom("healthcare", "finance", "unknown")),
-  incident: sometimes(fc.boolean()),
-  from: sometimes(bound),
-  to: sometimes(bound),
+  categories: makeNullable(fc.array(fc.constantFrom(...CATEGORIES))),
+  severities: makeNullable(fc.array(fc.constantFrom(...SEVERITIES))),
+  sector: makeNullable(fc.constantFrom("healthcare", "finance", "unknown")),
+  incident: makeNullable(fc.boolean()),
+  from: makeNullable(bound),
+  to: makeNullable(bound),
 });
 
-function passes(article, { categories, severities, sector, incident, from, to }) {
+function matchesFilters(article, { categories, severities, sector, incident, from, to }) {
   const time = Date.parse(article.publishedAt);
   return (
     (!categories?.length || categories.includes(article.category)) &&
@@ -50,36 +55,45 @@ function passes(article, { categories, severities, sector, incident, from, to })
   );
 }
 
-test("every filter of the paid and the free Feed equals a scan, across pages", async () => {
-  const room = await startNewsroom();
+test("every filter of the paid and the free Feed equals a brute-force scan, across pages", async () => {
+  const backend = await startNewsBackend();
   let storyId = null;
-  for (const [n, fields] of fc.sample(labels, { numRuns: 56, unbiased: true }).entries()) {
-    const story = { storyId: n % 6 === 1 ? storyId : null };
-    ({ storyId } = await addArticle(room, { title: `Item${n}`, ...fields, ...story }));
+  for (const [index, fields] of fc.sample(labels, { numRuns: 56, unbiased: true }).entries()) {
+    const story = { storyId: index % 6 === 1 ? storyId : null };
+    ({ storyId } = await addArticle(backend, { title: `Item${index}`, ...fields, ...story }));
   }
-  const stored = orderBy(await room.stored(), ["publishedAt", "id"], ["desc", "desc"]);
+  const stored = orderBy(await backend.readArticles(), ["publishedAt", "id"], ["desc", "desc"]);
   const leads = stored.filter((article) => article.lead);
   const blog = stored.filter((article) => article.isBlog && !article.withdrawn);
   expect(Math.min(leads.length, blog.length)).toBeGreaterThan(PAGE_SIZE);
 
-  const ids = (articles) => articles.map(({ id }) => id);
-  const wide = [{}, { incident: true }, { categories: CATEGORIES, from: "2027-01-04" }];
+  const getIds = (articles) => articles.map(({ id }) => id);
+  const multiPageFilters = [{}, { incident: true }, { categories: CATEGORIES, from: "2027-01-04" }];
   await fc.assert(
     fc.asyncProperty(anyFilters, async (filters) => {
-      const [paid, free] = await Promise.all([room.feed(filters), room.feed(filters, null)]);
-      expect(ids(paid)).toEqual(ids(leads.filter((article) => passes(article, filters))));
-      expect(ids(free)).toEqual(ids(blog.filter((article) => passes(article, filters))));
+      const [paid, free] = await Promise.all([
+        backend.listFeed(filters),
+        backend.listFeed(filters, null),
+      ]);
+      expect(getIds(paid)).toEqual(
+        getIds(leads.filter((article) => matchesFilters(article, filters))),
+      );
+      expect(getIds(free)).toEqual(
+        getIds(blog.filter((article) => matchesFilters(article, filters))),
+      );
     }),
-    { numRuns: 60, examples: wide.map((filters) => [filters]) },
+    { numRuns: 60, examples: multiPageFilters.map((filters) => [filters]) },
   );
 });
 
-test("a row carries only the start of a long summary and of a long list of CVEs", async () => {
-  const room = await startNewsroom();
-  const summary = Array.from({ length: 40 }, (_, n) => `Patch CVE-2027-900${n + 10}.`).join(" ");
-  const { id } = await addArticle(room, { title: "Acme fixes 40 flaws", summary });
-  const [row] = await room.feed();
+test("a long summary and CVE list are truncated in a row but not in the article", async () => {
+  const backend = await startNewsBackend();
+  const summary = Array.from({ length: 40 }, (_, index) => `Patch CVE-2027-900${index + 10}.`).join(
+    " ",
+  );
+  const { id } = await addArticle(backend, { title: "Acme fixes 40 flaws", summary });
+  const [row] = await backend.listFeed();
   expect(JSON.stringify(row).length).toBeLessThan(1000);
-  const article = await room.call("getArticle", { id }, room.reader);
+  const article = await backend.call("getArticle", { id }, backend.reader);
   expect([article.summary, article.cveIds.length]).toEqual([summary, 40]);
 });

@@ -1,21 +1,40 @@
+import { stripVTControlCharacters } from "node:util";
+import { splitWords } from "@dawnwatch/shared/words";
 import { z } from "zod";
 import { readDate } from "../news/text/dates";
-import { canonicalUrl } from "../news/text/links";
-import { plainLine } from "../news/text/readable-text";
+import { canonicaliseUrl } from "../news/text/links";
+import { normaliseLine } from "../news/text/plain-text";
 
-/** Reads a string with `read`, and refuses it with `message` where that gives null. */
-function readWith(read: (text: string) => string | null, message: string): z.ZodString {
+/** Replaces a string with the result of `parse`, or fails with `message` if that is null. */
+function createParsedSchema(parse: (text: string) => string | null, message: string): z.ZodString {
   return z
     .string()
     .max(2000)
-    .refine((text) => read(text) !== null, message)
-    .overwrite((text) => read(text) ?? text);
+    .refine((text) => parse(text) !== null, message)
+    .overwrite((text) => parse(text) ?? text);
 }
 
-export const WebAddress = readWith(canonicalUrl, "Give a whole address, starting with https://");
+export const WebUrl = createParsedSchema(canonicaliseUrl, "Must be an absolute http or https URL");
 
-export const WrittenDate = readWith(readDate, "Write the date as 2026-08-15T09:30:00Z");
+export const DateText = createParsedSchema(
+  readDate,
+  "Invalid or ambiguous date. Write it as 2026-08-15T09:30:00Z",
+);
 
-export function Line(maxLength: number): z.ZodString {
-  return z.string().max(maxLength).overwrite(plainLine).min(1, "Must not be empty");
+export function createLineSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .max(maxLength, { abort: true })
+    .overwrite((text) => normaliseLine(stripVTControlCharacters(text)))
+    .min(1, "Must not be empty");
+}
+
+/** Accepts one of `values` regardless of case, spacing and punctuation. */
+export function createEnumSchema<Value extends string>(values: readonly Value[]): z.ZodType<Value> {
+  const toKey = (text: string): string => splitWords(text).join(" ");
+  const valuesByKey = new Map(values.map((value) => [toKey(value), value]));
+  return z.preprocess(
+    (input) => (typeof input === "string" && valuesByKey.get(toKey(input))) || input,
+    z.enum(values),
+  );
 }

@@ -3,21 +3,23 @@ import { z } from "zod";
 import { DescribedSource, describeSource } from "../news/sources/describe-source";
 import {
   addSource,
-  changeSource,
+  editSource,
   ensureSources,
   findSource,
   removeSource,
 } from "../news/sources/manage-sources";
 import { pollNow } from "../news/sources/poll-source";
 import { runNow } from "./job-routes";
-import { Line, WebAddress } from "./news-fields";
+import { createLineSchema, WebUrl } from "./news-fields";
 import { route, type AdminRoute } from "./route";
 
 const params = z.object({ id: DocumentId });
 
 const NewSource = z.strictObject({
-  name: Line(80).describe("The outlet as readers see it; feeds of one name count as one outlet"),
-  url: WebAddress.describe("An RSS or Atom feed"),
+  name: createLineSchema(80).describe(
+    "The outlet as readers see it; feeds of one name count as one outlet",
+  ),
+  url: WebUrl.describe("An RSS or Atom feed"),
   blog: z.boolean().optional().describe("Its articles are free to all"),
   fullText: z.boolean().optional().describe("You may republish its whole articles"),
 });
@@ -49,7 +51,7 @@ export const sourceRoutes: AdminRoute[] = [
     body: NewSource.extend({ enabled: z.boolean() }).partial(),
     reply: DescribedSource,
     handle: async (ctx, { params: { id }, body }) =>
-      describeSource(ctx, await changeSource(ctx, id, body)),
+      describeSource(ctx, await editSource(ctx, id, body)),
   }),
   route({
     method: "delete",

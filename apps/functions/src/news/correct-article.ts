@@ -2,10 +2,12 @@ import { randomUUID } from "node:crypto";
 import { isEqual } from "es-toolkit";
 import type { Context } from "../platform/context";
 import { refusal } from "../platform/refusals";
-import { citedCveIds } from "./article-draft";
+import { findCitedCveIds } from "./article-draft";
 import { changeArticles } from "./store/change-articles";
 import { articles, type ArticleContent, type StoredArticle } from "./stored-article";
-import { readableHtml, textBlocks, toParagraphs } from "./text/readable-text";
+import { cleanHtml } from "./text/clean-html";
+import { toParagraphs } from "./text/plain-text";
+import { summariseHtml } from "./text/summarise";
 
 /** A `storyId` of null takes the article out of its story. */
 export type Correction = Partial<Omit<ArticleContent, "storyId">> & { storyId?: string | null };
@@ -16,38 +18,48 @@ export async function requireArticle(ctx: Context, id: string): Promise<StoredAr
   return article;
 }
 
-/** Overrules the source and the classifier on these fields, now and at every later poll. */
+/** Stores `correction`, whose fields override the source and the classifier at every later poll. */
 export async function correctArticle(
   ctx: Context,
   id: string,
   { storyId, ...correction }: Correction,
 ): Promise<void> {
   if (correction.publishedAt && new Date(correction.publishedAt) > ctx.contentNow())
-    throw refusal("invalid-argument", "publishedAt: Lies in the future", { field: "publishedAt" });
+    throw refusal("invalid-argument", "publishedAt: Must not be in the future", {
+      field: "publishedAt",
+    });
   await changeArticles(ctx, [id], { silent: true }, async () => {
     const before = await requireArticle(ctx, id);
     if (storyId) await requireStory(ctx, storyId);
     const corrections = {
       ...before.corrections,
       ...correction,
-      ...followingFrom(correction, before),
+      ...getDependentFields(correction, before),
       ...(storyId !== undefined && { storyId: storyId ?? randomUUID() }),
     };
     return [{ before, stated: { ...before, corrections } }];
   });
 }
 
-/** A body that only repeated the summary follows it, and the CVE ids follow the text. */
-function followingFrom(correction: Correction, before: StoredArticle): Partial<ArticleContent> {
-  const following: Partial<ArticleContent> = {};
+/** Updates a `bodyHtml` that was built from the summary, and `cveIds` that came from the text. */
+function getDependentFields(
+  correction: Correction,
+  before: StoredArticle,
+): Partial<ArticleContent> {
+  const fields: Partial<ArticleContent> = {};
   if (correction.bodyHtml !== undefined)
-    following.bodyHtml = readableHtml(correction.bodyHtml, before.sourceUrl);
-  else if (correction.summary && textBlocks(before.bodyHtml).join(" ") === before.summary)
-    following.bodyHtml = toParagraphs(correction.summary);
+    fields.bodyHtml = cleanHtml(correction.bodyHtml, before.sourceUrl);
+  else if (correction.summary && isBodyFromSummary(before))
+    fields.bodyHtml = toParagraphs(correction.summary);
 
-  const cveIds = citedCveIds({ ...before, ...correction, ...following });
-  if (!correction.cveIds && !isEqual(cveIds, citedCveIds(before))) following.cveIds = cveIds;
-  return following;
+  const cveIds = findCitedCveIds({ ...before, ...correction, ...fields });
+  if (!correction.cveIds && !isEqual(cveIds, findCitedCveIds(before))) fields.cveIds = cveIds;
+  return fields;
+}
+
+function isBodyFromSummary({ summary, bodyHtml }: StoredArticle): boolean {
+  const { text, isExcerpt } = summariseHtml(bodyHtml);
+  return !isExcerpt && summary.startsWith(text.replace(/…$/, ""));
 }
 
 async function requireStory(ctx: Context, storyId: string): Promise<void> {

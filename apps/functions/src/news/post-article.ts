@@ -1,8 +1,16 @@
 import type { Context } from "../platform/context";
 import { refusal } from "../platform/refusals";
-import { draftArticle } from "./article-draft";
+import {
+  findCitedCveIds,
+  getLinkKey,
+  OPERATOR_SOURCE_ID,
+  type ArticleDraft,
+} from "./article-draft";
 import { ingestArticles } from "./ingest-articles";
 import { recogniseDrafts } from "./store/recognise-drafts";
+import { cleanHtml, cleanLine } from "./text/clean-html";
+import { extractTextBlocks } from "./text/plain-text";
+import { MAX_SUMMARY_LENGTH, summariseHtml } from "./text/summarise";
 
 export interface ArticlePost {
   title: string;
@@ -14,15 +22,35 @@ export interface ArticlePost {
   isBlog?: boolean | null;
 }
 
-/** Ingests the operator's own article and gives its id. Posting its address again updates it. */
+/** Ingests `post` and returns its id. It replaces a stored article with the same `sourceUrl`. */
 export async function postArticle(ctx: Context, post: ArticlePost): Promise<string> {
-  const { keys, ...drafted } = draftArticle(
-    { ...post, url: post.sourceUrl, content: post.bodyHtml ?? "" },
-    { id: "operator", name: post.sourceName, blog: post.isBlog ?? false, fullText: true },
-  );
-  if (!drafted.title) throw refusal("invalid-argument", "title: Holds no text", { field: "title" });
-  const draft = { ...drafted, keys: { link: keys.link }, vetted: true };
+  const draft = draftPost(post);
+  if (!draft.title)
+    throw refusal("invalid-argument", "title: Must contain text", { field: "title" });
   await ingestArticles(ctx, [draft], { silent: false });
   const [recognised = draft] = await recogniseDrafts(ctx, [draft]);
   return recognised.id;
+}
+
+/** Unlike a feed's summary, the operator's is never treated as truncated. */
+function draftPost(post: ArticlePost): ArticleDraft {
+  const { sourceName, sourceUrl } = post;
+  const summaryHtml = cleanHtml(post.summary, sourceUrl);
+  const bodyHtml = cleanHtml(post.bodyHtml ?? "", sourceUrl) || summaryHtml;
+  const summaryText = extractTextBlocks(summaryHtml).join(" ");
+  const needsExcerpt = !summaryText || summaryText.length > MAX_SUMMARY_LENGTH;
+  const summary = needsExcerpt ? summariseHtml(summaryHtml || bodyHtml).text : summaryText;
+  const text = { title: cleanLine(post.title), summary, bodyHtml };
+  const linkKey = getLinkKey(sourceUrl);
+  return {
+    ...text,
+    id: linkKey,
+    keys: { link: linkKey },
+    sourceId: OPERATOR_SOURCE_ID,
+    sourceName,
+    sourceUrl,
+    cveIds: findCitedCveIds(text),
+    isBlog: post.isBlog ?? false,
+    statedAt: post.publishedAt ?? null,
+  };
 }

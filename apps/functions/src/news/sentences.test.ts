@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { wholeSentences } from "./sentences";
+import { findCompleteSentences } from "./sentences";
 
 test.each([
   ["Acme was hit. It shut two plants.", ["Acme was hit.", "It shut two plants."]],
@@ -18,6 +18,6 @@ test.each([
   ],
   ["“We paid nothing.”\n Is it over? No!", ["“We paid nothing.”", "Is it over?", "No!"]],
   ["", []],
-])("the whole sentences of %j", (text, sentences) => {
-  expect(wholeSentences(text)).toEqual(sentences);
+])("finds the complete sentences of %j", (text, expected) => {
+  expect(findCompleteSentences(text)).toEqual(expected);
 });

@@ -1,33 +1,41 @@
-const CLOSERS = String.raw`["'”’)\]]{0,3}`;
-const BREAK = new RegExp(
-  // "iOS" and "eBay" open sentences too.
-  String.raw`(?<=[.!?…]${CLOSERS}) (?=["'“‘(\[]?(?:[\p{Lu}\d]|[\p{Ll}.]\p{Lu}))`,
+const CLOSING_PUNCTUATION = String.raw`["'”’)\]]{0,3}`;
+const SENTENCE_BOUNDARY = new RegExp(
+  // A sentence may also start with a name such as "iOS" or ".NET".
+  String.raw`(?<=[.!?…]${CLOSING_PUNCTUATION}) (?=["'“‘(\[]?(?:[\p{Lu}\d]|[\p{Ll}.]\p{Lu}))`,
   "u",
 );
-const FULL_STOP = new RegExp(String.raw`(?:(?<!\.)\.|[!?])${CLOSERS}$`);
-/** Never the last word of a sentence. */
-const LEADS_ON =
+const SENTENCE_TERMINATOR = new RegExp(String.raw`(?:(?<!\.)\.|[!?。])${CLOSING_PUNCTUATION}$`);
+/** Abbreviations that never end a sentence. */
+const NON_FINAL_ABBREVIATION =
   /(?:^|[ (])(?:Mr|Mrs|Ms|Dr|Prof|Sen|Sens|Rep|Reps|Gov|Gen|Lt|Col|Adm|St|Mt|No|vs?|e\.g|i\.e|a\.k\.a|approx|Jan|Feb|Aug|Sept?|Oct|Nov|Dec)\.$/;
-/** "U.S.", "Inc." or an initial: the last word only if the next one plainly starts a sentence. */
-const MAY_LEAD_ON = /(?:^|[ (“"-])(?:(?:\p{L}\.)+|(?:Inc|Corp|Co|Ltd|Jr|Sr|Bros|Dept)\.)$/u;
-const PLAIN_START = /^(?:The|This|That|These|Those|It|Its|They|He|She|We|A|An|In|But|However),? /;
+/** "U.S.", "Inc." or an initial, which ends a sentence only before a `SENTENCE_OPENER`. */
+const AMBIGUOUS_ABBREVIATION =
+  /(?:^|[ (“"-])(?:(?:\p{L}\.)+|(?:Inc|Corp|Co|Ltd|Jr|Sr|Bros|Dept)\.)$/u;
+const SENTENCE_OPENER =
+  /^(?:The|This|That|These|Those|It|Its|They|He|She|We|A|An|In|But|However),? /;
+/** Long enough for every end-anchored pattern above. */
+const SUFFIX_LENGTH = 12;
 
 export function endsSentence(text: string): boolean {
-  const end = text.slice(-12);
-  return FULL_STOP.test(end) && !LEADS_ON.test(end);
+  const suffix = text.slice(-SUFFIX_LENGTH);
+  return SENTENCE_TERMINATOR.test(suffix) && !NON_FINAL_ABBREVIATION.test(suffix);
 }
 
-/** The complete sentences of a text. One that a feed cut off is left out. */
-export function wholeSentences(text: string): string[] {
+/** Splits `text` at sentence boundaries. The last element may be a truncated sentence. */
+export function splitSentences(text: string): string[] {
   const sentences: string[] = [];
-  let previous = "";
-  for (const piece of text.trim().replace(/\s+/g, " ").split(BREAK)) {
-    const continues =
-      LEADS_ON.test(previous) || (MAY_LEAD_ON.test(previous) && !PLAIN_START.test(piece));
-    sentences.push(continues ? `${sentences.pop()} ${piece}` : piece);
-    previous = piece.slice(-12);
+  let previousSuffix = "";
+  for (const segment of text.trim().replace(/\s+/g, " ").split(SENTENCE_BOUNDARY)) {
+    const isContinuation =
+      NON_FINAL_ABBREVIATION.test(previousSuffix) ||
+      (AMBIGUOUS_ABBREVIATION.test(previousSuffix) && !SENTENCE_OPENER.test(segment));
+    sentences.push(isContinuation ? `${sentences.pop()} ${segment}` : segment);
+    previousSuffix = segment.slice(-SUFFIX_LENGTH);
   }
-  return sentences.filter(endsSentence);
+  return sentences;
 }
 
-export { shorten } from "../content/shorten";
+/** Returns the sentences of `text`, omitting truncated ones. */
+export function findCompleteSentences(text: string): string[] {
+  return splitSentences(text).filter(endsSentence);
+}

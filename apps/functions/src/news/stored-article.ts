@@ -18,7 +18,9 @@ export interface StoredArticle extends ArticleContent, Omit<ArticleRow, "tags"> 
   /** False for an advert or a withdrawn article, which no reader is shown and which never leads. */
   visible: boolean;
   firstSeenAt: string;
-  /** The source that first carried it, which alone may update it. */
+  /** It was ingested silently, as by a new source's first poll, so later edits push nothing either. */
+  isBacklog: boolean;
+  /** Only this source and the operator may update it. */
   sourceId: string;
   /** Its title as that source gives it, whatever the operator has made of it. */
   sourceTitle: string;

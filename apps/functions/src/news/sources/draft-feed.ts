@@ -4,84 +4,92 @@ import {
   draftArticle,
   type ArticleDraft,
   type DraftSource,
-  type WrittenArticle,
+  type RawArticle,
 } from "../article-draft";
+import { cleanLine } from "../text/clean-html";
 import { readDate } from "../text/dates";
-import { canonicalUrl, webUrl } from "../text/links";
-import { readableLine } from "../text/readable-text";
+import { canonicaliseUrl, parseWebUrl } from "../text/links";
 import { MAX_FEED_ITEMS, type Feed, type FeedItem } from "./read-feed";
+
+const KEY_TYPES = ["link", "guid", "text"] as const;
 
 interface DraftedFeed {
   drafts: ArticleDraft[];
-  /** What was skipped or not understood, for the source's health. */
+  /** Skipped items and unparseable fields, for the source's health record. */
   warnings: string[];
 }
 
-/** One draft for each distinct article of a feed. A bad item costs only itself. */
+/** Returns one draft for each distinct article in `feed`. An invalid item yields a warning. */
 export function draftFeed(feed: Feed, feedUrl: string, source: DraftSource): DraftedFeed {
-  const warnings: string[] = [];
-  if (feed.items.length === 0) warnings.push(`The feed ${quoted(feed.title)} holds no items`);
-  if (feed.brokenCount > 0)
-    warnings.push(`Skipped ${feed.brokenCount} of its items for broken XML`);
-  if (feed.items.length > MAX_FEED_ITEMS)
-    warnings.push(`Only the newest ${MAX_FEED_ITEMS} of ${feed.items.length} items were read`);
-
-  const feedBase = webUrl(feed.base ?? "", feedUrl)?.href;
-  const written = feed.items.flatMap(
-    (item) => understand(item, { feedUrl, feedBase }, warnings) ?? [],
+  const warnings = getFeedWarnings(feed);
+  const feedBase = parseWebUrl(feed.base ?? "", feedUrl)?.href;
+  const rawArticles = feed.items.flatMap(
+    (item) => toRawArticle(item, { feedUrl, feedBase }, warnings) ?? [],
   );
-  // A feed may list each revision of an item, and the newest counts.
-  const newest = uniqBy(
-    orderBy(
-      written,
-      [(item) => (item.publishedAt ? Date.parse(item.publishedAt) : Infinity)],
-      ["desc"],
-    ),
-    (item) => `${item.url} ${item.guid}`,
-  );
-  const drafts = newest.slice(0, MAX_FEED_ITEMS).flatMap((item) => {
-    const draft = draftArticle(item, source);
-    if (!draft.title) warnings.push(`Skipped ${quoted(item.url)}: it has no title or text`);
-    return draft.title ? draft : [];
-  });
-  return { drafts: distinct(drafts), warnings };
+  let drafts: ArticleDraft[] = [];
+  for (const rawArticle of selectNewest(rawArticles)) {
+    const draft = draftArticle(rawArticle, source);
+    if (draft.title) drafts.push(draft);
+    else warnings.push(`Skipped ${quoteText(rawArticle.url)}: it has no title or text`);
+  }
+  for (const keyType of KEY_TYPES) drafts = deduplicateDrafts(drafts, keyType);
+  return { drafts, warnings };
 }
 
-function understand(
+function getFeedWarnings({ title, items, malformedCount }: Feed): string[] {
+  const warnings: string[] = [];
+  if (items.length === 0) warnings.push(`The feed ${quoteText(title)} contains no items`);
+  if (malformedCount > 0) warnings.push(`Skipped ${malformedCount} of its items: malformed XML`);
+  if (items.length > MAX_FEED_ITEMS)
+    warnings.push(`Only the newest ${MAX_FEED_ITEMS} of ${items.length} items were read`);
+  return warnings;
+}
+
+/** Parses the link and date of `item`, and appends any failure to `warnings`. */
+function toRawArticle(
   item: FeedItem,
   { feedUrl, feedBase }: { feedUrl: string; feedBase?: string },
   warnings: string[],
-): WrittenArticle | null {
+): RawArticle | null {
   const { title = "", summary = "", link = "", date, base = "", ...rest } = item;
-  const baseUrl = webUrl(base, feedBase ?? feedUrl)?.href ?? feedBase;
-  const url = canonicalUrl(link, baseUrl ?? feedUrl);
+  const baseUrl = parseWebUrl(base, feedBase ?? feedUrl)?.href ?? feedBase;
+  const url = canonicaliseUrl(link, baseUrl ?? feedUrl);
   if (!url) {
-    warnings.push(`Skipped ${quoted(title)}: it has no http or https link`);
+    warnings.push(`Skipped ${quoteText(title)}: it has no http or https link`);
     return null;
   }
   const publishedAt = readDate(date ?? "");
   if (!publishedAt) {
-    const cause = date ? `${quoted(date)} is unreadable or ambiguous` : "it has no date";
-    warnings.push(`Dated ${quoted(title)} by its first sight: ${cause}`);
+    const cause = date ? `the date ${quoteText(date)} is invalid or ambiguous` : "it has no date";
+    warnings.push(`Used the ingestion time for ${quoteText(title)}: ${cause}`);
   }
   return { ...rest, title, summary, url, baseUrl, publishedAt };
 }
 
-/**
- * Items that share a key and a title are one article. A key that different titles share, as when
- * every item links to one page, identifies none of them.
- */
-function distinct(drafts: ArticleDraft[]): ArticleDraft[] {
-  return (["link", "guid", "text"] as const).reduce((left, kind) => {
-    const sharing = Object.values(groupBy(left, (draft) => draft.keys[kind] ?? draft.id));
-    return sharing.flatMap((group) => {
-      const different = uniqBy(group, (draft) => draft.title);
-      if (different.length === 1) return different;
-      return different.map((draft) => ({ ...draft, keys: { ...draft.keys, [kind]: undefined } }));
-    });
-  }, drafts);
+/** Returns the newest revision of each article, up to `MAX_FEED_ITEMS`. Undated ones rank first. */
+function selectNewest(rawArticles: RawArticle[]): RawArticle[] {
+  const getTime = ({ publishedAt }: RawArticle): number =>
+    publishedAt ? Date.parse(publishedAt) : Infinity;
+  const newestFirst = orderBy(rawArticles, [getTime], ["desc"]);
+  return uniqBy(newestFirst, ({ url, guid }) => `${url} ${guid}`).slice(0, MAX_FEED_ITEMS);
 }
 
-function quoted(written = ""): string {
-  return `"${shorten(readableLine(written), 80)}"`;
+/**
+ * Drafts with the same key and title are duplicates. A key shared by different titles, as when
+ * every item links to one page, is not unique, so it is removed from those drafts.
+ */
+function deduplicateDrafts(
+  drafts: ArticleDraft[],
+  keyType: (typeof KEY_TYPES)[number],
+): ArticleDraft[] {
+  const groups = Object.values(groupBy(drafts, (draft) => draft.keys[keyType] ?? draft.id));
+  return groups.flatMap((group) => {
+    const distinct = uniqBy(group, (draft) => draft.title);
+    if (distinct.length === 1) return distinct;
+    return distinct.map((draft) => ({ ...draft, keys: { ...draft.keys, [keyType]: undefined } }));
+  });
+}
+
+function quoteText(rawText = ""): string {
+  return `"${shorten(cleanLine(rawText), 80)}"`;
 }

@@ -5,45 +5,58 @@ import { guardedWrite } from "../../platform/guarded-write";
 import { jobRecords } from "../../platform/jobs";
 import { refusal } from "../../platform/refusals";
 import type { FeedAddress } from "../../platform/services";
-import { pageKey } from "../text/links";
+import { getUrlKey } from "../text/links";
 import { pollJobId } from "./poll-queue";
 import { sourceList, type FeedSource } from "./source-list";
 
-export const MAX_SOURCES = 200;
+const MAX_SOURCES = 200;
 
-/** The first call on an empty database adds the default sources; a deleted one never returns. */
+/** Returns the sources. Only the first call on an empty database seeds the defaults. */
 export async function ensureSources(ctx: Context): Promise<FeedSource[]> {
-  return (await sourceList(ctx).get()).data()?.sources ?? changeList(ctx, (sources) => sources);
+  const stored = (await sourceList(ctx).get()).data();
+  return stored?.sources ?? updateSourceList(ctx, (sources) => sources);
 }
 
 export async function addSource(ctx: Context, address: FeedAddress): Promise<FeedSource> {
-  const source = newSource(ctx, address);
-  await changeList(ctx, (sources) => {
+  const source = createSource(ctx, address);
+  await updateSourceList(ctx, (sources) => {
     if (sources.length >= MAX_SOURCES)
       throw refusal("aborted", `There are already ${MAX_SOURCES} sources. Delete one first.`);
-    refuseRepeat(sources, source);
+    requireUniqueUrl(sources, source);
     return [...sources, source];
   });
   return source;
 }
 
-export async function changeSource(
+/** Applies the operator's `change`. A new `url` resets the cursor, backoff and Retry-After. */
+export async function editSource(
   ctx: Context,
   id: string,
   change: Partial<FeedSource>,
 ): Promise<FeedSource> {
-  const changed = await changeList(ctx, (sources) => {
-    const next = { ...findSource(sources, id), ...change };
-    if (change.url) refuseRepeat(sources, next);
-    return sources.map((source) => (source.id === id ? next : source));
-  });
-  return findSource(changed, id);
+  const previous = findSource(await ensureSources(ctx), id);
+  const updated = await updateSource(ctx, id, change);
+  if (updated.url !== previous.url) await deletePollRecord(ctx, id);
+  return updated;
 }
 
-/** Its articles stay. */
+export async function updateSource(
+  ctx: Context,
+  id: string,
+  change: Partial<FeedSource>,
+): Promise<FeedSource> {
+  const updatedSources = await updateSourceList(ctx, (sources) => {
+    const updated = { ...findSource(sources, id), ...change };
+    if (change.url) requireUniqueUrl(sources, updated);
+    return sources.map((source) => (source.id === id ? updated : source));
+  });
+  return findSource(updatedSources, id);
+}
+
+/** Deletes the source but not its articles. */
 export async function removeSource(ctx: Context, id: string): Promise<void> {
-  await changeList(ctx, (sources) => without(sources, findSource(sources, id)));
-  await jobRecords(ctx).doc(pollJobId(id)).delete();
+  await updateSourceList(ctx, (sources) => without(sources, findSource(sources, id)));
+  await deletePollRecord(ctx, id);
 }
 
 export function findSource(sources: FeedSource[], id: string): FeedSource {
@@ -52,19 +65,23 @@ export function findSource(sources: FeedSource[], id: string): FeedSource {
   return source;
 }
 
-async function changeList(
+async function deletePollRecord(ctx: Context, sourceId: string): Promise<void> {
+  await jobRecords(ctx).doc(pollJobId(sourceId)).delete();
+}
+
+async function updateSourceList(
   ctx: Context,
-  change: (sources: FeedSource[]) => FeedSource[],
+  update: (sources: FeedSource[]) => FeedSource[],
 ): Promise<FeedSource[]> {
   const list = await guardedWrite(sourceList(ctx), (current) => ({
-    sources: change(
-      current?.sources ?? ctx.providers.defaultFeeds.map((address) => newSource(ctx, address)),
+    sources: update(
+      current?.sources ?? ctx.providers.defaultFeeds.map((address) => createSource(ctx, address)),
     ),
   }));
   return list.sources;
 }
 
-function newSource(ctx: Context, { name, url, blog, fullText }: FeedAddress): FeedSource {
+function createSource(ctx: Context, { name, url, blog, fullText }: FeedAddress): FeedSource {
   return {
     id: randomUUID(),
     name,
@@ -78,10 +95,10 @@ function newSource(ctx: Context, { name, url, blog, fullText }: FeedAddress): Fe
   };
 }
 
-function refuseRepeat(sources: FeedSource[], { id, url }: FeedSource): void {
-  const twin = sources.find((other) => other.id !== id && pageKey(other.url) === pageKey(url));
-  if (twin)
-    throw refusal("already-exists", `url: Already polled as "${twin.name}" (${twin.id})`, {
-      field: "url",
-    });
+function requireUniqueUrl(sources: FeedSource[], { id, url }: FeedSource): void {
+  const urlKey = getUrlKey(url);
+  const duplicate = sources.find((other) => other.id !== id && getUrlKey(other.url) === urlKey);
+  if (!duplicate) return;
+  const message = `url: Already used by the source "${duplicate.name}" (${duplicate.id})`;
+  throw refusal("already-exists", message, { field: "url" });
 }

@@ -2,11 +2,11 @@ import type { Context } from "../../platform/context";
 import { DownloadError } from "../../platform/download";
 import { stableId } from "../../platform/hashes";
 import { runLeased, type Counts, type JobOutcome, type JobRun } from "../../platform/jobs";
-import { hashDraft, publicationDate } from "../article-draft";
+import { hashDraft, getPublishedAt } from "../article-draft";
 import { ingestArticles } from "../ingest-articles";
 import { downloadFeed } from "./download-feed";
 import { draftFeed } from "./draft-feed";
-import { changeSource } from "./manage-sources";
+import { updateSource } from "./manage-sources";
 import { POLL_TIMEOUT_SECONDS, pollJobId } from "./poll-queue";
 import { askedToWaitUntil, backingOffUntil, readPollRecord, type PollCursor } from "./poll-record";
 import { readSources, type FeedSource } from "./source-list";
@@ -48,7 +48,7 @@ async function poll(ctx: Context, source: FeedSource, run: JobRun<PollCursor>): 
   const last = run.cursor?.read?.url === url ? run.cursor.read : undefined;
   const reply = await downloadFeed(url, last?.settings === settings ? last.validators : undefined);
   if (!reply) {
-    if (last?.draftHashes.length) await changeSource(ctx, id, { checkedAt: now });
+    if (last?.draftHashes.length) await updateSource(ctx, id, { checkedAt: now });
     return { items: last?.draftHashes.length ?? 0, added: 0, updated: 0, warnings: 0 };
   }
 
@@ -58,8 +58,8 @@ async function poll(ctx: Context, source: FeedSource, run: JobRun<PollCursor>): 
   const unseen = hashed.filter(({ hash }) => !stored.has(hash)).map(({ draft }) => draft);
   const counts = await ingestArticles(ctx, unseen, { silent: !last });
 
-  const dates = drafts.map((draft) => publicationDate(draft, now)).sort();
-  await changeSource(ctx, id, {
+  const dates = drafts.map((draft) => getPublishedAt(draft, now)).sort();
+  await updateSource(ctx, id, {
     // Some servers report an error as an empty feed, so one of those does not count as a check.
     ...(drafts.length > 0 && { checkedAt: now }),
     ...(!source.coversSince && { coversSince: dates[0] ?? now }),

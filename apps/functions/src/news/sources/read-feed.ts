@@ -1,10 +1,11 @@
+import { escapeText } from "entities";
 import { attempt, compact } from "es-toolkit";
 import { detectFeed, parseFeed, type AtomFeed, type RssFeed } from "feedsmith";
 
 export const MAX_FEED_ITEMS = 500;
 const MAX_HEAD_LENGTH = 20_000;
 
-/** An item in its publisher's own words, whatever the feed's format. */
+/** An item's unprocessed fields, independent of the feed format. */
 export interface FeedItem {
   title?: string;
   link?: string;
@@ -22,52 +23,56 @@ export interface Feed {
   title?: string;
   base?: string;
   items: FeedItem[];
-  /** How many items were left out because their XML is broken. */
-  brokenCount: number;
+  /** The number of items skipped because their XML is malformed. */
+  malformedCount: number;
 }
 
-const LAST_TAG = /<\/(?:\w+:)?(?:rss|feed|rdf)\s*>/i;
+const ROOT_END_TAG = /<\/(?:\w+:)?(?:rss|feed|rdf)\s*>/i;
 const ITEM_START = /(?=<(?:item|entry)[\s>])/;
 const ITEM_END = /(?<=<\/(?:item|entry)>)/;
 
-/** Reads RSS 1.0, RSS 2.0 and Atom. What it throws is fit for a source's health record. */
+/** Parses RSS 1.0, RSS 2.0 or Atom. Error messages are shown in the source's health record. */
 export function readFeed(xml: string): Feed {
   const format = detectFeed(xml);
-  if (!format || format === "json") {
-    const what = /<html|<!doctype html/i.test(xml) ? "a web page, not" : "not";
-    throw new Error(`The reply is ${what} an RSS or Atom feed`);
-  }
-  // The parser would accept half of an item, which would then replace the whole one.
-  const feed = LAST_TAG.test(xml) && (parse(xml) ?? parseItemByItem(xml));
-  if (!feed) throw new Error("The feed's XML is broken or cut short");
+  if (!format || format === "json") throw new Error(describeNonFeed(xml));
+  // The parser accepts truncated XML, whose partial item would overwrite the stored article.
+  const feed = ROOT_END_TAG.test(xml) && (parseDocument(xml) ?? parseItemByItem(xml));
+  if (!feed) throw new Error("The feed's XML is malformed or truncated");
   return feed;
 }
 
-function parse(xml: string): Feed | null {
+function describeNonFeed(body: string): string {
+  if (!body.trim()) return "The response body is empty";
+  if (/<html|<!doctype html/i.test(body))
+    return "The response is a web page, not an RSS or Atom feed";
+  return "The response is not an RSS or Atom feed";
+}
+
+function parseDocument(xml: string): Feed | null {
   const [, parsed] = attempt(() => parseFeed(xml));
   if (!parsed || parsed.format === "json") return null;
   const { format, feed } = parsed;
-  const whole = { base: feed.xml?.base, brokenCount: 0 };
+  const metadata = { base: feed.xml?.base, malformedCount: 0 };
   return format === "atom"
-    ? { ...whole, title: feed.title?.value, items: feed.entries?.map(fromAtom) ?? [] }
-    : { ...whole, title: feed.title, items: feed.items?.map(fromRss) ?? [] };
+    ? { ...metadata, title: feed.title?.value, items: feed.entries?.map(convertAtomEntry) ?? [] }
+    : { ...metadata, title: feed.title, items: feed.items?.map(convertRssItem) ?? [] };
 }
 
-/** An unclosed tag in one item would otherwise block the feed for as long as it lists that item. */
+/** Isolates a malformed item, which would otherwise fail every poll while the feed lists it. */
 function parseItemByItem(xml: string): Feed | null {
-  const [head = "", ...pieces] = xml.split(ITEM_START, MAX_FEED_ITEMS + 1);
+  const [head = "", ...segments] = xml.split(ITEM_START, MAX_FEED_ITEMS + 1);
   const opening = head.slice(0, MAX_HEAD_LENGTH);
   const closing = head.includes("<feed") ? "</feed>" : "</channel></rss>";
   const feeds = compact(
-    pieces.map((piece) => parse(opening + piece.split(ITEM_END, 1)[0] + closing)),
+    segments.map((segment) => parseDocument(opening + segment.split(ITEM_END, 1)[0] + closing)),
   );
   const items = feeds.flatMap((feed) => feed.items);
   return items.length > 0
-    ? { ...feeds[0], items, brokenCount: pieces.length - items.length }
+    ? { ...feeds[0], items, malformedCount: segments.length - items.length }
     : null;
 }
 
-function fromRss(item: RssFeed.Item<string>): FeedItem {
+function convertRssItem(item: RssFeed.Item<string>): FeedItem {
   const guid = item.guid?.value;
   return {
     title: item.title ?? item.dc?.titles?.[0],
@@ -82,18 +87,26 @@ function fromRss(item: RssFeed.Item<string>): FeedItem {
   };
 }
 
-function fromAtom(entry: AtomFeed.Entry<string>): FeedItem {
-  const page = entry.links?.find(({ rel = "alternate" }) => rel === "alternate")?.href;
+function convertAtomEntry(entry: AtomFeed.Entry<string>): FeedItem {
+  const alternateUrl = entry.links?.find(({ rel = "alternate" }) => rel === "alternate")?.href;
   return {
-    title: entry.title?.value,
+    title: getAtomMarkup(entry.title),
     link:
-      entry.feedburner?.origLink ?? page ?? (entry.id?.startsWith("http") ? entry.id : undefined),
+      entry.feedburner?.origLink ??
+      alternateUrl ??
+      (entry.id?.startsWith("http") ? entry.id : undefined),
     guid: entry.id,
     date: entry.published ?? entry.updated,
-    summary: entry.summary?.value,
-    content: entry.content?.value,
+    summary: getAtomMarkup(entry.summary),
+    content: getAtomMarkup(entry.content),
     tags: compact(entry.categories?.map((category) => category.label ?? category.term) ?? []),
     author: entry.authors?.[0]?.name,
     base: entry.xml?.base ?? entry.content?.xml?.base,
   };
+}
+
+/** Escapes a value only if its type is explicitly "text", since publishers omit type="html". */
+function getAtomMarkup({ type, value }: { type?: string; value?: string } = {}):
+  string | undefined {
+  return value && type === "text" ? escapeText(value) : value;
 }

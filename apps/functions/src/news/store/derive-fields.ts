@@ -1,14 +1,14 @@
 import { UNKNOWN_SECTOR } from "@dawnwatch/shared/vocabulary";
 import type { Context } from "../../platform/context";
 import type { ArticleContent, StoredArticle } from "../stored-article";
-import { storySignature } from "../stories/story-signature";
+import { buildStorySignature } from "../stories/story-signature";
 import type { ArticleChange } from "./article-change";
 import { severityRater } from "./severity-rater";
 
 type Stated = Omit<ArticleContent, "severity" | "storyId" | "withdrawn"> &
   Pick<
     StoredArticle,
-    "id" | "sourceId" | "sourceTitle" | "draftHash" | "firstSeenAt" | "corrections"
+    "id" | "sourceId" | "sourceTitle" | "draftHash" | "firstSeenAt" | "isBacklog" | "corrections"
   >;
 
 export interface ArticleEdit {
@@ -32,7 +32,7 @@ export async function deriveFields(ctx: Context, edits: ArticleEdit[]): Promise<
       ...article,
       severity: rate(article),
       visible: !article.promo && !article.withdrawn,
-      signature: storySignature(article),
+      signature: buildStorySignature(article),
       feedSectors: article.sectors.length > 0 ? article.sectors : [UNKNOWN_SECTOR],
       citesCves: article.cveIds.length > 0,
       updatedAt: ctx.contentNow().toISOString(),

@@ -8,14 +8,14 @@ import type { Context } from "../../platform/context";
 import { articles, toArticleRow, type StoredArticle } from "../stored-article";
 import { alters, type ArticleChange } from "./article-change";
 
-/** An older article collects alert matches, but is no longer worth a push. */
-const NEWS_FOR_MS = 7 * DAY_MS;
-const FOUND_BY = ["visible", "title", "summary", "companies", "sectors", "cveIds"] as const;
+/** An older article matches alerts without a push. */
+const MAX_PUSH_AGE_MS = 7 * DAY_MS;
+const INDEXED_FIELDS = ["visible", "title", "summary", "companies", "sectors", "cveIds"] as const;
 
-/** Matching also takes back the matches of an article that no longer earns them. */
+/** Also true for a newly hidden article, since matching deletes obsolete matches. */
 export function needsMatching(change: ArticleChange): boolean {
-  const everShown = change.after.visible || change.before?.visible === true;
-  return everShown && alters(change, [...FOUND_BY, "severity"]);
+  const isOrWasVisible = change.after.visible || change.before?.visible === true;
+  return isOrWasVisible && alters(change, [...INDEXED_FIELDS, "severity"]);
 }
 
 /** Adds the article to the batch with its search entry, its tombstone and its match mark. */
@@ -33,20 +33,21 @@ export function writeChange(
   if (before?.visible && (!visible || before.publishedAt !== publishedAt))
     removeSearchEntry(ctx, batch, { ...item, publishedAt: before.publishedAt });
   const row = toArticleRow(after);
-  if (visible && alters(change, [...FOUND_BY, "publishedAt", "isBlog"]))
-    putSearchEntry(ctx, batch, { ...item, publishedAt, isBlog, row, texts: searchTexts(after) });
+  if (visible && alters(change, [...INDEXED_FIELDS, "publishedAt", "isBlog"]))
+    putSearchEntry(ctx, batch, { ...item, publishedAt, isBlog, row, texts: getSearchTexts(after) });
   else if (visible) putSearchRow(ctx, batch, "article", row);
 
   if (before && before.visible !== visible)
     (visible ? removeTombstone : putTombstone)(ctx, batch, item);
 
   if (needsMatching(change)) {
-    const old = addMs(publishedAt, NEWS_FOR_MS) < ctx.contentNow();
-    markForMatching(ctx, batch, { ...item, batchId, silent: silent || old, newlyExploited: false });
+    const isOld = addMs(publishedAt, MAX_PUSH_AGE_MS) < ctx.contentNow();
+    const isSilent = silent || isOld || after.isBacklog;
+    markForMatching(ctx, batch, { ...item, batchId, silent: isSilent, newlyExploited: false });
   }
 }
 
-function searchTexts({ title, summary, companies, sectors, cveIds }: StoredArticle): string[] {
+function getSearchTexts({ title, summary, companies, sectors, cveIds }: StoredArticle): string[] {
   const sectorNames = sectors.flatMap((sector) => [sector, SECTOR_LABELS[sector]]);
   return [title, ...companies, ...sectorNames, summary, ...cveIds];
 }

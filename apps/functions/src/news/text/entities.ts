@@ -1,18 +1,30 @@
-import { decodeHTMLStrict } from "entities";
+import { decodeHTMLAttribute, escapeText } from "entities";
 
-const MAX_LAYERS = 8;
-/** SANS escapes each byte of a character apart, as in `&#xc2;&#xa0;`. */
-const ESCAPED_BYTES = /&#x[c-f][\da-f];(?:&#x[89ab][\da-f];){1,3}/gi;
+const MAX_ESCAPE_DEPTH = 8;
+/** Matches a code element, a tag, or a text node, which is the only captured alternative. */
+const HTML_TOKEN = /<pre>[^]*?<\/pre>|<code>[^]*?<\/code>|<[^>]*>|([^<]+)/g;
 
-/** Undoes escaping, however many times a publisher applied it. */
+/** SANS ISC escapes the semicolons of its entities, which an HTML parser then misreads. */
+export function decodeSemicolons(text: string): string {
+  return text.replaceAll("&#x3b;", ";");
+}
+
+/** Decodes HTML entities repeatedly, since publishers escape text up to three times. */
 export function decodeEntities(text: string): string {
-  let decoded = text;
-  for (let layer = 0; layer < MAX_LAYERS && /&#?\w{1,32};/.test(decoded); layer++) {
-    decoded = decodeHTMLStrict(
-      decoded.replace(ESCAPED_BYTES, (bytes) =>
-        Buffer.from(bytes.replace(/&#x|;/gi, ""), "hex").toString(),
-      ),
-    );
+  let current = text;
+  for (let depth = 0; depth < MAX_ESCAPE_DEPTH; depth++) {
+    // Attribute mode accepts "&#39" without a semicolon, but preserves "&copy=2" in a URL.
+    const decoded = decodeHTMLAttribute(decodeSemicolons(current));
+    if (decoded === current) break;
+    current = decoded;
   }
-  return decoded;
+  return current;
+}
+
+/** Decodes multiply escaped text in sanitised HTML, except in code, where entities are content. */
+export function decodeNestedEntities(safeHtml: string): string {
+  if (!/&amp;(?:#|\w+;)/.test(safeHtml)) return safeHtml;
+  return safeHtml.replace(HTML_TOKEN, (token, text?: string) =>
+    text ? escapeText(decodeEntities(text)) : token,
+  );
 }

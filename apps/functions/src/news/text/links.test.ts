@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { canonicalUrl, pageKey } from "./links";
+import { canonicaliseUrl, getUrlKey } from "./links";
 
 test.each([
   ["\n  HTTPS://News.Example.test:443/Acme  ", "https://news.example.test/Acme"],
@@ -14,11 +14,14 @@ test.each([
   ["mailto:desk@example.test", null],
   [`/${"a".repeat(2000)}`, null],
   [" ", null],
-])("canonical address %#", (link, address) => {
-  expect(canonicalUrl(link, "https://news.example.test/rss/all.xml")).toBe(address);
+])("canonicaliseUrl, case %#", (link, expected) => {
+  expect(canonicaliseUrl(link, "https://news.example.test/rss/all.xml")).toBe(expected);
 });
 
-test("scheme, www and a closing slash do not make another page, but a query does", () => {
-  expect(pageKey("http://www.example.test/a/")).toBe(pageKey("https://example.test/a"));
-  expect(pageKey("https://example.test/?p=1")).not.toBe(pageKey("https://example.test/?p=2"));
+test("getUrlKey ignores the scheme, www and a trailing slash", () => {
+  expect(getUrlKey("http://www.example.test/a/")).toBe(getUrlKey("https://example.test/a"));
+});
+
+test("getUrlKey distinguishes query strings", () => {
+  expect(getUrlKey("https://example.test/?p=1")).not.toBe(getUrlKey("https://example.test/?p=2"));
 });

@@ -2,32 +2,33 @@ const MAX_URL_LENGTH = 2000;
 const TRACKING_PARAMETER =
   /^(?:(?:utm|pk|mtm|mc|at)_\w+|_hs\w+|fbclid|gclid|msclkid|mkt_tok|ncid|cmpid|ftag|xtor)(?:=|$)/i;
 
-/** The whole address of a link, or null unless it leads to a web page. */
-export function webUrl(link: string, base?: string): URL | null {
-  const url = link.trim() ? URL.parse(link.trim(), base) : null;
-  // A user name can pass for the host, as in https://bank.example@evil.example.
-  if (!url || url.username || url.href.length > MAX_URL_LENGTH) return null;
+/** Resolves `link` against `baseUrl`. Returns null unless the result is an http(s) URL. */
+export function parseWebUrl(link: string, baseUrl?: string): URL | null {
+  const url = link.trim() ? URL.parse(link.trim(), baseUrl) : null;
+  // Credentials can imitate a host, as in https://bank.example@evil.example.
+  if (!url || url.username || url.password || url.href.length > MAX_URL_LENGTH) return null;
   return /^https?:$/.test(url.protocol) ? url : null;
 }
 
-/** An article's address without the parts that only track its readers. */
-export function canonicalUrl(link: string, base?: string): string | null {
-  const url = webUrl(link.replace(/&(?:amp|#0*38);/g, "&"), base);
+/** Resolves `link` like `parseWebUrl`, and removes its tracking parameters. */
+export function canonicaliseUrl(link: string, baseUrl?: string): string | null {
+  const url = parseWebUrl(link.replace(/&(?:amp|#0*38);/g, "&"), baseUrl);
   if (!url) return null;
-  // URLSearchParams would respell the parameters that stay.
-  const untracked = (part: string): string =>
-    part
-      .slice(1)
-      .split("&")
-      .filter((parameter) => !TRACKING_PARAMETER.test(parameter))
-      .join("&");
-  url.search = untracked(url.search);
-  url.hash = untracked(url.hash);
+  url.search = removeTrackingParameters(url.search.slice(1));
+  url.hash = removeTrackingParameters(url.hash.slice(1));
   return url.href;
 }
 
-/** The same for spellings of one address that differ by scheme, "www." or a closing slash. */
-export function pageKey(address: string): string {
-  const { host, pathname, search, hash } = new URL(address);
+/** URLSearchParams is not used because it re-encodes the remaining parameters. */
+function removeTrackingParameters(query: string): string {
+  return query
+    .split("&")
+    .filter((parameter) => !TRACKING_PARAMETER.test(parameter))
+    .join("&");
+}
+
+/** Returns a comparison key for `url` that ignores the scheme, "www." and a trailing slash. */
+export function getUrlKey(url: string): string {
+  const { host, pathname, search, hash } = new URL(url);
   return host.replace(/^www\./, "") + pathname.replace(/\/$/, "") + search + hash;
 }

@@ -1,7 +1,5 @@
-import { escapeText } from "entities";
 import sanitizeHtml from "sanitize-html";
-import { decodeEntities } from "./entities";
-import { webUrl } from "./links";
+import { parseWebUrl } from "./links";
 
 // prettier-ignore
 export const BLOCK_TAGS = [
@@ -10,40 +8,38 @@ export const BLOCK_TAGS = [
 ];
 const INLINE_TAGS = ["a", "strong", "b", "em", "i", "u", "s", "del", "code", "sub", "sup"];
 
-/** Their content goes with them: it is code, or stands in for something that we do not show. */
+/** Removed with their content, which is code or the fallback text of embedded media. */
 // prettier-ignore
-const DROPPED_WHOLE = [
+const NON_TEXT_TAGS = [
   "script", "style", "textarea", "option", "xmp", "noscript", "noembed", "noframes", "template",
   "title", "iframe", "object", "svg", "math", "video", "audio", "button", "figcaption",
 ];
 
-/** Keeps text, structure and web links. Nothing in the result runs, or loads from anywhere. */
+/** Keeps text, structure and http(s) links. The result executes no code and loads no resource. */
 export function sanitiseHtml(html: string, baseUrl?: string): string {
   return sanitizeHtml(html, {
     allowedTags: [...BLOCK_TAGS, ...INLINE_TAGS],
     allowedAttributes: { a: ["href"], th: ["colspan", "rowspan"], td: ["colspan", "rowspan"] },
     allowedSchemes: ["http", "https"],
-    nonTextTags: DROPPED_WHOLE,
+    nonTextTags: NON_TEXT_TAGS,
     nestingLimit: 30,
     transformTags: {
       h1: "h2",
-      th: withNumericAttributes,
-      td: withNumericAttributes,
+      th: keepNumericAttributes,
+      td: keepNumericAttributes,
       a(_, { href = "" }): sanitizeHtml.Tag {
-        const url = webUrl(href, baseUrl);
+        const url = parseWebUrl(href, baseUrl);
         return { tagName: "a", attribs: url ? { href: url.href } : {} };
       },
     },
-    // A code sample may be about the very entity that it shows.
-    textFilter: (text, tag) =>
-      text.includes("&amp;") && tag !== "code" && tag !== "pre"
-        ? escapeText(decodeEntities(text))
-        : text,
   });
 }
 
-/** Later steps edit the prose in this HTML, so none may hide in an attribute. */
-function withNumericAttributes(tagName: string, all: sanitizeHtml.Attributes): sanitizeHtml.Tag {
-  const numeric = Object.entries(all).filter(([, value]) => /^\d{1,3}$/.test(value));
+/** Boilerplate removal edits this HTML by pattern, so no attribute may contain free text. */
+function keepNumericAttributes(
+  tagName: string,
+  attributes: sanitizeHtml.Attributes,
+): sanitizeHtml.Tag {
+  const numeric = Object.entries(attributes).filter(([, value]) => /^\d{1,3}$/.test(value));
   return { tagName, attribs: Object.fromEntries(numeric) };
 }

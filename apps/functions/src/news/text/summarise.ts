@@ -1,41 +1,77 @@
 import { findCveMentions } from "@dawnwatch/shared/cve-ids";
 import { shorten } from "../../content/shorten";
-import { endsSentence, wholeSentences } from "../sentences";
-import { textBlocks, toParagraphs } from "./readable-text";
+import { endsSentence, findCompleteSentences, splitSentences } from "../sentences";
+import { extractTextBlocks, toParagraphs } from "./plain-text";
 
-/** Anything longer is the article itself, of which only the opening is taken. */
+/** Longer text is a full article, from which an excerpt is taken. */
 export const MAX_SUMMARY_LENGTH = 1000;
-const OPENING_LENGTH = 600;
-const OPENING_BLOCKS = 60;
-/** From here on, text with no full stop was cut by its feed; a shorter one is a standfirst. */
-const CUT_OFF_LENGTH = 350;
+const EXCERPT_LENGTH = 600;
+const MAX_BLOCKS = 60;
+/** Shorter text without final punctuation is a subheading, not a truncated sentence. */
+const MIN_TRUNCATED_LENGTH = 300;
+/** A truncated sentence stays in the HTML if the complete ones are shorter than this. */
+const MIN_COMPLETE_LENGTH = 80;
 const HEADING = /<(h\d)>[^]{0,300}?<\/\1>/g;
+const NON_PARAGRAPH_TAG = /<(?!\/?p>|br \/>)/;
+const ENDS_WITH_NON_PROSE = /<\/(?:ul|ol|dl|table|pre)>(?:\s*<\/div>)*$/;
 
-export function summarise(safeHtml: string): { text: string; html: string } {
-  const blocks = textBlocks(safeHtml.replace(HEADING, ""), OPENING_BLOCKS);
+export interface Summary {
+  /** For lists, search, alerts and classification. A truncated last sentence ends in "…". */
+  text: string;
+  /** For the reading view. It ends at the last complete sentence where possible. */
+  html: string;
+  /** True if the input was a full article. */
+  isExcerpt: boolean;
+}
+
+export function summariseHtml(safeHtml: string): Summary {
+  const blocks = extractTextBlocks(safeHtml.replace(HEADING, ""), MAX_BLOCKS);
   const text = blocks.join(" ");
-  if (text.length > MAX_SUMMARY_LENGTH || blocks.length === OPENING_BLOCKS)
-    return asParagraph(shorten(openingOf(blocks) || text, MAX_SUMMARY_LENGTH));
-  if (text.length >= CUT_OFF_LENGTH && !endsSentence(text) && !text.endsWith("…"))
-    return asParagraph(shorten(text, text.length - 1));
-  return { text, html: text && safeHtml };
+  if (text.length > MAX_SUMMARY_LENGTH || blocks.length === MAX_BLOCKS) {
+    const excerpt = shorten(buildExcerpt(blocks) || text, MAX_SUMMARY_LENGTH);
+    return { text: excerpt, html: toParagraphs(excerpt), isExcerpt: true };
+  }
+  if (hasUnmarkedTruncation(text, safeHtml))
+    return summariseHtml(toParagraphs(markTruncation(blocks.join("\n\n"))));
+  return { text, html: text && removeTruncatedSentence(safeHtml, blocks), isExcerpt: false };
 }
 
-function asParagraph(text: string): { text: string; html: string } {
-  return { text, html: toParagraphs(text) };
-}
-
-/** The first whole sentences, without cells or notes. An advisory's list of flaws counts too. */
-function openingOf(blocks: string[]): string {
-  let opening = "";
+/** Joins the first complete sentences. A list item that starts with a CVE id counts as one. */
+function buildExcerpt(blocks: string[]): string {
+  let excerpt = "";
   for (const block of blocks.filter((text) => !text.startsWith("Note:"))) {
-    const listsFlaw = !endsSentence(block) && findCveMentions(block)[0]?.start === 0;
-    for (const sentence of listsFlaw ? [`${block}.`] : wholeSentences(block)) {
-      // "1." in "1. EXECUTIVE SUMMARY", or a cell that holds only an id.
+    const isCveItem = !endsSentence(block) && findCveMentions(block)[0]?.start === 0;
+    for (const sentence of isCveItem ? [`${block}.`] : findCompleteSentences(block)) {
+      // Skips the "1." of "1. EXECUTIVE SUMMARY", and a table cell that holds only an id.
       if (!sentence.includes(" ")) continue;
-      if (opening && opening.length + sentence.length > OPENING_LENGTH) return opening;
-      opening = `${opening} ${sentence}`.trim();
+      if (excerpt && excerpt.length + sentence.length > EXCERPT_LENGTH) return excerpt;
+      excerpt = `${excerpt} ${sentence}`.trim();
     }
   }
-  return opening;
+  return excerpt;
+}
+
+function hasUnmarkedTruncation(text: string, safeHtml: string): boolean {
+  return (
+    text.length >= MIN_TRUNCATED_LENGTH &&
+    !endsSentence(text) &&
+    !text.endsWith("…") &&
+    !ENDS_WITH_NON_PROSE.test(safeHtml)
+  );
+}
+
+/** Drops the last word, which may be partial: a prefix of a CVE id is another valid id. */
+function markTruncation(text: string): string {
+  const kept = text.replace(/[,;:]?\s+\S+$/, "");
+  return endsSentence(kept) ? kept : `${kept}…`;
+}
+
+function removeTruncatedSentence(safeHtml: string, blocks: string[]): string {
+  const text = blocks.join("\n");
+  // Rebuilding the HTML from `blocks` would lose its links and quotation markup.
+  if (!text.endsWith("…") || NON_PARAGRAPH_TAG.test(safeHtml)) return safeHtml;
+  const truncatedSentence = splitSentences(text).at(-1) ?? text;
+  const completeText = text.slice(0, -truncatedSentence.length);
+  if (completeText.length < MIN_COMPLETE_LENGTH) return safeHtml;
+  return toParagraphs(completeText.replaceAll("\n", "\n\n"));
 }

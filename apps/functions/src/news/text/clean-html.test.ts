@@ -1,8 +1,10 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { MAX_BODY_BYTES, readableHtml, readableLine, textBlocks } from "./readable-text";
+import { cleanHtml, cleanLine, MAX_BODY_BYTES } from "./clean-html";
+import { extractTextBlocks } from "./plain-text";
+import { summariseHtml } from "./summarise";
 
-const PAGE = "https://news.example.test/2027/acme";
+const BASE_URL = "https://news.example.test/2027/acme";
 
 test.each([
   ["Acme&#8217;s &quot;fix&quot; &amp;amp; more", 'Acme’s "fix" & more'],
@@ -13,8 +15,10 @@ test.each([
   ["&lt;p&gt;Escaped twice&lt;/p&gt;", "Escaped twice"],
   ["?a=1&copy=2", "?a=1&copy=2"],
   [" Socie\u0301te\u0301\u00a0\n\u202ehit\u0000\ud83d ", "Société hit"],
-])("the line %j", (written, line) => {
-  expect(readableLine(written)).toBe(line);
+  ["XSS via <script>x()</script> in Acme", "XSS via <script>x()</script> in Acme"],
+  ["SociÃ©tÃ©â€™s â€œfixâ€\u009d in SÃO PAULO", "Société’s “fix” in SÃO PAULO"],
+])("cleanLine converts %j", (rawText, expected) => {
+  expect(cleanLine(rawText)).toBe(expected);
 });
 
 test.each([
@@ -34,23 +38,39 @@ test.each([
   ],
   ['<p><a href="/a.json"><strong>View CSAF</strong></a></p><p>Patch it.</p>', "Patch it."],
   ["Admins should read more", "Admins should read more"],
-])("boilerplate leaves %j", (written, text) => {
-  expect(textBlocks(readableHtml(written, PAGE)).join(" ")).toBe(text);
+  ["Acme was hit.\u00a0 [...]", "Acme was hit."],
+  ["Acme lost R&amp; [...]", "Acme lost R&…"],
+  ["Acme was hit. The post Acme confirms a…", "Acme was hit."],
+  ["Key Takeaways Introduction Acme was hit.", "Acme was hit."],
+  ["By: First Author & Second Author Acme was hit.", "Acme was hit."],
+  ["<h4>Ouch</h4><p><strong>Exclusive</strong> Acme was hit.…</p>", "Ouch Acme was hit."],
+  ["Summary of the Acme attack", "Summary of the Acme attack"],
+  ["<h2>Summary</h2><p>Acme was hit.</p>", "Summary Acme was hit."],
+])("cleanHtml removes only the boilerplate of %j", (rawText, expected) => {
+  expect(extractTextBlocks(cleanHtml(rawText, BASE_URL)).join(" ")).toBe(expected);
 });
 
-test("keeps structure and web links, and nothing that runs or loads", () => {
-  const written = `<h1 style="background:url(//t.example.test)">Fix</h1><img src="//t.example.test/p.gif"><iframe src="/x">No frames</iframe><p onclick="x()"><a href="../patch?a=1&amp;b=2" ping="/t">Patch</a> <a href="java&#9;script:x()">now</a></p><pre>&amp;lt;</pre>`;
-  expect(readableHtml(written, PAGE)).toBe(
+test.each([
+  ["<p>Acme&amp;#8217;s R&amp;amp;D</p>", "<p>Acme’s R&amp;D</p>"],
+  ["<p>I&&#x23&#x3b;x26&#x3b;&#x23&#x3b;39&#x3b;ve</p>", "<p>I've</p>"],
+  ["<p>&amp;lt;script&amp;gt;</p>", "<p>&lt;script&gt;</p>"],
+])("cleanHtml decodes the nested entities of %j", (rawText, expected) => {
+  expect(cleanHtml(rawText, BASE_URL)).toBe(expected);
+});
+
+test("cleanHtml keeps only allow-listed tags and http(s) links", () => {
+  const rawText = `<h1 style="background:url(//t.example.test)">Fix</h1><img src="//t.example.test/p.gif"><iframe src="/x">No frames</iframe><p onclick="x()"><a href="../patch?a=1&amp;b=2" ping="/t">Patch</a> <a href="java&#9;script:x()">now</a></p><pre>&amp;lt;</pre>`;
+  expect(cleanHtml(rawText, BASE_URL)).toBe(
     '<h2>Fix</h2><p><a href="https://news.example.test/patch?a=1&amp;b=2">Patch</a> <a>now</a></p><pre>&amp;lt;</pre>',
   );
 });
 
 test.each([
   ["paragraphs", "<p>Ünïcödé & more text.</p>".repeat(50_000)],
-  ["links that grow", '<a href="x">y</a>'.repeat(20_000)],
+  ["relative links", '<a href="x">y</a>'.repeat(20_000)],
   ["ampersands", "&".repeat(500_000)],
-])("a huge body of %s is cut to the limit, and says so", (_, written) => {
-  const body = readableHtml(written, PAGE);
+])("a huge body of %s is truncated to the limit, with a notice", (_, rawText) => {
+  const body = cleanHtml(rawText, BASE_URL);
   expect(Buffer.byteLength(body)).toBeLessThanOrEqual(MAX_BODY_BYTES);
   expect(body.length).toBeGreaterThan(MAX_BODY_BYTES / 3);
   expect(body.slice(-60)).toContain("Continued at the original source");
@@ -73,20 +93,23 @@ const attribute = fc.tuple(
 ).map(([name, quote, value]) => ` ${name}=${quote}${value}${quote}`);
 // prettier-ignore
 const fragment = fc.oneof(
-  fc.tuple(tagName, fc.array(attribute, { maxLength: 2 })).map(([tag, all]) => `<${tag}${all.join("")}>`),
+  fc.tuple(tagName, fc.array(attribute, { maxLength: 2 })).map(([tag, attributes]) => `<${tag}${attributes.join("")}>`),
   tagName.map((tag) => `</${tag}>`),
   fc.constantFrom(
     "<", ">", '"', "<!--", "-->", "<![CDATA[", "]]>", "&lt;script&gt;", "&amp;lt;img src=x&amp;gt;",
     "<\u0000script>", "<\u200bimg src=x>", "The post ", " appeared first on ", "[…]", "text",
-    "(c) SANS Internet Storm Center.",
+    "(c) SANS Internet Storm Center.", "&#x3b;", "&amp;#60;", "&amp;#62", "Â", "â€", "\u0338", "&nbsp;",
+    "Summary A", "Read more", "Blog moderation policy.", "\n\n", "Acme was hit. ".repeat(25),
   ),
 );
 const INERT_TAG = /<\/?(?:a|p|td|pre|code)>|<a href="https?:\/\/[^"<>]*">|<td(?: colspan="\d+")>/g;
 
-test("whatever is written, every bracket that comes out belongs to an inert tag", () => {
+test("for any input, every angle bracket in a body or summary belongs to an inert tag", () => {
   fc.assert(
     fc.property(fc.array(fragment, { maxLength: 25, size: "max" }), (fragments) => {
-      expect(readableHtml(fragments.join(""), PAGE).replace(INERT_TAG, "")).not.toMatch(/[<>]/);
+      const bodyHtml = cleanHtml(fragments.join(""), BASE_URL);
+      for (const html of [bodyHtml, summariseHtml(bodyHtml).html])
+        expect(html.replace(INERT_TAG, "")).not.toMatch(/[<>]/);
     }),
     { numRuns: 3000 },
   );
