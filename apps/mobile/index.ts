@@ -1,4 +1,4 @@
-import { productionServices } from "@/lib/production-services";
+import { createProductionServices } from "@/lib/production-services";
 import { startApp } from "@/root";
 
-startApp(productionServices());
+startApp(createProductionServices());

@@ -1,4 +1,5 @@
 import { appPaths } from "@dawnwatch/shared/app-paths";
+import { stripPreamble } from "@dawnwatch/shared/cve-description";
 import type { Article } from "@dawnwatch/shared/models/article";
 import type { ArticleRow } from "@dawnwatch/shared/models/article-row";
 import type { Cve } from "@dawnwatch/shared/models/cve";
@@ -52,7 +53,7 @@ export function toCveRow({
   kevRequiredAction,
   ...row
 }: Cve): CveRow {
-  return { ...row, description: row.description.slice(0, MAX_ROW_TEXT_LENGTH) };
+  return { ...row, description: stripPreamble(row.description).slice(0, MAX_ROW_TEXT_LENGTH) };
 }
 
 export function toItemRow(detail: ItemDetail): ItemRow {

@@ -7,7 +7,7 @@ export interface ReleaseSettings {
   appUrl: string;
 }
 
-export function productionServices(): Services {
+export function createProductionServices(): Services {
   const release: ReleaseSettings | undefined = Constants.expoConfig?.extra?.release;
   if (!release) throw new Error("Dawnwatch was built without its settings. See .env.example.");
   return {

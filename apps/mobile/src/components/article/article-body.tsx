@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { WebView } from "react-native-webview";
 import { COLUMN, SPACE } from "@/constants/theme";
 import { useServices } from "@/contexts/services";
@@ -21,25 +21,24 @@ export function ArticleBody({ html }: { html: string }): ReactNode {
   );
 
   return (
-    <View style={{ height: Math.max(estimatedHeight, measuredHeight) }}>
-      <WebView
-        aria-label="Article text"
-        source={{ html: buildArticleHtml(html, { theme, appUrl, fontSize }) }}
-        javaScriptEnabled={false}
-        // WebView passes non-whitelisted URLs to the OS without calling the handler below.
-        originWhitelist={["*"]}
-        onShouldStartLoadWithRequest={({ url }) => {
-          openLink(url);
-          return url === "about:blank";
-        }}
-        setSupportMultipleWindows={false}
-        allowsLinkPreview={false}
-        textZoom={100}
-        // If the estimate is too small, the first scroll event reports the content height.
-        bounces={false}
-        onScroll={({ nativeEvent }) => setMeasuredHeight(nativeEvent.contentSize.height)}
-        style={{ backgroundColor: theme.colors.background }}
-      />
-    </View>
+    <WebView
+      aria-label="Article text"
+      source={{ html: buildArticleHtml(html, { theme, appUrl, fontSize }) }}
+      javaScriptEnabled={false}
+      // WebView passes non-whitelisted URLs to the OS without calling the handler below.
+      originWhitelist={["*"]}
+      onShouldStartLoadWithRequest={({ url }) => {
+        openLink(url);
+        return url === "about:blank";
+      }}
+      setSupportMultipleWindows={false}
+      allowsLinkPreview={false}
+      textZoom={100}
+      // If the estimate is too small, the first scroll event reports the content height.
+      bounces={false}
+      onScroll={({ nativeEvent }) => setMeasuredHeight(nativeEvent.contentSize.height)}
+      containerStyle={{ flex: 0, height: Math.max(estimatedHeight, measuredHeight) }}
+      style={{ backgroundColor: theme.colors.background }}
+    />
   );
 }

@@ -12,8 +12,9 @@ import { Column, Row } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { SPACE } from "@/constants/theme";
+import { useContentNow } from "@/contexts/clock";
 import { useTheme } from "@/contexts/theme";
-import { formatCount, joinMetadata } from "@/lib/format";
+import { formatAge, formatCount, joinMetadata } from "@/lib/format";
 import { getLinkedPath } from "@/lib/items";
 import { openWebPage } from "@/lib/links";
 import { useAppSelector } from "@/store/hooks";
@@ -21,9 +22,11 @@ import { selectEntitlements } from "@/store/slices/session";
 
 export function BriefingItemCard({ item }: { item: BriefingItem }): ReactNode {
   const { fullFeed, vulnerabilities } = useAppSelector(selectEntitlements);
+  const now = useContentNow();
   const href = fullFeed || item.isBlog ? getLinkedPath(item) : "/paywall";
   const credit = joinMetadata(
     item.sourceName,
+    formatAge(item.publishedAt, now),
     item.sourceCount > 1 && `+${formatCount(item.sourceCount - 1, "source")}`,
   );
   return (

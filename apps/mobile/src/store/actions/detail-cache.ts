@@ -49,10 +49,10 @@ export function clearDetailCache(): Thunk {
 /** On the free plan the only links that open are blog posts, which the offline set has. */
 function getBriefingLinks(state: AppState): ItemRef[] {
   if (!selectEntitlements(state).fullFeed) return [];
-  const links: ItemRef[] = [];
+  const linksById = new Map<string, ItemRef>();
   for (const { articleId, cveId } of selectCachedBriefing(state)?.items ?? []) {
-    if (articleId) links.push({ itemType: "article", itemId: articleId });
-    if (cveId) links.push({ itemType: "cve", itemId: cveId });
+    if (articleId) linksById.set(articleId, { itemType: "article", itemId: articleId });
+    if (cveId) linksById.set(cveId, { itemType: "cve", itemId: cveId });
   }
-  return links;
+  return [...linksById.values()];
 }

@@ -21,7 +21,7 @@ export function syncOfflineSet(): Thunk {
       page = await dispatch(callServer("syncContent", { since, cursor: page?.nextCursor }));
       // The server has a different plan. The next account check detects it and resets the caches.
       if (page.plan !== selectPlan(getState())) return;
-      await dispatch(storeDetails(page));
+      await dispatch(updateDetails(page));
       // The viewer changed during the writes, which may have outlasted the cache reset.
       if (selectViewerKey(getState()) !== viewerKey) return dispatch(clearDetailCache());
       if (hasChanges(page)) dispatch(rowsSynced(getRowChanges([page])));
@@ -61,8 +61,9 @@ function replaceRows(changes: RowChanges): Thunk<void> {
   };
 }
 
-function storeDetails({ articles, cves }: SyncPage): Thunk {
+function updateDetails({ articles, cves, removals }: SyncPage): Thunk {
   return async (dispatch, _getState, { cachedDetails }) => {
+    await Promise.all(removals.map(({ itemId }) => cachedDetails.remove(itemId)));
     await Promise.all(
       [...articles, ...cves].map(async (detail) => {
         await cachedDetails.write(detail.id, JSON.stringify(detail));

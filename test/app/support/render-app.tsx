@@ -1,0 +1,40 @@
+import NetInfo from "@react-native-community/netinfo";
+import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { AppProviders } from "@/components/shell/app-providers";
+import { createProductionServices } from "@/lib/production-services";
+import { flushPendingWork, launchSignedInStore, terminateApp } from "./launch-store";
+
+// expo-router's testing library installs Reanimated's mock, which lacks this hook.
+jest.requireMock("react-native-reanimated").useReducedMotion = () => true;
+
+/** Restarts the app on `initialUrl`, with whatever the device has stored. */
+export async function renderApp(initialUrl, services = createProductionServices()) {
+  await terminateApp();
+  const result = renderRouter("./src/app", {
+    initialUrl,
+    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+  });
+  // The first flush rehydrates the store; the second settles the requests of the mounted screens.
+  await act(flushPendingWork);
+  await act(flushPendingWork);
+  return result;
+}
+
+export async function renderSignedInApp(initialUrl, services = createProductionServices()) {
+  await launchSignedInStore(services);
+  return renderApp(initialUrl, services);
+}
+
+export function advanceTime(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function pressButton(name) {
+  fireEvent.press(screen.getByRole("button", { name }));
+  await act(flushPendingWork);
+}
+
+export async function setConnected(isConnected) {
+  const [listener] = NetInfo.addEventListener.mock.lastCall;
+  await act(async () => listener({ isConnected }));
+}
