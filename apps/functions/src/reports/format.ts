@@ -24,9 +24,11 @@ export function formatPeriod({ from, to }: Period): string {
   return from === to ? formatDay(to) : `${new Date(from).getUTCDate()} to ${formatDay(to)}`;
 }
 
-/** "A, B and C". */
+/** "A, B and C", or "A and B; C" if an item itself contains "and". */
 export function formatList(items: string[]): string {
-  return LIST_FORMAT.format(items);
+  return items.some((item) => item.includes(" and "))
+    ? items.join("; ")
+    : LIST_FORMAT.format(items);
 }
 
 export function formatNumber(value: number): string {

@@ -11,8 +11,11 @@ import { findTopics, type Topic } from "./topics";
 
 /** Added to the daily briefing's score: a board weighs lasting coverage and real victims more. */
 const SCORE_WEIGHTS = { articleCountDoubling: 1.5, incident: 2 };
-/** A story has a theme if this share of its articles does. */
-const MIN_THEME_SHARE = 0.4;
+/** A story has a theme if the articles tagged with it meet either threshold. */
+const THEME_THRESHOLDS = [
+  { minCount: 1, minShare: 0.5 },
+  { minCount: 3, minShare: 0.2 },
+];
 
 /** The stories about one victim or one CVE, which can be weeks apart. */
 export interface MonthEvent {
@@ -87,9 +90,10 @@ function createNewsEvent(story: Story, followUps: Story[]): MonthEvent {
 }
 
 function getStoryThemes({ articles }: Story): Theme[] {
-  return THEMES.filter(
-    (theme) =>
-      articles.filter(({ tags }) => tags.includes(theme)).length >=
-      articles.length * MIN_THEME_SHARE,
-  );
+  return THEMES.filter((theme) => {
+    const count = articles.filter(({ tags }) => tags.includes(theme)).length;
+    return THEME_THRESHOLDS.some(
+      ({ minCount, minShare }) => count >= minCount && count >= articles.length * minShare,
+    );
+  });
 }

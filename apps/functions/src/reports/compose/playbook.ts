@@ -67,7 +67,7 @@ export const PLAYBOOK: Record<Topic, PlaybookEntry> = {
     },
   },
   "Break-ins and leaks": {
-    takeaway: "Stolen data starts legal deadlines that run in hours.",
+    takeaway: "A break-in can cost far more than the technical repair.",
     likelihood: "Medium",
     effect:
       "A break-in or leak can start legal deadlines that run in hours. Investigation, notification, claims and lost trust often cost more than the technical repair.",

@@ -12,7 +12,7 @@ import {
   formatPeriod,
 } from "../format";
 import { createBarChart } from "./bar-chart";
-import type { Slide } from "./elements";
+import type { Paragraph, Slide } from "./elements";
 import { MASTERS } from "./masters";
 import {
   createCard,
