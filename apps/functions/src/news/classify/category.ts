@@ -2,7 +2,7 @@ import type { Category } from "@dawnwatch/shared/vocabulary";
 import { maxBy, partition, uniqBy } from "es-toolkit";
 import type { Mention } from "./names/mentions";
 import type { ParsedArticle } from "./parse-article";
-import { isProductAdvisory, mentionsFlaw } from "./signals";
+import { mentionsFlaw } from "./signals";
 import { compilePhrases, findPhrases } from "./text/phrases";
 import { isInTitle, type Part } from "./text/tokens";
 import { findFlawedVendors } from "./vendors";
@@ -122,7 +122,7 @@ function isRansomware({ mentions }: ParsedArticle, scores: Scores, runnerUp: Cat
 
 /** The category of the article's main subject. */
 export function chooseCategory(article: ParsedArticle): Category {
-  if (isProductAdvisory(article.tokens)) return "vulnerability";
+  if (article.isAdvisory) return "vulnerability";
   const cueScores = sumCueWeights(article);
   const scores = {
     ...cueScores,

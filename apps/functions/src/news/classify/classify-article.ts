@@ -9,13 +9,7 @@ import { parseArticle, type ParsedArticle } from "./parse-article";
 import { isPromo } from "./promo";
 import { rateHarm } from "./scale";
 import { findTargetedSectors, findVictimSectors } from "./sectors";
-import {
-  isAftermath,
-  isAttackHeadline,
-  isProductAdvisory,
-  isRoundUp,
-  reportsExploitation,
-} from "./signals";
+import { isAftermath, isAttackHeadline, isRoundUp, reportsExploitation } from "./signals";
 import { isInOpening, isInTitle } from "./text/tokens";
 import { findAffectedVendors, findFlawedVendors } from "./vendors";
 import { findIncidentVictims, findStatedVictims } from "./victims";
@@ -32,8 +26,8 @@ function hasSpecificVictim(article: ParsedArticle, category: Category): boolean 
   );
 }
 
-function findCampaignSectors({ tokens }: ParsedArticle, category: Category): Sector[] {
-  if (category === "publication" || isProductAdvisory(tokens)) return [];
+function findCampaignSectors({ tokens, isAdvisory }: ParsedArticle, category: Category): Sector[] {
+  if (category === "publication" || isAdvisory) return [];
   // An advisory's summary says who must patch, not who is attacked.
   return findTargetedSectors(category === "vulnerability" ? tokens.filter(isInTitle) : tokens);
 }

@@ -1,5 +1,6 @@
 import { findMentions, type Mention } from "./names/mentions";
 import { resolveNames } from "./names/resolve-names";
+import { isProductAdvisory } from "./signals";
 import { compileLists, findPhrases } from "./text/phrases";
 import { tokeniseArticle, type Part, type Token } from "./text/tokens";
 import { incident, noIncident } from "./vocabulary/signal-cues.json";
@@ -12,6 +13,7 @@ export interface ParsedArticle {
   mentions: Mention[];
   /** The parts that mention a single incident: "a breach", but not "breaches". */
   incidentParts: ReadonlySet<Part>;
+  isAdvisory: boolean;
 }
 
 export function parseArticle(text: { title: string; summary: string }): ParsedArticle {
@@ -21,5 +23,6 @@ export function parseArticle(text: { title: string; summary: string }): ParsedAr
     tokens,
     mentions: resolveNames(tokens, findMentions(tokens)),
     incidentParts: new Set(incidents.map(({ part }) => part)),
+    isAdvisory: isProductAdvisory(tokens),
   };
 }

@@ -5,13 +5,14 @@ import {
   advisory,
   aftermath,
   attackHeadline,
+  denial,
   exploitation,
   flaw,
   noExploitation,
   roundUp,
 } from "./vocabulary/signal-cues.json";
 
-const CUES = mapValues({ advisory, aftermath, attackHeadline, flaw, roundUp }, compileList);
+const CUES = mapValues({ advisory, aftermath, attackHeadline, denial, flaw, roundUp }, compileList);
 const EXPLOITATION_CUES = compileLists({ noExploitation, exploitation });
 
 /** A summary that opens with "Plus:" lists the other stories of a round-up. */
@@ -40,8 +41,19 @@ export function mentionsFlaw(tokens: Token[]): boolean {
   return hasPhrase(tokens, CUES.flaw);
 }
 
+/** Whether "no evidence" or the like precedes index `end` in its sentence, with no "but" between. */
+function followsDenial(tokens: Token[], end: number): boolean {
+  const start = tokens
+    .slice(0, end + 1)
+    .findLastIndex(({ gap, word }) => gap === "sentence" || word === "but");
+  return hasPhrase(tokens.slice(start, end), CUES.denial);
+}
+
 /** Requires a software flaw, since attackers are also said to "exploit" trust, tools and news. */
 export function reportsExploitation(tokens: Token[]): boolean {
   const cues = findPhrases(tokens, EXPLOITATION_CUES);
-  return cues.some(({ value }) => value === "exploitation") && mentionsFlaw(tokens);
+  return (
+    cues.some(({ value, start }) => value === "exploitation" && !followsDenial(tokens, start)) &&
+    mentionsFlaw(tokens)
+  );
 }

@@ -4,7 +4,6 @@ import type { Mention } from "./names/mentions";
 import { NAME_WORDS } from "./names/name-words";
 import { isCorroborated } from "./names/resolve-names";
 import type { ParsedArticle } from "./parse-article";
-import { isProductAdvisory } from "./signals";
 import { COMMON_WORDS } from "./text/common-words";
 import { isInOpening, isInTitle, sliceClause, type Token } from "./text/tokens";
 
@@ -50,7 +49,7 @@ function removeProductName(tokens: Token[], mention: Mention): Mention {
 }
 
 /** The vendors of the product that a vulnerability article is about. */
-export function findFlawedVendors({ tokens, mentions }: ParsedArticle): Mention[] {
+export function findFlawedVendors({ tokens, mentions, isAdvisory }: ParsedArticle): Mention[] {
   const subjects = mentions.filter((mention) => !hasOtherRole(mention));
   const known = subjects.filter(
     (mention) =>
@@ -65,7 +64,7 @@ export function findFlawedVendors({ tokens, mentions }: ParsedArticle): Mention[
   );
   const candidatesByPriority = [
     // An advisory's title is "Vendor Product".
-    isProductAdvisory(tokens) ? [...known, ...unknown].filter(({ start }) => start === 0) : [],
+    isAdvisory ? [...known, ...unknown].filter(({ start }) => start === 0) : [],
     known.filter(isInTitle),
     mentions.filter((mention) => isInTitle(mention) && isKnownVendor(mention) && mention.isCertain),
     flawedPlatforms.filter(isInTitle),

@@ -5,7 +5,7 @@ import { NAME_WORDS } from "./names/name-words";
 import { isCorroborated } from "./names/resolve-names";
 import { findTitleSubject } from "./names/title-subject";
 import type { ParsedArticle } from "./parse-article";
-import { isInOpening, isInTitle } from "./text/tokens";
+import { isInOpening, isInTitle, type Token } from "./text/tokens";
 
 function isOrganisation({ kind }: Mention): boolean {
   return kind === "organisation" || kind === "unknown";

@@ -75,7 +75,7 @@ const ADJUSTMENTS: Adjustment[] = [
   { weight: -0.15, applies: (a, b) => a.patchTuesday !== b.patchTuesday },
   // One gang's attacks on two victims are two stories.
   {
-    weight: -0.15,
+    weight: -0.5,
     applies: (a, b) =>
       a.incident && b.incident && nameDifferentCompanies(a, b) && nameDifferentSubjects(a, b),
   },
