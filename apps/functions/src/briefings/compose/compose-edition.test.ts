@@ -225,6 +225,16 @@ describe("duplicates", () => {
     expect(composeHeadlines([], { cves: [KEV_CVE], previousStories: [ATTACK] })).toEqual([]);
   });
 
+  test("an item on ransomware does not suppress a later catalog entry for its product", () => {
+    const previous = {
+      ...ATTACK,
+      title: "Ransomware gangs exploit Norvane Gateway flaw",
+      category: "ransomware",
+    };
+    const { items } = composeFrom([], { cves: [KEV_CVE], previousStories: [previous] });
+    expect(items).toMatchObject([{ cveId: CVE.id }]);
+  });
+
   test("attacks on another product of the same vendor are not a repeat", () => {
     const firstProduct = {
       ...ATTACK,

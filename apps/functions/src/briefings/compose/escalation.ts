@@ -55,7 +55,7 @@ function findRansomwareReports(articles: NewsItem[], previous: Coverage[]): News
   const wasReported = previous.some(({ item }) =>
     RANSOMWARE.test(`${item.category} ${item.headline} ${item.text} ${item.takeaway}`),
   );
-  if (wasReported) return [];
+  if (wasReported || previous.some(({ storyAtCutoff }) => storyAtCutoff.incident)) return [];
   return articles.filter(({ title }) => RANSOMWARE.test(title) && VULNERABILITY_TERM.test(title));
 }
 

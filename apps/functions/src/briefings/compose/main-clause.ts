@@ -1,8 +1,9 @@
 const TARGET_LENGTH = 50;
-const MIN_WORDS = 4;
+const MIN_WORDS = { nounPhrase: 3, clause: 4 };
+const EVENT_NOUN = /(?:breach|attacks?|campaign)$/;
 /** The start of a phrase that a headline is usually complete without. */
 const OPTIONAL_PHRASE =
-  /[,;] |(?<=\p{Ll}{4})\. | [—–] | (?:after|amid|across|before|despite|following|over|via|while|through|using|with|in|on|against|for|from|that|affecting|targeting|impacting|exposing|linked to|tied to|to(?= \p{Ll})) /gu;
+  /[,;] |(?<=\p{Ll}{4})\. | [—–] |(?<=breach|attacks?|campaign) (?:affects?|impacts?|exposes?|turns?) | (?:after|amid|across|before|despite|following|over|via|while|through|using|with|in|on|against|for|from|that|affecting|targeting|impacting|exposing|linked to|tied to|to(?= \p{Ll})) /gu;
 /** A clause that ends in one of these needs the words that follow. */
 const INCOMPLETE_ENDINGS = [
   /(?:[^e]ed|ing|ly|able)$/,
@@ -24,6 +25,7 @@ export function extractMainClause(headline: string): string {
 }
 
 function isCompleteClause(clause: string): boolean {
-  if (clause.split(" ").length < MIN_WORDS) return false;
+  const minWords = EVENT_NOUN.test(clause) ? MIN_WORDS.nounPhrase : MIN_WORDS.clause;
+  if (clause.split(" ").length < minWords) return false;
   return COMPLETE_ENDING.test(clause) || !INCOMPLETE_ENDINGS.some((ending) => ending.test(clause));
 }

@@ -1,7 +1,10 @@
 import type { BriefingItem } from "@dawnwatch/shared/models/briefing";
+import { addDays } from "@dawnwatch/shared/time";
 import { getCveAsOf, type EditionInput } from "../edition-input";
 import { hasSharedId, type EventMatcher } from "../stories/same-event";
 import { createCveStory, createStory, type Story } from "../stories/story";
+
+const MAX_LISTING_DELAY_DAYS = 5;
 
 /** An item of a previous edition. */
 export interface Coverage {
@@ -45,7 +48,14 @@ export function coversStory(coverage: Coverage, story: Story, isSameEvent: Event
   if (isNewVictim && item.category === "vulnerability") return false;
   const [cve] = story.cves;
   if (cve && `${item.cveId} ${item.text} ${item.takeaway}`.includes(cve.id)) return true;
-  // An item about another CVE must not suppress a catalog entry, even if their stories were merged.
-  if (story.articles.length === 0 && item.cveId) return false;
-  return hasSharedId(coverage.story, story) || isSameEvent(coverage.storyAtCutoff, story);
+  if (story.articles.length === 0 && !mayCoverCatalogEntry(coverage, story)) return false;
+  if (hasSharedId(coverage.story, story)) return true;
+  // Ransomware follows the first attacks on a CVE, so it cannot cover a report of those attacks.
+  if (item.category === "ransomware" && story.category === "vulnerability") return false;
+  return isSameEvent(coverage.storyAtCutoff, story);
+}
+
+/** Only a recent item with no CVE id of its own may stand for an entry whose id it lacks. */
+function mayCoverCatalogEntry({ item, date }: Coverage, { cves: [entry] }: Story): boolean {
+  return !item.cveId && (entry?.exploitedSince ?? "") <= addDays(date, MAX_LISTING_DELAY_DAYS);
 }

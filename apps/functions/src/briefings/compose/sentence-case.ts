@@ -1,4 +1,3 @@
-import { escapeRegExp } from "es-toolkit";
 import { COMMON_WORDS } from "../../news/classify/text/common-words";
 import type { NewsItem, Story } from "../stories/story";
 
@@ -13,6 +12,7 @@ const LEADING_ADJECTIVE =
   /^(?:The|An?|New(?! (?:York|Zealand|Jersey))|Critical|Fake|Malicious|Multiple) /;
 const NEVER_A_NAME =
   /^(?:Attacks?|Botnet|Breach|Campaign|Exploits?|Malware|Ransomware|Vulnerability)$/;
+const MICROSOFT_PRODUCT = /^(?:Teams|Exchange|Office|Edge|Word)$/;
 const QUOTATION = /(?<=^| )["“'‘][^"”]+?["”'’](?!\p{L})/gu;
 
 /** By lower-case word: its capitalised uses in mid-sentence minus its lower-case uses. */
@@ -59,7 +59,7 @@ export function toMidSentenceCase(headline: string, story: Story, caseCounts: Ca
 
 /** A first word such as "macOS" keeps its case. */
 export function capitaliseFirstWord(text: string): string {
-  return text.replace(/^\p{Ll}(?=\p{Ll}*(?!\p{L}))/u, (letter) => letter.toUpperCase());
+  return text.replace(/^\p{Ll}(?=\p{Ll}*(?![\p{L}\d]))/u, (letter) => letter.toUpperCase());
 }
 
 function isTitleCase(headline: string): boolean {
@@ -78,9 +78,8 @@ function isTwoWordName(pair: string, storyText: string): boolean {
 }
 
 function isOneWordName(word: string, storyText: string): boolean {
-  return new RegExp(` \\p{Ll}+,? ["“'‘]?${escapeRegExp(word)}\\b(?![ -]\\p{Lu})`, "u").test(
-    storyText,
-  );
+  if (MICROSOFT_PRODUCT.test(word) && storyText.includes("Microsoft")) return true;
+  return new RegExp(` \\p{Ll}+,? ["“'‘]?${word}\\b(?![ -]\\p{Lu})`, "u").test(storyText);
 }
 
 /** The word at `offset` joined with each capitalised neighbour, such as "Safe Mode". */

@@ -9,7 +9,7 @@ const MAX_NAME_LENGTH = 30;
 const MAX_CLAUSE_LENGTH = 56;
 /** Consecutive words with an upper-case letter, such as "VMware vCenter". */
 const NAME =
-  /(?<![\p{L}\d-])\p{Ll}*\p{Lu}[\p{L}\d.&+-]*(?: \p{Ll}*\p{Lu}[\p{L}\d.&+-]*)*(?: plugin)?/gu;
+  /(?<![\p{L}\d-])\p{Ll}*\p{Lu}[\p{L}\d.&+-]*(?: \p{Ll}*\p{Lu}[\p{L}\d.&+-]*)*(?: plugin| kernel)?/gu;
 const NAMED_THREAT = new RegExp(
   `${NAME.source} (?:ransomware|malware|botnet|backdoor|spyware|worm|rootkit|trojan|(?:info)?stealer|(?:phishing |espionage )?campaign|supply[- ]chain attack)\\b`,
   "u",
@@ -21,6 +21,7 @@ const PACKAGE_NAME = new RegExp(
 /** Capitalised words that are no part of a product's name. */
 const NON_NAME = /\b(?:CISA|FBI|KEV|CVE-[\d-]+|CVSS|RCE|PoC|DoS|SQLi?|XSS|SSRF|MFA|SYSTEM)\b/g;
 const VENDOR_VERB = /^ (?:patches|fixes|warns|urges|confirms)\b/;
+const VULNERABILITY_NOUN = /^ (?:flaw|bug|vulnerabilit|zero-day)/;
 const UNCONFIRMED =
   /\b(?:claim|alleg|prob(?:es|ing)|investigat|possibl|potential|suspect|reportedly|den(?:ies|y)|may\b|not?\b)/i;
 const PLURAL_VULNERABILITY_TERM = /\b(?:flaws|bugs|vulnerabilities|holes|CVEs|zero-days)\b/i;
@@ -82,15 +83,21 @@ function inflectPhrase(nounPhrase: string, isPlural: boolean): string {
 function findProductName({ companies, cves: [cve] }: Story, headline: string): string | undefined {
   const knownWords = new Set(splitWords([...companies, cve?.vendor, cve?.product].join(" ")));
   const names = findNames(headline);
-  const findNameBefore = (pattern: RegExp): string | undefined =>
-    names.find((name) => pattern.test(headline.split(name)[1] ?? ""));
+  const vendor = companies.find((company) => isFollowedBy(company, VENDOR_VERB, headline));
+  const product = names.find((name) => isFollowedBy(name, VULNERABILITY_NOUN, headline));
   return [
-    companies.find((vendor) => VENDOR_VERB.test(headline.split(vendor)[1] ?? "")),
-    findNameBefore(/^ (?:flaw|bug|vulnerabilit|zero-day)/),
+    vendor && formatProductName({ vendor, product: product ?? null }),
+    vendor,
+    // A bare abbreviation is a protocol or a component, not the product.
+    product?.toUpperCase() === product ? undefined : product,
     names.find((name) => splitWords(name).some((word) => knownWords.has(word))),
     cve && formatProductName(cve),
     cve?.vendor,
   ].find(isShortName);
+}
+
+function isFollowedBy(name: string, pattern: RegExp, headline: string): boolean {
+  return pattern.test(headline.split(name)[1] ?? "");
 }
 
 function findNames(headline: string): string[] {

@@ -7,6 +7,7 @@ import type { NewsItem, Story } from "./story";
 
 /** Attacks of these kinds reach many organisations at once. */
 const HIGH_EXPOSURE_THEMES: Theme[] = ["Edge device", "Supply chain", "OT"];
+const SECURITY_AGENCY = /\b(?:CISA|FBI|NSA|NCSC|ENISA|CERT|Europol)\b/;
 const PRODUCT_NEWS =
   /\b(?:launch(?:es)?|unveils|introduces|previews|rolls out|releases?|released|adds|expands|raises|acquires|to acquire|features?|outage)\b/i;
 const TOOL_NEWS = /\b(?:tool|framework|scanner)\b/i;
@@ -32,13 +33,14 @@ export function scoreImportance(story: Story): number {
     // Only a catalog entry can lack a severity.
     [0.75, severityRank(story.severity ?? "high")],
     [1, story.exploited],
-    [2, story.exploited && isAboutExploitation],
+    [2.5, story.exploited && isAboutExploitation],
     [0.5, story.zeroDay],
     [0.75, story.incident],
     // Outside an incident, the scale is potential harm, such as a product's install base.
     [story.incident ? 0.6 : 0.2, story.scale],
     [0.5, category === "ransomware"],
     [0.75, holdsForMost(({ tags }) => tags.some((tag) => HIGH_EXPOSURE_THEMES.includes(tag)))],
+    [0.75, !story.exploited && holdsForMost(({ title }) => SECURITY_AGENCY.test(title))],
     [-0.75, isMinor],
     [-1.5, isMinor && holdsForMost(({ title }) => TOOL_NEWS.test(title))],
     // Outlets cover laboratory results on AI models more widely than their risk warrants.

@@ -19,7 +19,8 @@ export function belongsToPatchTuesday(story: Story): boolean {
   if (!firstReportTime || !isInCoverageWindow(firstReportTime)) return false;
   const [cve] = story.cves;
   if (cve?.record === "published") return isInCoverageWindow(cve.publishedAt);
-  return story.articles.length === 0 || (story.exploited ? story.zeroDay : story.sourceCount === 1);
+  if (story.articles.length === 0) return new Date(firstReportTime).getUTCDay() === TUESDAY;
+  return story.exploited ? story.zeroDay : story.sourceCount === 1;
 }
 
 function isInCoverageWindow(time: string): boolean {

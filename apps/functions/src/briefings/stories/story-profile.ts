@@ -1,7 +1,7 @@
 import { splitWords } from "@dawnwatch/shared/words";
 import { difference, uniq } from "es-toolkit";
 import { belongsToPatchTuesday } from "./patch-tuesday";
-import type { Story } from "./story";
+import { sortByFrequency, type Story } from "./story";
 
 /** The features by which stories are compared, computed once per story. */
 export interface StoryProfile {
@@ -14,6 +14,8 @@ export interface StoryProfile {
   /** The most distinctive terms. */
   keys: string[];
   victimWords: string[];
+  /** The most frequently named threat actor. */
+  actor: string | undefined;
   isPatchTuesday: boolean;
 }
 
@@ -37,6 +39,7 @@ export function createStoryProfile(story: Story): StoryProfile {
     terms: new Set(signatures.flatMap(({ terms }) => terms)),
     keys: uniq(signatures.flatMap(({ keys }) => keys)),
     victimWords: story.incident ? splitWords(story.companies[0] ?? "") : [],
+    actor: sortByFrequency(actors)[0],
     isPatchTuesday: belongsToPatchTuesday(story),
   };
 }

@@ -2,7 +2,7 @@ import { findCveIds } from "@dawnwatch/shared/cve-ids";
 import { severityRank, type Severity } from "@dawnwatch/shared/severity";
 import { addDays } from "@dawnwatch/shared/time";
 import type { Category, Sector } from "@dawnwatch/shared/vocabulary";
-import { countBy, groupBy, maxBy, orderBy, sortBy, uniq } from "es-toolkit";
+import { countBy, dropWhile, groupBy, maxBy, orderBy, sortBy, uniq } from "es-toolkit";
 import type { StoredArticle } from "../../news/stored-article";
 import type { StoredCve } from "../../vulnerabilities/stored-cve";
 import { hasExploitationHeadline, reportsExploitation } from "./exploitation";
@@ -96,10 +96,11 @@ export function createStory(group: NewsItem[], cvesById: Map<string, StoredCve>)
   const exploited =
     Boolean(cves[0]?.exploitedSince) ||
     hasLabel(reportsExploitation) ||
-    // Attacks often start after most outlets have covered the patch.
-    (category === "vulnerability" && articles.some(hasExploitationHeadline));
+    (category === "vulnerability" && hasRecentAttackReports(articles));
   const isReportedZeroDay = exploited && hasLabel((article) => article.tags.includes("Zero-day"));
-  const severities = articles.map((article) => article.severity);
+  const severities = articles
+    .filter((article) => category !== "publication" || article.category === category)
+    .map((article) => article.severity);
   return {
     articles,
     cveIds,
@@ -115,6 +116,13 @@ export function createStory(group: NewsItem[], cvesById: Map<string, StoredCve>)
     exploited,
     zeroDay: Boolean(cves[0]?.zeroDay) || isReportedZeroDay,
   };
+}
+
+/** Attacks often start after most outlets have covered the patch, so earlier articles do not count. */
+function hasRecentAttackReports(articles: NewsItem[]): boolean {
+  const recentArticles = dropWhile(articles, (article) => !hasExploitationHeadline(article));
+  const reportCount = recentArticles.filter(reportsExploitation).length;
+  return reportCount > 0 && reportCount >= recentArticles.length / 2;
 }
 
 /** The cited ids, without long-exploited CVEs that the articles mention only as a precedent. */

@@ -8,8 +8,8 @@ import type { StoryProfile } from "./story-profile";
 const MIN_SIMILARITY = { default: 0.17, withSharedName: 0.12, withSharedRareName: 0.02 };
 /** A name is rare if at most this many stories have it in their headlines. */
 const MAX_RARE_NAME_STORIES = 4;
-/** Patch reports that start further apart describe different releases of the product. */
-const MAX_PATCH_REPORT_INTERVAL_MS = 5 * DAY_MS;
+/** Stories on a product or an actor that start further apart have different causes. */
+const MAX_START_INTERVAL_MS = 5 * DAY_MS;
 
 /** Whether the text of two stories is similar enough for the names that they share. */
 export function hasSimilarText(
@@ -20,6 +20,7 @@ export function hasSimilarText(
   if (!sharesKey(a, b) && !sharesKey(b, a)) return false;
   if (hasOwnSubject(a, b) && hasOwnSubject(b, a)) return false;
   if (hasOwnVictim(a, b) && hasOwnVictim(b, a)) return false;
+  if (reportSameActor(a, b)) return true;
   const minSimilarity = getMinSimilarity(a, b, storyCountsByName);
   return minSimilarity !== null && measureSimilarity(a.story, b.story) >= minSimilarity;
 }
@@ -52,6 +53,12 @@ function getMinSimilarity(
   return sharesName ? MIN_SIMILARITY.withSharedName : MIN_SIMILARITY.default;
 }
 
+/** One advisory on a threat actor yields reports that share nothing but the actor's name. */
+function reportSameActor(a: StoryProfile, b: StoryProfile): boolean {
+  if (!a.actor || a.actor !== b.actor || a.story.incident || b.story.incident) return false;
+  return haveCloseStartTimes(a.story, b.story);
+}
+
 function sharesKey(profile: StoryProfile, other: StoryProfile): boolean {
   return profile.keys.some((key) => other.terms.has(key));
 }
@@ -69,7 +76,7 @@ function hasOwnVictim({ victimWords }: StoryProfile, other: StoryProfile): boole
 }
 
 function haveCloseStartTimes(a: Story, b: Story): boolean {
-  return Math.abs(getStartTime(a) - getStartTime(b)) <= MAX_PATCH_REPORT_INTERVAL_MS;
+  return Math.abs(getStartTime(a) - getStartTime(b)) <= MAX_START_INTERVAL_MS;
 }
 
 function getStartTime({ articles }: Story): number {
