@@ -1,7 +1,7 @@
 import Constants from "expo-constants";
 import type { Services } from "./services";
 
-/** What app.config.ts validates and builds into the app. */
+/** The settings that app.config.ts validates and embeds. */
 export interface ReleaseSettings {
   firebase: { projectId: string; apiKey: string };
   appUrl: string;

@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { TopicBadges } from "@/components/article/topic-badges";
 import { flagBadges } from "@/components/cve/cve-flags";
+import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon/icon";
 import { Column, Row } from "@/components/ui/layout";
@@ -44,14 +45,14 @@ export function BriefingItemCard({ item }: { item: BriefingItem }): ReactNode {
         <Touchable
           accessibilityHint="Opens the original source"
           onPress={() => openWebPage(item.sourceUrl)}
-          style={styles.footerLink}
+          style={[styles.footerLink, styles.sourceLink]}
         >
+          <Icon name="external" size={13} color="muted" />
           <Text variant="caption" color="muted" style={styles.credit}>
             {credit}
           </Text>
-          <Icon name="external" size={13} color="muted" />
         </Touchable>
-        {item.cveId ? (
+        {!!item.cveId && (
           <Link href={vulnerabilities ? appPaths.cve(item.cveId) : "/paywall"} push asChild>
             <Touchable style={styles.footerLink}>
               <Text variant="caption" color="accent">
@@ -60,12 +61,6 @@ export function BriefingItemCard({ item }: { item: BriefingItem }): ReactNode {
               <Icon name="forward" size={14} color="accent" />
             </Touchable>
           </Link>
-        ) : (
-          item.sector && (
-            <Text variant="caption" color="muted">
-              {SECTOR_LABELS[item.sector]}
-            </Text>
-          )
         )}
       </Row>
     </Card>
@@ -82,6 +77,7 @@ function ItemText({ item }: { item: BriefingItem }): ReactNode {
         </Text>
         <TopicBadges of={item} />
         {flagBadges(item)}
+        {item.sector && <Badge label={SECTOR_LABELS[item.sector]} />}
       </Row>
       <Text variant="headline">{item.headline}</Text>
       {!!item.text && <Text color="muted">{item.text}</Text>}
@@ -95,10 +91,11 @@ function ItemText({ item }: { item: BriefingItem }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: SPACE.xs, gap: 0 },
+  card: { paddingBottom: SPACE.sm, gap: 0 },
   order: { marginRight: SPACE.xs },
   takeaway: { borderLeftWidth: 2, paddingLeft: SPACE.md },
-  footer: { justifyContent: "space-between", rowGap: 0 },
-  footerLink: { flexDirection: "row", alignItems: "center", gap: SPACE.xs, maxWidth: "100%" },
+  footer: { marginTop: SPACE.xs, rowGap: 0, columnGap: SPACE.lg },
+  footerLink: { flexDirection: "row", alignItems: "center", gap: 6, maxWidth: "100%" },
+  sourceLink: { flexGrow: 1, flexBasis: "50%", justifyContent: "flex-start" },
   credit: { flexShrink: 1 },
 });

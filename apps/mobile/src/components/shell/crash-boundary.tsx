@@ -1,30 +1,36 @@
 import { Component, type PropsWithChildren, type ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
-import { Screen } from "@/components/ui/screen/screen";
+import { SPACE } from "@/constants/theme";
 import { goBack } from "@/lib/navigation";
 
-/** Keeps a crash to the screen that it happened in. */
-export class CrashBoundary extends Component<PropsWithChildren, { crashed: boolean }> {
-  state = { crashed: false };
+/** Error boundary for one screen. */
+export class CrashBoundary extends Component<PropsWithChildren, { hasError: boolean }> {
+  state = { hasError: false };
 
-  static getDerivedStateFromError(): { crashed: boolean } {
-    return { crashed: true };
+  static getDerivedStateFromError(): { hasError: boolean } {
+    return { hasError: true };
   }
 
   render(): ReactNode {
-    if (!this.state.crashed) return this.props.children;
+    if (!this.state.hasError) return this.props.children;
+    // No header: on iOS it sets navigation options, which would re-render this boundary in a loop.
     return (
-      <Screen title="Sorry">
+      <ScrollView role="main" contentContainerStyle={styles.content}>
         <Notice
           icon="warning"
           title="This screen stopped working"
           text="Your saved items and settings are safe."
         >
-          <Button label="Try again" onPress={() => this.setState({ crashed: false })} />
+          <Button label="Try again" onPress={() => this.setState({ hasError: false })} />
           <Button label="Go back" look="secondary" onPress={goBack} />
         </Notice>
-      </Screen>
+      </ScrollView>
     );
   }
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: "center", padding: SPACE.xl },
+});
