@@ -6,6 +6,8 @@ export default defineConfig({
     testTimeout: 60_000,
     hookTimeout: 60_000,
     silent: "passed-only",
+    // Each worker loads the server once. Tests share no data: each has its own Firestore project.
+    isolate: false,
     projects: [
       {
         extends: true,
@@ -20,6 +22,7 @@ export default defineConfig({
         test: {
           name: "emulators",
           include: ["test/{api,indexes,rules}/**/*.test.ts"],
+          setupFiles: ["test/indexes/require-indexes.ts"],
         },
       },
     ],

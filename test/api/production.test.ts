@@ -61,8 +61,9 @@ describe("the production entry", () => {
 });
 
 test("a deployed instance with no settings does not start", async () => {
-  vi.stubEnv("K_SERVICE", "admin").stubEnv("APP_URL", "").resetModules();
-  await expect(import("../../apps/functions/index")).rejects.toThrow("APP_URL: Not set");
+  vi.stubEnv("K_SERVICE", "admin").stubEnv("APP_URL", "");
+  // The query string makes Vitest evaluate the module again.
+  await expect(import("../../apps/functions/index?deployed")).rejects.toThrow("APP_URL: Not set");
 });
 
 test("the production services refuse a purchase claim that the dev services accept", async () => {

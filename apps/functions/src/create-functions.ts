@@ -17,6 +17,8 @@ type GetContext = () => Context;
 const DEFAULT_MEMORY = "512MiB";
 const CALL_TIMEOUT_SECONDS = 60;
 const MAX_INSTANCES = { callable: 20, job: 2, worker: 20, endpoint: 5 };
+/** At the default of 80, one instance would hold a whole queue's tasks in memory. */
+const TASKS_PER_INSTANCE = 8;
 const TASK_RETRY_CONFIG = { maxAttempts: 5, minBackoffSeconds: 10 };
 
 /** Every Cloud Function by name. `createServices` runs on first use, when secrets are readable. */
@@ -79,6 +81,7 @@ function createTaskFunction(
       timeoutSeconds,
       memory,
       maxInstances: MAX_INSTANCES.worker,
+      concurrency: TASKS_PER_INSTANCE,
     },
     async ({ data }) => {
       await run(getContext(), data);
