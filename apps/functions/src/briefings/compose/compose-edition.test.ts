@@ -195,6 +195,11 @@ describe("duplicates", () => {
     expect(composeHeadlines([BREACH, otherVictim])).toHaveLength(2);
   });
 
+  test("one day's reports on one threat actor are one item", () => {
+    const reports = MINOR_THREATS.slice(0, 2).map((story) => ({ ...story, actors: ["Vexmoor"] }));
+    expect(composeHeadlines(reports)).toHaveLength(1);
+  });
+
   test("Patch Tuesday is one item", () => {
     const singleFix = {
       ...PATCH_TUESDAY,

@@ -8,8 +8,8 @@ import type { StoryProfile } from "./story-profile";
 const MIN_SIMILARITY = { default: 0.17, withSharedName: 0.12, withSharedRareName: 0.02 };
 /** A name is rare if at most this many stories have it in their headlines. */
 const MAX_RARE_NAME_STORIES = 4;
-/** Stories on a product or an actor that start further apart have different causes. */
-const MAX_START_INTERVAL_MS = 5 * DAY_MS;
+/** Stories on an actor or a patch that start further apart have different causes. */
+const MAX_START_INTERVAL_MS = { actor: DAY_MS, patch: 5 * DAY_MS };
 
 /** Whether the text of two stories is similar enough for the names that they share. */
 export function hasSimilarText(
@@ -17,10 +17,10 @@ export function hasSimilarText(
   b: StoryProfile,
   storyCountsByName: Record<string, number>,
 ): boolean {
+  if (reportSameActor(a, b)) return true;
   if (!sharesKey(a, b) && !sharesKey(b, a)) return false;
   if (hasOwnSubject(a, b) && hasOwnSubject(b, a)) return false;
   if (hasOwnVictim(a, b) && hasOwnVictim(b, a)) return false;
-  if (reportSameActor(a, b)) return true;
   const minSimilarity = getMinSimilarity(a, b, storyCountsByName);
   return minSimilarity !== null && measureSimilarity(a.story, b.story) >= minSimilarity;
 }
@@ -45,8 +45,10 @@ function getMinSimilarity(
   if (stories.some(({ category, exploited }) => category === "vulnerability" || exploited)) {
     // All vulnerabilities are described in the same words, so the product must match.
     if (sharedNames.length === 0 && (hasOwnSubject(a, b) || hasOwnSubject(b, a))) return null;
-    if (!stories.every(({ exploited }) => exploited))
-      return haveCloseStartTimes(a.story, b.story) ? MIN_SIMILARITY.default : null;
+    if (!stories.every(({ exploited }) => exploited)) {
+      const isSameRelease = getStartIntervalMs(a.story, b.story) <= MAX_START_INTERVAL_MS.patch;
+      return isSameRelease ? MIN_SIMILARITY.default : null;
+    }
   }
   if (sharesRareName) return MIN_SIMILARITY.withSharedRareName;
   const sharesName = intersection(a.names, b.names).length > 0;
@@ -56,7 +58,7 @@ function getMinSimilarity(
 /** One advisory on a threat actor yields reports that share nothing but the actor's name. */
 function reportSameActor(a: StoryProfile, b: StoryProfile): boolean {
   if (!a.actor || a.actor !== b.actor || a.story.incident || b.story.incident) return false;
-  return haveCloseStartTimes(a.story, b.story);
+  return getStartIntervalMs(a.story, b.story) <= MAX_START_INTERVAL_MS.actor;
 }
 
 function sharesKey(profile: StoryProfile, other: StoryProfile): boolean {
@@ -75,8 +77,8 @@ function hasOwnVictim({ victimWords }: StoryProfile, other: StoryProfile): boole
   );
 }
 
-function haveCloseStartTimes(a: Story, b: Story): boolean {
-  return Math.abs(getStartTime(a) - getStartTime(b)) <= MAX_START_INTERVAL_MS;
+function getStartIntervalMs(a: Story, b: Story): number {
+  return Math.abs(getStartTime(a) - getStartTime(b));
 }
 
 function getStartTime({ articles }: Story): number {
