@@ -70,10 +70,10 @@ export function buildRecommendationSlides({ recommendations }: ReportContent): S
         createTable(
           BODY,
           [
-            ["No.", 40],
+            ["No.", 36],
             ["Action, and the events behind it", ACTION_COLUMN_WIDTH],
-            ["When, and who", 142],
-            ["Relates to", 192],
+            ["When, and who", 136],
+            ["Relates to", 202],
           ],
           page.map((item) => createActionRow(item, recommendations.indexOf(item))),
         ),

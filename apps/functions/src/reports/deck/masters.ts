@@ -1,7 +1,7 @@
 import type { Frame, Shape, Slide, TextStyle } from "./elements";
 import { BODY, COLORS, PAGE, TYPE } from "./theme";
 
-/** What every slide of a kind shares. */
+/** The layout that all slides of one kind share. */
 export interface Master {
   background: string;
   shapes: Shape[];

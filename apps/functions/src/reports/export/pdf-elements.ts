@@ -2,6 +2,7 @@ import { sum, sumBy } from "es-toolkit";
 import type { Content } from "pdfmake";
 import type { BarChart, Element, Frame, Paragraph, Table } from "../deck/elements";
 import { CELL_SPACING, COLORS, LINE_HEIGHT, TYPE } from "../deck/theme";
+import { formatNumber } from "../format";
 import { replaceMissingGlyphs, ROBOTO_LINE_HEIGHT } from "./pdf-font";
 
 const CHART = { labelWidth: 160, valueWidth: 40, spacing: 8, barShare: 0.62 };
@@ -60,7 +61,7 @@ function drawChart({ frame, bars }: BarChart): Content[] {
       ),
       drawShape(bar, color),
       drawText({ x: x + bar.w + spacing, y, w: valueWidth }, [
-        { ...TYPE.chart, bold: true, text: `${count}` },
+        { ...TYPE.chart, bold: true, text: formatNumber(count) },
       ]),
     ];
   });
