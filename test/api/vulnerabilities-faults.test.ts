@@ -201,6 +201,18 @@ test("an NVD page past the size limit is requested again with fewer records", as
   expect(await backend.runJob("nvd")).toMatchObject({ counts: { added: 1 } });
 });
 
+test.each([
+  ["nvd", "metrics"],
+  ["kev", "knownRansomwareCampaignUse"],
+])("%s fails if its optional field %s is renamed in every row", async (name, field) => {
+  const backend = await startCveBackend({ [name]: createCveIds(20).map((id) => ({ id })) });
+  backend.handlers[name] = (response, body) => response.end(body.replaceAll(field, "renamed"));
+  expect(await backend.runJob(name)).toEqual({
+    status: "failed",
+    error: expect.stringContaining(field),
+  });
+});
+
 test("only the failing provider is reported as stale", async () => {
   const backend = await startCveBackend({ kev: [{ id: NEW_ID }], euvd: [{ id: NEW_ID }] });
   backend.handlers.epss = (response) => response.writeHead(403).end();

@@ -3,7 +3,7 @@ import { utcDay } from "@dawnwatch/shared/time";
 import { compact, unionBy } from "es-toolkit";
 import { isLikelyExploited } from "./epss/epss-rules";
 import type { EpssScore } from "./epss/epss-table";
-import type { CveFacts, NvdFacts } from "./facts";
+import type { CveFacts } from "./facts";
 import { findFixedVersions } from "./fixed-versions";
 import { deduplicateNames } from "./names/product-names";
 import type { StoredCve } from "./stored-cve";

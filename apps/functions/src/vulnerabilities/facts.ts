@@ -13,7 +13,7 @@ export interface NvdFacts
   hasIssuerProducts: boolean;
 }
 
-export interface KevFacts extends Pick<Cve, "vendor" | "product" | "description" | "references"> {
+interface KevFacts extends Pick<Cve, "vendor" | "product" | "description" | "references"> {
   /** The catalog's own spelling, which alerts match as well. */
   rawVendor: string | null;
   dateAdded: string;
@@ -23,13 +23,13 @@ export interface KevFacts extends Pick<Cve, "vendor" | "product" | "description"
   ransomware: boolean;
 }
 
-export interface EuvdFacts {
+interface EuvdFacts {
   euvdId: string | null;
   dateAdded: string;
   euCatalog: boolean;
 }
 
-/** Each source's latest word on a CVE. They never overlap, so their order of arrival is no matter. */
+/** Each source's latest data on a CVE, kept apart so that the order of arrival has no effect. */
 export interface CveFacts {
   nvd: NvdFacts | null;
   kev: KevFacts | null;

@@ -7,6 +7,8 @@ import type { CveChange } from "./facts";
 
 /** The CVE format's own limit on a description. */
 const MAX_TEXT_LENGTH = 4096;
+/** Fewer rows than this may all omit an optional field by chance. */
+const MIN_ROWS_FOR_FIELD_CHECK = 20;
 
 export const BoundedText = z
   .string()
@@ -30,6 +32,12 @@ export function parseRows(rows: unknown[], schema: z.ZodType<CveChange>): Parsed
     }
   }
   return parsed;
+}
+
+/** Throws if no row in `json` has the optional `field`: renaming it must not erase stored values. */
+export function assertFieldInUse(json: string, rowCount: number, field: string): void {
+  if (rowCount >= MIN_ROWS_FOR_FIELD_CHECK && !json.includes(`"${field}"`))
+    throw createFormatError(`none of ${rowCount} rows has ${field}`);
 }
 
 export function logInvalidRows(provider: string, invalidRows: ParsedRows["invalidRows"]): void {

@@ -19,7 +19,7 @@ const CVES_PER_COMMIT = 40;
 const COMMITS_AT_ONCE = 4;
 
 type Outcome = "added" | "updated" | "unchanged";
-export type UpdateCounts = Record<Outcome, number>;
+type UpdateCounts = Record<Outcome, number>;
 
 interface Update {
   changesById: Record<string, CveChange[]>;

@@ -2,7 +2,7 @@ import { CveId } from "@dawnwatch/shared/models/common";
 import { z } from "zod";
 import type { CveChange } from "../facts";
 import { cleanName, normalizeVendor } from "../names/normalize-names";
-import { BoundedText, parseResponse, parseRows } from "../provider-rows";
+import { assertFieldInUse, BoundedText, parseResponse, parseRows } from "../provider-rows";
 import { chooseReferences } from "../references";
 import { CatalogDay, type Catalog } from "./catalog";
 
@@ -54,6 +54,7 @@ export const KEV: Catalog = {
   url: (providers) => providers.kevUrl,
   read(json) {
     const { count, dateReleased = "", vulnerabilities } = parseResponse(json, KevFile);
+    assertFieldInUse(json, vulnerabilities.length, "knownRansomwareCampaignUse");
     const releasedAt = Date.parse(dateReleased) || undefined;
     return { ...parseRows(vulnerabilities, KevRow), statedCount: count, releasedAt };
   },

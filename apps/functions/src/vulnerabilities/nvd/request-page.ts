@@ -5,7 +5,7 @@ import { z } from "zod";
 import type { Context } from "../../platform/context";
 import { DownloadError, ResponseTooLargeError } from "../../platform/download";
 import { downloadFromProvider, getRetryAfterMs, reserveRequestSlot } from "../provider-requests";
-import { parseResponse, parseRows, type ParsedRows } from "../provider-rows";
+import { assertFieldInUse, parseResponse, parseRows, type ParsedRows } from "../provider-rows";
 import { NvdRow } from "./nvd-row";
 
 export const MAX_PAGE_BYTES = 20_000_000;
@@ -47,6 +47,7 @@ export async function requestPage(ctx: Context, query: Record<string, string>): 
     },
   );
   const { totalResults, vulnerabilities } = parseResponse(json, NvdResponse);
+  assertFieldInUse(json, vulnerabilities.length, "metrics");
   return {
     totalResults,
     byteCount: Buffer.byteLength(json),
