@@ -155,6 +155,12 @@ describe("promo", () => {
     [true, "Zorbex unifies access reviews", "Zorbex has launched a platform for audits."],
     [true, "Why passwords fail", "Reuse is common. Zorbex explains how to stop it."],
     [true, "ChatGPT gets a new voice"],
+    [
+      false,
+      "CISA releases guide to logging",
+      "The guide is out. CISA outlines a unified platform.",
+    ],
+    [false, "Why passwords fail", "An interview with a bank. Zorbex explains how it coped."],
     [false, "Zorbex raises $20 million", "Zorbex has announced funding for its platform."],
     [
       false,

@@ -1,7 +1,9 @@
 import type { Category } from "@dawnwatch/shared/vocabulary";
 import { mapValues, uniqBy } from "es-toolkit";
 import type { NewsText } from "./labels";
+import { matchKnownName } from "./names/known-names";
 import type { Mention } from "./names/mentions";
+import { NAME_WORDS } from "./names/name-words";
 import type { ParsedArticle } from "./parse-article";
 import {
   compileList,
@@ -41,13 +43,13 @@ function isSmallVendor(tokens: Token[], { kind, start }: Mention): boolean {
   return isOrganisation && !matchPhraseAt(tokens, start, CUES.majorBrands);
 }
 
-/** The title starts with a vendor, and the lead with "[Vendor] has launched". */
+/** The title names a vendor, and the lead starts with "[Vendor] has launched". */
 function isPressRelease({ tokens, mentions }: ParsedArticle, title: Token[]): boolean {
   const subject = mentions.find(({ start }) => start === title.length);
   if (!subject || !isSmallVendor(tokens, subject) || !hasPhrase(tokens, CUES.marketingTerms))
     return false;
-  const startsTitle = tokens[subject.start]?.word === title[0]?.word;
-  return startsTitle && matchPhraseAt(tokens, subject.end, CUES.pressRelease) !== undefined;
+  const isNamedInTitle = title.some(({ word }) => word === tokens[subject.start]?.word);
+  return isNamedInTitle && matchPhraseAt(tokens, subject.end, CUES.pressRelease) !== undefined;
 }
 
 /** The title starts with a vendor, and the text uses marketing terms. */
@@ -57,15 +59,21 @@ function isProductLaunch({ tokens, mentions: [subject] }: ParsedArticle, title: 
   return countDistinctPhrases(tokens, CUES.marketingTerms) >= minTermCount;
 }
 
-/** A sponsored post's summary ends with "[Vendor] explains how ...". */
-function hasSponsorCredit({ tokens, mentions }: ParsedArticle): boolean {
-  return mentions.some(
-    (mention) =>
-      mention.part === "rest" &&
-      isSmallVendor(tokens, mention) &&
-      tokens[mention.start]?.gap === "sentence" &&
-      matchPhraseAt(tokens, mention.end, CUES.sponsorCredit),
-  );
+/** A sponsored post's summary has a sentence "[Vendor] explains how ...". Interviews do too. */
+function hasSponsorCredit(tokens: Token[]): boolean {
+  const hasCredit = findPhrases(tokens, CUES.sponsorCredit).some(({ start, part }) => {
+    const sentenceStart = tokens.slice(0, start + 1).findLastIndex(({ gap }) => gap === "sentence");
+    const subject = tokens.slice(sentenceStart, start);
+    const [firstToken] = subject;
+    if (part === "title" || !firstToken || NAME_WORDS.stopWords.has(firstToken.word)) return false;
+    const isObserver = matchKnownName(subject, 0)?.value.kind === "observer";
+    return (
+      subject.every(({ hasCapital }) => hasCapital) &&
+      !isObserver &&
+      !hasPhrase(subject, CUES.majorBrands)
+    );
+  });
+  return hasCredit && !hasPhrase(tokens, CUES.editorialFormats);
 }
 
 /** General technology news with no security term. */
@@ -91,7 +99,7 @@ export function isPromo(text: NewsText, article: ParsedArticle, category: Catego
     hasPhrase(tokens, CUES.invitations) ||
     countDistinctPhrases(tokens, CUES.salesPitch) > 1 ||
     (hasPhrase(title, CUES.rankings) && hasPhrase(title, CUES.productNouns)) ||
-    hasSponsorCredit(article) ||
+    hasSponsorCredit(tokens) ||
     isPressRelease(article, title) ||
     isProductLaunch(article, title) ||
     isOffTopic(tokens, title)

@@ -6,7 +6,7 @@ import { isInTitle, tokeniseArticle, type Part } from "../classify/text/tokens";
 import storyCues from "./story-cues.json";
 import { extractTerms, type Term } from "./story-terms";
 
-export interface StoryArticle extends Labels {
+interface StoryArticle extends Labels {
   title: string;
   summary: string;
   sourceName: string;

@@ -4,7 +4,7 @@ import { inflectWord } from "./inflect";
 /** How often security news uses a word. */
 export type Frequency = keyof typeof commonWords;
 
-export interface CommonWord {
+interface CommonWord {
   base: string;
   frequency: Frequency;
 }
