@@ -8,13 +8,12 @@ import type {
 } from "firebase-admin/firestore";
 import { readAll, type Collection } from "../platform/collections";
 import type { Context } from "../platform/context";
-import { VALUES_PER_QUERY } from "./alert-index";
+import { DOCUMENTS_PER_REQUEST, VALUES_PER_QUERY } from "./request-limits";
 
 // A task processes many users concurrently. These loaders merge the reads that start within a few
 // milliseconds into one request. They cache nothing, so every result is as fresh as a direct read.
 
 const BATCH_WINDOW_MS = 3;
-const MAX_DOCUMENTS_PER_REQUEST = 1000;
 const LOADER_OPTIONS = {
   cache: false,
   batchScheduleFn: (dispatch: () => void): unknown => setTimeout(dispatch, BATCH_WINDOW_MS),
@@ -24,7 +23,7 @@ const getDocumentLoader = memoize(
   (db: Firestore) =>
     new DataLoader((refs: readonly DocumentReference[]) => db.getAll(...refs), {
       ...LOADER_OPTIONS,
-      maxBatchSize: MAX_DOCUMENTS_PER_REQUEST,
+      maxBatchSize: DOCUMENTS_PER_REQUEST,
     }),
 );
 

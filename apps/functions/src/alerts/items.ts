@@ -77,6 +77,11 @@ export async function readItems(
   return new Map(items.map((item) => [item.itemId, item]));
 }
 
+/** Equal for the articles of one story. A CVE is a group of its own. */
+export function getGroupId({ article, itemId }: Item): string {
+  return article?.storyId ?? itemId;
+}
+
 /** Fixed-width digits that order items by exploitation, then severity, then CVSS score. */
 export function getUrgencyKey({ exploited, severity, cve }: Item): string {
   const score = String(Math.round((cve?.cvssScore ?? 0) * 10)).padStart(3, "0");

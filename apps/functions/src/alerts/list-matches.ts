@@ -8,7 +8,7 @@ import { readAll } from "../platform/collections";
 import type { Context } from "../platform/context";
 import { readPage } from "../platform/paging";
 import { getActiveAlerts, readAlerts, requireAlert, type StoredAlert } from "./followers";
-import { compareUrgency, readItems, type Item } from "./items";
+import { compareUrgency, getGroupId, readItems, type Item } from "./items";
 import { getListId, matches, queryMatches, type StoredMatch } from "./matches";
 import { findPassage, reasonFor } from "./passages";
 
@@ -34,10 +34,11 @@ export const listForYou: CallHandler<"listForYou"> = async (ctx, _, { user, plan
 
   // Round-robin across alerts, so that one vendor's patch day cannot fill the page.
   const interleaved = compact(unzip(matchesByAlert).flat());
-  const distinct = uniqBy([...exploitedMatches, ...interleaved], (match) => match.itemId);
+  const distinct = uniqBy([...exploitedMatches, ...interleaved], (match) => match.groupId);
   const joined = await joinItems(ctx, alerts, distinct.slice(0, PAGE_SIZE));
-  const rows = joined.sort((a, b) => compareUrgency(a.item, b.item)).map(({ match }) => match);
-  return { items: uniqBy(rows, ({ article, itemId }) => article?.storyId ?? itemId) };
+  joined.sort((a, b) => compareUrgency(a.item, b.item));
+  // Stories may have been merged since they were matched.
+  return { items: uniqBy(joined, ({ item }) => getGroupId(item)).map(({ match }) => match) };
 };
 
 /** Adds each match's item and reason. Omits a match whose item no longer contains the phrase. */

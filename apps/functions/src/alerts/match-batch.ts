@@ -3,18 +3,14 @@ import pMap from "p-map";
 import { matchMarks, matchQueue, type MatchMark } from "../content/match-marks";
 import type { Context } from "../platform/context";
 import { stableId } from "../platform/hashes";
-import {
-  findFollowedKeys,
-  hasAnyFollower,
-  PARALLEL_REQUESTS,
-  VALUES_PER_QUERY,
-} from "./alert-index";
+import { findFollowedKeys, hasAnyFollower } from "./alert-index";
 import { putFanOut, type FanOutWork } from "./fan-outs";
 import { readItems, type Item } from "./items";
 import { matches } from "./matches";
 import { findPassage } from "./passages";
 import { keysAmong } from "./phrases";
 import { fanOutQueue } from "./queues";
+import { PARALLEL_REQUESTS, VALUES_PER_QUERY } from "./request-limits";
 import { isBreaking } from "./weigh-match";
 
 /** NVD's largest page, so that a batch stays one push. */

@@ -6,13 +6,15 @@ import { collection } from "../platform/collections";
 import type { Context } from "../platform/context";
 import { stableId } from "../platform/hashes";
 import type { StoredAlert } from "./followers";
-import { getUrgencyKey, type Item } from "./items";
+import { getGroupId, getUrgencyKey, type Item } from "./items";
 
 export interface StoredMatch extends ItemRef {
   userId: string;
   /** Derived from the alert's id and phrase, so that a renamed alert starts with an empty list. */
   listId: string;
   phrase: string[];
+  /** The item's group when it was last matched. */
+  groupId: string;
   matchedAt: string;
   /** `matchedAt`, then urgency: the exploited CVEs of a large batch sort before the rest of it. */
   sortKey: string;
@@ -44,6 +46,7 @@ export function buildMatch(alert: StoredAlert, item: Item, matchedAt: string): S
     ...pick(item, ["itemType", "itemId", "exploited"]),
     ...pick(alert, ["userId", "phrase"]),
     listId: getListId(alert),
+    groupId: getGroupId(item),
     matchedAt,
     sortKey: `${matchedAt} ${getUrgencyKey(item)}`,
     settled: false,

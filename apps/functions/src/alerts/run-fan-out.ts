@@ -7,13 +7,13 @@ import { users } from "../platform/callers";
 import { readByIds } from "../platform/collections";
 import type { Context } from "../platform/context";
 import { stableId } from "../platform/hashes";
-import { PARALLEL_REQUESTS, VALUES_PER_QUERY } from "./alert-index";
 import { collectMatches, createBatchMatcher } from "./collect-matches";
 import { fanOuts, putFanOut, type FanOut } from "./fan-outs";
 import { followers } from "./followers";
 import { readItems } from "./items";
 import { notifyUsers } from "./notify-users";
 import { fanOutQueue, USERS_PER_TASK } from "./queues";
+import { PARALLEL_REQUESTS, VALUES_PER_QUERY } from "./request-limits";
 import { isBreaking } from "./weigh-match";
 
 const PLANS_WITH_PUSH = PLANS.filter((plan) => ENTITLEMENTS[plan].realtimePush);
