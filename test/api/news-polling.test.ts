@@ -206,3 +206,11 @@ test("an article's severity follows a CVE that is scored and exploited after it"
   expect(await backend.searchArticles("router")).toMatchObject(rated);
   expect((await backend.runJob("articleSeverity")).counts).toEqual({ reviewed: 1, changed: 0 });
 });
+
+test("a rejected CVE does not raise an article's severity", async () => {
+  const backend = await startNewsBackend();
+  await addCve(backend, { id: "CVE-2027-90001", score: 9.8, kev: true, rejected: true });
+  const source = await backend.addSource();
+  await source.publishItems({ title: "Acme patches router vulnerability CVE-2027-90001" });
+  expect(await backend.listFeed()).toMatchObject([{ severity: "medium" }]);
+});

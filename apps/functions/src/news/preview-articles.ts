@@ -4,7 +4,7 @@ import { stableId } from "../platform/hashes";
 import { draftArticle } from "./article-draft";
 import { classifyArticle } from "./classify/classify-article";
 import type { Labels, NewsText } from "./classify/labels";
-import { severityRater } from "./store/severity-rater";
+import { createSeverityRater } from "./store/severity-rater";
 import type { StoredArticle } from "./stored-article";
 import { groupStories } from "./stories/group-stories";
 import { buildStorySignature } from "./stories/story-signature";
@@ -25,7 +25,7 @@ export async function previewArticles(
     const id = stableId(draft.id, String(position));
     return { ...draft, ...classifyArticle(draft), id, publishedAt, corrections: {} };
   });
-  const rate = await severityRater(ctx, labelled);
+  const rate = await createSeverityRater(ctx, labelled);
   const storyIds = groupStories(
     labelled.map((article) => ({ id: article.id, signature: buildStorySignature(article) })),
   );

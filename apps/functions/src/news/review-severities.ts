@@ -3,7 +3,7 @@ import { readAll, readByIds } from "../platform/collections";
 import type { JobWork } from "../platform/jobs";
 import { selectFields } from "../platform/select-fields";
 import { changeArticles } from "./store/change-articles";
-import { RATED_FIELDS, severityRater } from "./store/severity-rater";
+import { RATED_FIELDS, createSeverityRater } from "./store/severity-rater";
 import { articles } from "./stored-article";
 
 const REVIEWED_FOR_MS = 14 * DAY_MS;
@@ -15,7 +15,7 @@ export const reviewSeverities: JobWork = async (ctx) => {
     .where("publishedAt", ">=", addMs(ctx.contentNow(), -REVIEWED_FOR_MS).toISOString())
     .orderBy("publishedAt", "desc");
   const recent = await readAll(selectFields(citing, ["id", "severity", ...RATED_FIELDS]));
-  const rate = await severityRater(ctx, recent);
+  const rate = await createSeverityRater(ctx, recent);
   const outdated = recent.filter((article) => rate(article) !== article.severity);
   const ids = outdated.map((article) => article.id);
   await changeArticles(ctx, ids, { silent: false }, async (part) =>

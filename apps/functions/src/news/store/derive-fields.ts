@@ -3,7 +3,7 @@ import type { Context } from "../../platform/context";
 import type { ArticleContent, StoredArticle } from "../stored-article";
 import { buildStorySignature } from "../stories/story-signature";
 import type { ArticleChange } from "./article-change";
-import { severityRater } from "./severity-rater";
+import { createSeverityRater } from "./severity-rater";
 
 type Stated = Omit<ArticleContent, "severity" | "storyId" | "withdrawn"> &
   Pick<
@@ -22,7 +22,7 @@ export async function deriveFields(ctx: Context, edits: ArticleEdit[]): Promise<
     const alone = { storyId: stated.id, lead: false, otherSourceCount: 0, withdrawn: false };
     return { before, article: { ...alone, ...before, ...stated, ...stated.corrections } };
   });
-  const rate = await severityRater(
+  const rate = await createSeverityRater(
     ctx,
     corrected.map(({ article }) => article),
   );

@@ -15,16 +15,16 @@ export const RATED_FIELDS = [
 ] as const;
 type Rated = Pick<StoredArticle, (typeof RATED_FIELDS)[number]>;
 
-/** Reads the CVEs of all these articles at once, and gives the function that rates each. */
-export async function severityRater(
+/** Reads the CVEs that `articles` cite in one round trip, and returns a function that rates each. */
+export async function createSeverityRater(
   ctx: Context,
-  rated: Rated[],
+  articles: Rated[],
 ): Promise<(article: Rated) => Severity> {
-  const ids = rated.flatMap((article) => article.cveIds);
-  const records = await readFieldsByIds(cves(ctx), ids, CVE_ROW_FIELDS);
+  const ids = articles.flatMap((article) => article.cveIds);
+  const records = await readFieldsByIds(cves(ctx), ids, [...CVE_ROW_FIELDS, "rejected"]);
   return (article) => {
     const cited = article.cveIds.flatMap((id) => records.get(id) ?? []);
-    const standing = cited.filter((cve) => !cve.rejected);
-    return article.corrections.severity ?? rateArticleSeverity(article, standing);
+    const validCves = cited.filter((cve) => !cve.rejected);
+    return article.corrections.severity ?? rateArticleSeverity(article, validCves);
   };
 }
