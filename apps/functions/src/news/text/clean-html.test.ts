@@ -61,7 +61,7 @@ test.each([
 test("cleanHtml keeps only allow-listed tags and http(s) links", () => {
   const rawText = `<h1 style="background:url(//t.example.test)">Fix</h1><img src="//t.example.test/p.gif"><iframe src="/x">No frames</iframe><p onclick="x()"><a href="../patch?a=1&amp;b=2" ping="/t">Patch</a> <a href="java&#9;script:x()">now</a></p><pre>&amp;lt;</pre>`;
   expect(cleanHtml(rawText, BASE_URL)).toBe(
-    '<h2>Fix</h2><p><a href="https://news.example.test/patch?a=1&amp;b=2">Patch</a> <a>now</a></p><pre>&amp;lt;</pre>',
+    '<h2>Fix</h2><p><a href="https://news.example.test/patch?a=1&amp;b=2">Patch</a> now</p><pre>&amp;lt;</pre>',
   );
 });
 

@@ -21,7 +21,7 @@ export function cleanHtml(rawText: string, baseUrl: string): string {
   // Escaping and link resolution enlarge the HTML, so one truncation may not be enough.
   for (let length = MAX_BODY_BYTES; ; length = Math.floor(length * 0.7)) {
     const safeHtml = toSafeHtml(rawText.slice(0, length), BODY_MARKUP, baseUrl);
-    const html = removeEmptyElements(removeBoilerplate(safeHtml));
+    const html = removeEmptyElements(unwrapPlainAnchors(removeBoilerplate(safeHtml)));
     const body = rawText.length > length ? html + TRUNCATION_NOTICE : html;
     if (Buffer.byteLength(body) <= MAX_BODY_BYTES) return body;
   }
@@ -45,6 +45,11 @@ function normaliseCharacters(safeHtml: string): string {
   const repaired = repairMojibake(safeHtml.replaceAll("&nbsp;", NON_BREAKING_SPACE));
   // Editors insert non-breaking spaces by accident, which prevents line wrapping on a phone.
   return removeUnprintable(repaired).replaceAll(NON_BREAKING_SPACE, " ");
+}
+
+/** An anchor whose `href` the sanitiser removed would be styled as a link but open nothing. */
+function unwrapPlainAnchors(safeHtml: string): string {
+  return safeHtml.replace(/<a>([^]*?)<\/a>/g, "$1");
 }
 
 function removeEmptyElements(safeHtml: string): string {
