@@ -8,13 +8,15 @@ import { useOpenItem, type ItemLinkProps } from "./use-open-item";
 
 /** Adds a context menu with Save and Share. */
 export function ItemLink({ children, ...props }: PropsWithChildren<ItemLinkProps>): ReactNode {
+  const actions = useItemActions(props.item);
+  const pressHandlers = useOpenItem(props);
   return (
-    <Link href={getItemPath(props.item)} push asChild {...useOpenItem(props)}>
+    <Link href={getItemPath(props.item)} push asChild>
       <Link.Trigger>
-        <Touchable>{children}</Touchable>
+        <Touchable {...pressHandlers}>{children}</Touchable>
       </Link.Trigger>
       <Link.Menu>
-        {useItemActions(props.item).map(({ icon, label, onPress }) => (
+        {actions.map(({ icon, label, onPress }) => (
           <Link.MenuAction key={label} icon={SF_SYMBOLS[icon]} onPress={onPress}>
             {label}
           </Link.MenuAction>

@@ -39,15 +39,16 @@ const CARDS = [
 
 export function OnboardingCards({ onContinue }: { onContinue(): void }): ReactNode {
   const { colors } = useTheme();
-  const [position, setPosition] = useState(0);
-  const { art, title, text } = CARDS[position] ?? CARDS[0];
-  const last = CARDS.length - 1;
-  const move = (steps: number): void => setPosition(Math.min(last, Math.max(0, position + steps)));
-  const swipe = (direction: Directions, steps: number): FlingGesture =>
+  const [cardIndex, setCardIndex] = useState(0);
+  const { art, title, text } = CARDS[cardIndex] ?? CARDS[0];
+  const lastIndex = CARDS.length - 1;
+  const moveByCards = (offset: number): void =>
+    setCardIndex(Math.min(lastIndex, Math.max(0, cardIndex + offset)));
+  const createSwipeGesture = (direction: Directions, offset: number): FlingGesture =>
     Gesture.Fling()
       .runOnJS(true)
       .direction(direction)
-      .onStart(() => move(steps));
+      .onStart(() => moveByCards(offset));
 
   return (
     <GestureHandlerRootView>
@@ -57,14 +58,21 @@ export function OnboardingCards({ onContinue }: { onContinue(): void }): ReactNo
             <Text variant="heading" color="accent">
               Dawnwatch
             </Text>
-            {position < last && <Button label="Skip" look="plain" onPress={() => move(last)} />}
+            {cardIndex < lastIndex && (
+              <Button label="Skip" look="plain" onPress={() => moveByCards(lastIndex)} />
+            )}
           </Row>
           <GestureDetector
             touchAction="pan-y"
-            gesture={Gesture.Race(swipe(Directions.LEFT, 1), swipe(Directions.RIGHT, -1))}
+            gesture={Gesture.Race(
+              createSwipeGesture(Directions.LEFT, 1),
+              createSwipeGesture(Directions.RIGHT, -1),
+            )}
           >
             <View collapsable={false} aria-live="polite" style={styles.card}>
-              <Image source={art} alt="" transition={200} draggable={false} style={styles.art} />
+              <View aria-hidden>
+                <Image source={art} transition={200} draggable={false} style={styles.art} />
+              </View>
               <Heading level={1} variant="title" centered>
                 {title}
               </Heading>
@@ -74,7 +82,7 @@ export function OnboardingCards({ onContinue }: { onContinue(): void }): ReactNo
               <Row
                 accessible
                 role="img"
-                aria-label={`Card ${position + 1} of ${CARDS.length}`}
+                aria-label={`Card ${cardIndex + 1} of ${CARDS.length}`}
                 style={styles.dots}
               >
                 {CARDS.map((_, index) => (
@@ -82,7 +90,7 @@ export function OnboardingCards({ onContinue }: { onContinue(): void }): ReactNo
                     key={index}
                     style={[
                       styles.dot,
-                      { backgroundColor: index === position ? colors.accent : colors.line },
+                      { backgroundColor: index === cardIndex ? colors.accent : colors.line },
                     ]}
                   />
                 ))}
@@ -90,8 +98,8 @@ export function OnboardingCards({ onContinue }: { onContinue(): void }): ReactNo
             </View>
           </GestureDetector>
           <Column gap="sm">
-            {position < last ? (
-              <Button label="Next" onPress={() => move(1)} />
+            {cardIndex < lastIndex ? (
+              <Button label="Next" onPress={() => moveByCards(1)} />
             ) : (
               <Button label="Sign in / Create account" onPress={() => router.push("/sign-in")} />
             )}
