@@ -217,6 +217,17 @@ describe("duplicates", () => {
     ]);
   });
 
+  test("a report of attacks on an unnamed Microsoft flaw is part of Patch Tuesday", () => {
+    const followUp = {
+      ...ATTACK,
+      title: "Spies exploited Microsoft bug",
+      companies: ["Microsoft"],
+    };
+    expect(composeHeadlines([{ ...PATCH_TUESDAY, outletCount: 6 }, followUp])).toEqual([
+      PATCH_TUESDAY.title,
+    ]);
+  });
+
   test("a story is not repeated under another story id", () => {
     const repeat = {
       title: "Cameras conscripted by Zorblax",

@@ -84,7 +84,10 @@ function findProductName({ companies, cves: [cve] }: Story, headline: string): s
   const knownWords = new Set(splitWords([...companies, cve?.vendor, cve?.product].join(" ")));
   const names = findNames(headline);
   const vendor = companies.find((company) => isFollowedBy(company, VENDOR_VERB, headline));
-  const product = names.find((name) => isFollowedBy(name, VULNERABILITY_NOUN, headline));
+  // A name after a comma is only the last of a list.
+  const product = names.find(
+    (name) => isFollowedBy(name, VULNERABILITY_NOUN, headline) && !headline.includes(`, ${name}`),
+  );
   return [
     vendor && formatProductName({ vendor, product: product ?? null }),
     vendor,

@@ -8,9 +8,9 @@ import type { NewsItem, Story } from "./story";
 const MIN_NEW_WORDS = 3;
 const TARGET_NEW_WORDS = 20;
 const HEADLINE_LENGTH = { min: 30, max: 100 };
-/** A question, advice, a column or a headline that the feed truncated. */
+/** A hashtag, a question, advice, a column or a headline that the feed truncated. */
 const NON_NEWS_HEADLINE =
-  /\?|(?:^|: )(?:How|Why|What|When|Who|Inside)\b|\b[Yy]our?\b| [—–|] |(?:…|\.\.\.)$/;
+  /^#|\?|(?:^|: )(?:How|Why|What|When|Who|Inside)\b|\b[Yy]our?\b| [—–|] |(?:…|\.\.\.)$/;
 /** Wrong by the time that the edition is read. */
 const RELATIVE_DAY = /\b(?:today|yesterday|tomorrow)\b/i;
 /** In an edition, "we" would be read as the briefing's author. */

@@ -6,6 +6,7 @@ const SENTENCE = "Thousands of cameras now flood websites.";
 test.each([
   ["a truncated sentence", "The operators also"],
   ["a call to read on", "Learn how to stay safe from Zorblax."],
+  ["the cells of a table", "Title Zorblax Executive Summary Zorblax is a botnet."],
   ["a question", "Is Zorblax on your network?"],
   ["the introduction to a list", "The 12 affected models are listed below."],
   ["a quotation that does not end", "“We found 40 of them."],

@@ -13,6 +13,9 @@ const NON_NEWS_PATTERNS = [
   /\b(?:explains|explores|examines|details|outlines|breaks down|discusses) (?:how|why|what)\b/,
   /\?["'”’]?$|https?:\/\/|\s[|•]\s|[<>]=/,
   /\bfollowing\b[^.]{0,120}:|\b(?:as follows|listed below|is below)\b/,
+  /\b(?:Executive Summary|at a Glance|Original Publication|Table of Contents)\b/,
+  // The feed may have truncated the summary after the abbreviation.
+  /\b[ap]\.m\.$/,
 ];
 const BACK_REFERENCE = /^(?:The|This|That|These|It|Its|They|Their|Both|Tracked)\b/;
 /** A name, a number or the patch status. */

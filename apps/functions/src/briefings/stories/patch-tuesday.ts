@@ -20,7 +20,11 @@ export function belongsToPatchTuesday(story: Story): boolean {
   const [cve] = story.cves;
   if (cve?.record === "published") return isInCoverageWindow(cve.publishedAt);
   if (story.articles.length === 0) return new Date(firstReportTime).getUTCDay() === TUESDAY;
-  return story.exploited ? story.zeroDay : story.sourceCount === 1;
+  if (!story.exploited) return story.sourceCount === 1;
+  // Attacks on a named product may use an older vulnerability, which is a separate story.
+  return (
+    story.zeroDay || story.articles.every(({ signature }) => signature.titleNames.length === 0)
+  );
 }
 
 function isInCoverageWindow(time: string): boolean {
