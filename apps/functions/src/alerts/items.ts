@@ -31,7 +31,7 @@ export interface CveItem extends ItemBase {
 /** The view of an article or a CVE that matching and pushes use. */
 export type Item = ArticleItem | CveItem;
 
-export function toArticleItem(article: StoredArticle): ArticleItem {
+function toArticleItem(article: StoredArticle): ArticleItem {
   return {
     itemType: "article",
     itemId: article.id,

@@ -21,7 +21,7 @@ export interface PushEvent {
 }
 
 /** The documents that record a delivered push, so that its events are not pushed again. */
-export interface DeduplicationIds {
+interface DeduplicationIds {
   matchIds: string[];
   announcementIds: string[];
 }
