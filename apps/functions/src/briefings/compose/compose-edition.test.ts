@@ -49,6 +49,7 @@ const CVE = {
   cvssScore: 9.8,
   cvssVector: null,
   severity: "critical",
+  affected: [],
   affectedCount: 1,
   fixedVersions: ["7.4.3"],
   publishedAt: getTimeHoursAgo(200),
@@ -341,6 +342,21 @@ describe("catalog entries", () => {
     };
     expect(composeFrom([PATCH_TUESDAY], { cves: [cve] }).items).toMatchObject([
       { headline: PATCH_TUESDAY.title, cveId: CVE.id },
+    ]);
+  });
+
+  test("an ENISA entry is headlined with the product that its description names", () => {
+    const cve = {
+      ...CVE,
+      exploitedSince: "2027-01-12",
+      description: "Norvane Console lets anyone act as an administrator.",
+      affected: [
+        { vendor: "Norvane", product: "Gateway" },
+        { vendor: "Norvane", product: "Console" },
+      ],
+    };
+    expect(composeHeadlines([], { cves: [cve] })).toEqual([
+      "Attackers exploit a flaw in Norvane Console",
     ]);
   });
 

@@ -34,9 +34,15 @@ function composeCveText(cve: StoredCve, cveCount: number): ItemText {
   const description = cve.kev ? cve.facts.kev?.description : cve.description;
   return {
     ...getCveCredit(cve),
-    headline: `Attackers exploit ${subject} in ${formatProductName(cve) ?? cve.id}`,
+    headline: `Attackers exploit ${subject} in ${formatProductName(findDescribedProduct(cve)) ?? cve.id}`,
     text: extractExcerpt(description ?? "") || `${cve.kevName ?? cve.id} is listed as exploited.`,
   };
+}
+
+/** CISA names the vulnerable product, but a record's first row may be a suite that bundles it. */
+function findDescribedProduct(cve: StoredCve): Pick<StoredCve, "vendor" | "product"> {
+  if (cve.kev) return cve;
+  return cve.affected.find(({ product }) => product && cve.description.includes(product)) ?? cve;
 }
 
 export function getArticleCredit(article: NewsItem): Credit {

@@ -1,15 +1,12 @@
 import { OFFLINE_ARTICLES, OFFLINE_CVES } from "@dawnwatch/shared/limits";
 import { ENTITLEMENTS, type Plan } from "@dawnwatch/shared/plans";
-import { addDays, utcDay } from "@dawnwatch/shared/time";
 import type { ItemType } from "@dawnwatch/shared/vocabulary";
 import { uniqBy } from "es-toolkit";
 import type { Query } from "firebase-admin/firestore";
 import { feedQuery } from "../../news/feed-query";
 import type { Context } from "../../platform/context";
-import { exploitedBetween } from "../../vulnerabilities/exploited-between";
+import { queryNewlyExploited } from "../../vulnerabilities/list-newly-exploited";
 import { cves } from "../../vulnerabilities/stored-cve";
-
-const EXPLOITED_DAYS = 7;
 
 export interface Member {
   itemId: string;
@@ -35,10 +32,9 @@ export async function readOfflineSet(
   plan: Plan,
 ): Promise<OfflineSet> {
   if (itemType === "article") return readNewest(feedQuery(ctx, {}, plan), OFFLINE_ARTICLES);
-  const today = utcDay(ctx.contentNow());
   const [{ members, floor }, exploited] = await Promise.all([
     readNewest(cves(ctx).where("rejected", "==", false), OFFLINE_CVES),
-    readMembers(exploitedBetween(ctx, addDays(today, -EXPLOITED_DAYS), today).limit(OFFLINE_CVES)),
+    readMembers(queryNewlyExploited(ctx).limit(OFFLINE_CVES)),
   ]);
   return { members: uniqBy([...members, ...exploited], (member) => member.itemId), floor };
 }
