@@ -6,12 +6,13 @@ import type { ReportContent } from "../stored-report";
 import { createBarChart } from "./bar-chart";
 import {
   createCard,
+  createCardColumns,
   createParagraph,
   createSlide,
   createSourceLink,
   createTextBox,
 } from "./create-elements";
-import type { Element, Frame, Paragraph, Slide } from "./elements";
+import type { Frame, Paragraph, Slide } from "./elements";
 import { estimateHeight } from "./fit-text";
 import { getColumn, insetFrame, splitAtHeight, splitAtWidth } from "./frames";
 import { paginate } from "./paginate";
@@ -41,7 +42,7 @@ export function buildRansomwareSlides({ figures, notableRansomware }: ReportCont
       ...(groups ? [createParagraph("small", `Groups named in the most stories: ${groups}.`)] : []),
       createParagraph(
         "note",
-        `Includes criminals’ own claims, which victims may not have confirmed. ${SECTOR_OVERLAP_NOTE}`,
+        `Includes extortion over stolen data, and criminals’ unconfirmed claims. ${SECTOR_OVERLAP_NOTE}`,
       ),
     ],
     briefs: notableRansomware,
@@ -69,10 +70,14 @@ export function buildPolicySlides({ policy, lawEnforcement }: ReportContent): Sl
   const [left, right] = [getColumn(BODY, 0, 2), getColumn(BODY, 1, 2)];
   const pages = zip(paginateBriefs(policy, left), paginateBriefs(lawEnforcement, right));
   return pages.map(([policyBriefs = [], enforcementBriefs = []]) =>
-    createSlide("Policy and law enforcement", "What governments, regulators and police did", [
-      ...createBriefCard(left, "Policy and regulation", policyBriefs),
-      ...createBriefCard(right, "Law enforcement", enforcementBriefs),
-    ]),
+    createSlide(
+      "Policy and law enforcement",
+      "What governments, regulators and police did",
+      createCardColumns(BODY, [
+        createBriefList("Policy and regulation", policyBriefs),
+        createBriefList("Law enforcement", enforcementBriefs),
+      ]),
+    ),
   );
 }
 
@@ -84,13 +89,13 @@ function buildIncidentSlides({
   briefs,
 }: IncidentSection): Slide[] {
   const [left, right] = splitAtWidth(BODY, 380);
-  const [chartFrame, notesFrame] = splitAtHeight(left, 296);
+  const [chartFrame, notesFrame] = splitAtHeight(left, 288);
   const pages = briefs.length > 0 ? paginateBriefs(briefs, right) : [[]];
   return pages.map((pageBriefs) =>
     createSlide("Ransomware and breaches", title, [
       ...createBarChart(chartFrame, chartName, sectors),
       createTextBox(notesFrame, notes),
-      ...createBriefCard(right, "Notable cases", pageBriefs),
+      ...createCard(right, createBriefList("Notable cases", pageBriefs)),
     ]),
   );
 }
@@ -104,12 +109,12 @@ function paginateBriefs(briefs: Brief[], cardFrame: Frame): Brief[][] {
   );
 }
 
-function createBriefCard(frame: Frame, heading: string, briefs: Brief[]): Element[] {
+function createBriefList(heading: string, briefs: Brief[]): Paragraph[] {
   const body =
     briefs.length > 0
       ? briefs.flatMap(toParagraphs)
       : [createParagraph("body", "Nothing further of note this month.")];
-  return createCard(frame, [createParagraph("heading", heading), ...body]);
+  return [createParagraph("heading", heading), ...body];
 }
 
 function toParagraphs(brief: Brief): Paragraph[] {

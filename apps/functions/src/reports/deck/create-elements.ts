@@ -9,7 +9,7 @@ import {
   reduceText,
   type Reduction,
 } from "./fit-text";
-import { insetFrame } from "./frames";
+import { getColumn, insetFrame } from "./frames";
 import { MASTERS } from "./masters";
 import { BODY, CARD_PADDING, CELL_SPACING, COLORS, TYPE } from "./theme";
 
@@ -46,6 +46,17 @@ export function createCard(
     { kind: "shape", frame, color, radius: 12 },
     createTextBox(insetFrame(frame, CARD_PADDING), paragraphs),
   ];
+}
+
+/** Equal cards side by side, with one font scale for all. */
+export function createCardColumns(frame: Frame, columns: Paragraph[][]): Element[] {
+  const { w, h } = insetFrame(getColumn(frame, 0, columns.length), CARD_PADDING);
+  const reduction = findWeakestReduction((candidate) =>
+    columns.every((paragraphs) => estimateHeight(reduceText(paragraphs, candidate), w) <= h),
+  );
+  return columns.flatMap((paragraphs, index) =>
+    createCard(getColumn(frame, index, columns.length), reduceText(paragraphs, reduction)),
+  );
 }
 
 /** Column widths are proportional to `weight`. Spare height becomes cell padding. */
