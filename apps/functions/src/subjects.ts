@@ -1,5 +1,5 @@
 import { accounts } from "./accounts/subject";
-import { admin } from "./admin/subject";
+import { createAdminEndpoint } from "./admin/subject";
 import { alerts } from "./alerts/subject";
 import { billing } from "./billing/subject";
 import { briefings } from "./briefings/subject";
@@ -43,9 +43,11 @@ const subjects: Subject[] = [
   newsletter,
   billing,
   accounts,
-  admin,
 ];
 
 export const jobs: Job[] = subjects.flatMap((subject) => subject.jobs ?? []);
 export const workers: Worker[] = subjects.flatMap((subject) => subject.workers ?? []);
-export const endpoints: Endpoint[] = subjects.flatMap((subject) => subject.endpoints ?? []);
+export const endpoints: Endpoint[] = [
+  ...subjects.flatMap((subject) => subject.endpoints ?? []),
+  createAdminEndpoint(jobs),
+];

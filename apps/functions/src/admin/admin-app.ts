@@ -6,7 +6,7 @@ import { admitCaller, verifyBearer } from "../platform/callers";
 import type { Context } from "../platform/context";
 import { failureResponse } from "../platform/failures";
 import { inputRefusal, refusal } from "../platform/refusals";
-import { jobs } from "../subjects";
+import type { Job } from "../platform/subject";
 import { articleRoutes } from "./article-routes";
 import { audited } from "./audit-log";
 import { auditRoutes } from "./audit-routes";
@@ -23,11 +23,11 @@ import { sourceRoutes } from "./source-routes";
 
 type AdminApp = OpenAPIHono<{ Variables: { operatorId: string } }>;
 
-export function createAdminApp(ctx: Context): AdminApp {
+export function createAdminApp(ctx: Context, jobs: Job[]): AdminApp {
   const app: AdminApp = new OpenAPIHono({ strict: false });
   app.onError(failureResponse);
   app.use(async (c, next) => {
-    c.set("operatorId", await admitOperator(ctx, c.req.header("authorization")));
+    c.set("operatorId", await requireOperator(ctx, c.req.header("authorization")));
     await next();
   });
 
@@ -44,7 +44,7 @@ export function createAdminApp(ctx: Context): AdminApp {
   ]) {
     app.openAPIRegistry.registerPath(describeRoute(route));
     app.on(route.method, route.path.replace(/{(\w+)}/g, ":$1"), (c) =>
-      answer(ctx, route, c.req, c.var.operatorId),
+      handleRequest(ctx, route, c.req, c.var.operatorId),
     );
   }
 
@@ -65,31 +65,31 @@ export function createAdminApp(ctx: Context): AdminApp {
   return app;
 }
 
-async function admitOperator(ctx: Context, authorization: string | undefined): Promise<string> {
+async function requireOperator(ctx: Context, authorization: string | undefined): Promise<string> {
   const { user } = await admitCaller(ctx, await verifyBearer(ctx, authorization), forSignedIn);
   if (user?.role !== "operator") throw refusal("permission-denied", "This needs the operator role");
   return user.id;
 }
 
-async function answer(
+async function handleRequest(
   ctx: Context,
   route: AdminRoute,
   request: HonoRequest,
   operatorId: string,
 ): Promise<Response> {
   const input = {
-    params: route.params ? checked(route.params, request.param()) : {},
-    query: route.query ? checked(route.query, request.query()) : {},
-    body: route.body && checked(route.body, await readJson(request.raw, route.maxBodyBytes)),
+    params: route.params ? parseInput(route.params, request.param()) : {},
+    query: route.query ? parseInput(route.query, request.query()) : {},
+    body: route.body && parseInput(route.body, await readJson(request.raw, route.maxBodyBytes)),
   };
-  const act = async (): Promise<Response> =>
+  const runHandler = async (): Promise<Response> =>
     Response.json(route.reply.parse(await route.handle(ctx, input)));
-  if (route.method === "get") return act();
+  if (route.method === "get") return runHandler();
   const change = { operatorId, request: `${request.method} ${request.path}`, body: input.body };
-  return audited(ctx, change, () => act().catch(failureResponse));
+  return audited(ctx, change, () => runHandler().catch(failureResponse));
 }
 
-function checked<Schema extends z.ZodType>(schema: Schema, value: unknown): z.output<Schema> {
+function parseInput<Schema extends z.ZodType>(schema: Schema, value: unknown): z.output<Schema> {
   const result = schema.safeParse(value);
   if (!result.success) throw inputRefusal(result.error);
   return result.data;

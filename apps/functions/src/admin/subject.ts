@@ -1,13 +1,15 @@
-import type { Subject } from "../platform/subject";
+import type { Endpoint, Job } from "../platform/subject";
 
-export const admin = {
-  endpoints: [
-    {
-      name: "admin",
-      // It runs any job on request, so it gets what the hungriest needs.
-      timeoutSeconds: 900,
-      memory: "1GiB",
-      load: async () => (await import("./admin-app")).createAdminApp,
+/** The operator's API, which lists and runs `jobs`. */
+export function createAdminEndpoint(jobs: Job[]): Endpoint {
+  return {
+    name: "admin",
+    // It runs any job on request, so its limits cover the largest job's.
+    timeoutSeconds: 900,
+    memory: "1GiB",
+    async load() {
+      const { createAdminApp } = await import("./admin-app");
+      return (ctx) => createAdminApp(ctx, jobs);
     },
-  ],
-} satisfies Subject;
+  };
+}
