@@ -14,7 +14,7 @@ const ERROR_PREFIX = "Error: ";
 /** The CLI prefixes its warnings with ⚠ and the functions' output with >. */
 const FORWARDED_OUTPUT = /^[⚠>]/;
 const IGNORED_OUTPUT =
-  /Debugger|nodejs\.org|debug mode|"node" version|Callable request verification|variable override|Received SIG|multiple instances/;
+  /Debugger|nodejs\.org|debug mode|"node" version|Callable request verification|variable override|Received SIG|multiple instances|starting on \d+ instead/;
 
 interface EmulatorOptions {
   ports: { auth: number; firestore: number; functions?: number };
