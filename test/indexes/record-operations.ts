@@ -58,7 +58,8 @@ for (const methodName of METHODS_WITHOUT_CLAUSE) {
   });
 }
 
-for (const methodName of ["get", "stream", "count", "aggregate"]) {
+// `count` calls `aggregate`.
+for (const methodName of ["get", "stream", "aggregate"]) {
   observeMethod(Query.prototype, methodName, ({ receiver }) => {
     recorded.queries.push(getShape(receiver));
   });
