@@ -1,9 +1,9 @@
-import { Platform, type TextStyle } from "react-native";
+import { Platform, StyleSheet, type TextStyle } from "react-native";
 
 const light = {
   background: "#ffffff",
   card: "#f4f4f6",
-  /** The chosen segment, on a card. */
+  /** Background of the selected segment. */
   raised: "#ffffff",
   line: "#dedee3",
   text: "#000000",
@@ -37,13 +37,35 @@ const dark: Palette = {
 export interface Theme {
   scheme: "light" | "dark";
   colors: Palette;
-  /** The ground on which a colour keeps a contrast of 4.5: 10% of itself when light, 16% when dark. */
-  tint(color: ColorName): string;
+  /** Returns `color` at 10% (light) or 16% (dark) opacity; text in `color` keeps a 4.5:1 contrast on it. */
+  getTint(color: ColorName): string;
+  /** Precomputed, so that list rows allocate no style objects while scrolling. */
+  textStyles: Record<ColorName, { color: string }>;
+  fillStyles: Record<ColorName, { backgroundColor: string }>;
+  tintStyles: Record<ColorName, { backgroundColor: string }>;
+}
+
+function createTheme(scheme: Theme["scheme"], colors: Palette, tintAlphaHex: string): Theme {
+  const getTint = (color: ColorName): string => colors[color] + tintAlphaHex;
+  function createStyles<Style extends TextStyle>(
+    toStyle: (color: ColorName) => Style,
+  ): Record<ColorName, Style> {
+    const entries = (Object.keys(colors) as ColorName[]).map((color) => [color, toStyle(color)]);
+    return StyleSheet.create(Object.fromEntries(entries));
+  }
+  return {
+    scheme,
+    colors,
+    getTint,
+    textStyles: createStyles((color) => ({ color: colors[color] })),
+    fillStyles: createStyles((color) => ({ backgroundColor: colors[color] })),
+    tintStyles: createStyles((color) => ({ backgroundColor: getTint(color) })),
+  };
 }
 
 export const THEMES: Record<Theme["scheme"], Theme> = {
-  light: { scheme: "light", colors: light, tint: (color) => `${light[color]}1a` },
-  dark: { scheme: "dark", colors: dark, tint: (color) => `${dark[color]}29` },
+  light: createTheme("light", light, "1a"),
+  dark: createTheme("dark", dark, "29"),
 };
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
@@ -51,16 +73,16 @@ export const RADIUS = { badge: 6, field: 12, card: 16, sheet: 24, pill: 999 } as
 export const TOUCH_TARGET = 44;
 export const FLOATING_SHADOW = "0 4px 20px rgba(0, 0, 0, 0.16)";
 
-/** Content keeps to a centred column on wide screens. */
+/** Constrains content to a centred column on wide screens. */
 export const COLUMN = { width: "100%", maxWidth: 680, alignSelf: "center" } as const;
 
 export const FONT_FAMILY = Platform.select({ web: "Inter, system-ui, sans-serif" });
 
-/** Phones scale points to the reader's text size; a browser does that only for `rem`. */
-const scalable = (points: number): number =>
+/** Native platforms apply the font scale to points; browsers apply it only to `rem`. */
+const toScalableSize = (points: number): number =>
   Platform.OS === "web" ? (`${points / 16}rem` as unknown as number) : points;
 
-function type(
+function createTextStyle(
   size: number,
   lineHeight: number,
   fontWeight: TextStyle["fontWeight"],
@@ -68,22 +90,22 @@ function type(
 ): TextStyle {
   return {
     fontFamily: FONT_FAMILY,
-    fontSize: scalable(size),
-    lineHeight: scalable(lineHeight),
+    fontSize: toScalableSize(size),
+    lineHeight: toScalableSize(lineHeight),
     fontWeight,
     letterSpacing,
   };
 }
 
 export const TYPE = {
-  display: type(32, 38, "700", -0.6),
-  title: type(26, 32, "700", -0.5),
-  heading: type(20, 26, "600", -0.3),
-  headline: type(17, 23, "600", -0.2),
-  label: type(15, 21, "600"),
-  row: type(16, 22, "400"),
-  body: type(15, 22, "400"),
-  caption: type(13, 18, "400"),
-  badge: type(12, 16, "600"),
+  display: createTextStyle(32, 38, "700", -0.6),
+  title: createTextStyle(26, 32, "700", -0.5),
+  heading: createTextStyle(20, 26, "600", -0.3),
+  headline: createTextStyle(17, 23, "600", -0.2),
+  label: createTextStyle(15, 21, "600"),
+  row: createTextStyle(16, 22, "400"),
+  body: createTextStyle(15, 22, "400"),
+  caption: createTextStyle(13, 18, "400"),
+  badge: createTextStyle(12, 16, "600"),
 };
 export type TypeName = keyof typeof TYPE;

@@ -20,6 +20,7 @@ function parseVersion(serialized: string): number | null {
  */
 export function createGuardedStorage(currentVersion: number): Storage {
   let isWritable = false;
+  let rehydratedValue: string | null = null;
 
   async function readSlice(key: string): Promise<string | null> {
     const serialized = await AsyncStorage.getItem(key);
@@ -37,15 +38,18 @@ export function createGuardedStorage(currentVersion: number): Storage {
   return {
     async getItem(key) {
       try {
-        const serialized = await readSlice(key);
+        rehydratedValue = await readSlice(key);
         isWritable = true;
-        return serialized;
+        return rehydratedValue;
       } catch {
         return null;
       }
     },
     async setItem(key, serialized) {
-      if (isWritable) await AsyncStorage.setItem(key, serialized);
+      // redux-persist writes every slice back right after rehydration.
+      if (!isWritable || serialized === rehydratedValue) return;
+      rehydratedValue = null;
+      await AsyncStorage.setItem(key, serialized);
     },
     removeItem: (key) => AsyncStorage.removeItem(key),
   };

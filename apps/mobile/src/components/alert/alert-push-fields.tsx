@@ -15,7 +15,7 @@ const THRESHOLDS = [
 
 export function AlertPushFields({ control }: { control: Control<AlertDraft> }): ReactNode {
   const { field: push } = useController({ control, name: "push" });
-  const { field: least } = useController({ control, name: "minSeverity" });
+  const { field: minSeverity } = useController({ control, name: "minSeverity" });
   return (
     <>
       <Group>
@@ -36,8 +36,8 @@ export function AlertPushFields({ control }: { control: Control<AlertDraft> }): 
                   key={label}
                   role="radio"
                   label={label}
-                  chosen={severity === least.value}
-                  onPress={() => least.onChange(severity)}
+                  selected={severity === minSeverity.value}
+                  onPress={() => minSeverity.onChange(severity)}
                 />
               ))}
             </ChipRow>

@@ -51,7 +51,7 @@ export function AlertValueField({
               key={sector}
               role="radio"
               label={SECTOR_LABELS[sector]}
-              chosen={sector === value}
+              selected={sector === value}
               onPress={() => onChange(sector)}
             />
           ))}

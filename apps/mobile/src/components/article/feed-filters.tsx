@@ -23,14 +23,14 @@ export function FeedFilterSheet({
       <Section title="Category">
         <ChipChoices
           labels={CATEGORY_LABELS}
-          chosen={filters.categories ?? []}
+          selected={filters.categories ?? []}
           onChange={(categories) => onChange({ ...filters, categories })}
         />
       </Section>
       <Section title="Severity">
         <ChipChoices
           labels={SEVERITY_LABELS}
-          chosen={filters.severities ?? []}
+          selected={filters.severities ?? []}
           onChange={(severities) => onChange({ ...filters, severities })}
         />
       </Section>
@@ -38,7 +38,7 @@ export function FeedFilterSheet({
   );
 }
 
-/** A chip for each filter in force, which a tap removes. */
+/** Renders a removable chip per active filter. */
 export function ActiveFeedFilters({ filters, onChange }: FeedFiltersProps): ReactNode {
   const { categories, severities, sector, incident, from, to } = filters;
   const chip = (label: string, without: ArticleFilters): ReactNode => (
@@ -47,7 +47,7 @@ export function ActiveFeedFilters({ filters, onChange }: FeedFiltersProps): Reac
       label={label}
       aria-label={`Remove filter: ${label}`}
       icon="close"
-      chosen
+      selected
       onPress={() => onChange({ ...filters, ...without })}
     />
   );

@@ -1,5 +1,5 @@
 import type { Briefing } from "@dawnwatch/shared/models/briefing";
-import type { ReactNode } from "react";
+import { useDeferredValue, type PropsWithChildren, type ReactNode } from "react";
 import { Banner } from "@/components/ui/banner";
 import { Column } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/notice";
@@ -10,6 +10,8 @@ import { LockCard } from "./lock-card";
 
 const PREPARING_TITLE = "Today's briefing is being prepared";
 
+const FIRST_RENDER_ITEM_COUNT = 2;
+
 export function formatEditionMetadata({
   date,
   readMinutes,
@@ -17,14 +19,23 @@ export function formatEditionMetadata({
   return joinMetadata(formatWeekday(date), `${readMinutes} min read`);
 }
 
-export function BriefingView({ briefing }: { briefing: Briefing }): ReactNode {
-  if (briefing.items.length === 0)
+/** Renders the first items at once. The other items and `children` follow in a deferred render. */
+export function BriefingView({
+  briefing,
+  children,
+}: PropsWithChildren<{ briefing: Briefing }>): ReactNode {
+  const isFirstRender = useDeferredValue(false, true);
+  const items = isFirstRender ? briefing.items.slice(0, FIRST_RENDER_ITEM_COUNT) : briefing.items;
+  if (items.length === 0)
     return (
-      <Notice
-        icon="today"
-        title={PREPARING_TITLE}
-        text="The first edition will appear here. Until then, the Feed has the latest."
-      />
+      <>
+        <Notice
+          icon="today"
+          title={PREPARING_TITLE}
+          text="The first edition will appear here. Until then, the Feed has the latest."
+        />
+        {children}
+      </>
     );
   return (
     <>
@@ -41,10 +52,11 @@ export function BriefingView({ briefing }: { briefing: Briefing }): ReactNode {
         </Text>
         <Heading variant="heading">{briefing.title}</Heading>
       </Column>
-      {briefing.items.map((item) => (
+      {items.map((item) => (
         <BriefingItemCard key={item.order} item={item} />
       ))}
       {briefing.lockedCount > 0 && <LockCard lockedCount={briefing.lockedCount} />}
+      {!isFirstRender && children}
     </>
   );
 }

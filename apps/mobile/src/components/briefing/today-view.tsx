@@ -11,24 +11,29 @@ import { FreshnessLine, StaleDataWarning } from "./freshness";
 import { useShareBriefing } from "./use-share-briefing";
 
 export function TodayView({ briefing }: { briefing: Briefing }): ReactNode {
-  const share = useShareBriefing();
-  const [glossary, explain] = useSheet();
+  const createShareAction = useShareBriefing();
+  const [glossary, showGlossary] = useSheet();
   return (
     <>
       <StaleDataWarning freshness={briefing.freshness} />
-      <BriefingView briefing={briefing} />
-      <ForYou />
-      <Group>
-        <NewsletterSwitch />
-      </Group>
-      <Group>
-        {briefing.items.length > 0 && (
-          <ListRow icon="share" title="Share this briefing" onPress={share(briefing).onPress} />
-        )}
-        <ListRow icon="calendar" title="Earlier editions" href="/editions" />
-        <ListRow icon="info" title={GLOSSARY_TITLE} onPress={explain} />
-      </Group>
-      <FreshnessLine freshness={briefing.freshness} />
+      <BriefingView briefing={briefing}>
+        <ForYou />
+        <Group>
+          <NewsletterSwitch />
+        </Group>
+        <Group>
+          {briefing.items.length > 0 && (
+            <ListRow
+              icon="share"
+              title="Share this briefing"
+              onPress={createShareAction(briefing).onPress}
+            />
+          )}
+          <ListRow icon="calendar" title="Earlier editions" href="/editions" />
+          <ListRow icon="info" title={GLOSSARY_TITLE} onPress={showGlossary} />
+        </Group>
+        <FreshnessLine freshness={briefing.freshness} />
+      </BriefingView>
       <Glossary {...glossary} />
     </>
   );

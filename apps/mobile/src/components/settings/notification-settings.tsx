@@ -14,7 +14,7 @@ import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectEntitlements } from "@/store/slices/session";
 import { PushUnavailable } from "./push-unavailable";
 
-const PUSHES = [
+const PUSH_SETTINGS = [
   {
     field: "briefingPush",
     title: "Daily briefing",
@@ -40,18 +40,20 @@ const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 export function NotificationSettings(): ReactNode {
   const dispatch = useAppDispatch();
   const { push } = useServices();
-  const [preferences, change] = usePreferences();
+  const [preferences, updatePreferences] = usePreferences();
   const { realtimePush } = useAppSelector(selectEntitlements);
-  const neverAsked = useAppSelector((state) => state.device.pushPermission === "undetermined");
-  const [hourSheet, pickHour] = useSheet();
+  const isPermissionUndetermined = useAppSelector(
+    (state) => state.device.pushPermission === "undetermined",
+  );
+  const [hourSheet, showHourSheet] = useSheet();
 
-  function switchPush(field: (typeof PUSHES)[number]["field"], on: boolean): void {
-    change({ [field]: on });
+  function setPushEnabled(field: (typeof PUSH_SETTINGS)[number]["field"], on: boolean): void {
+    updatePreferences({ [field]: on });
     if (on && preferences) void dispatch(requestPushPermission());
   }
 
-  function chooseHour(briefingHour: number): void {
-    change({ briefingHour });
+  function selectHour(briefingHour: number): void {
+    updatePreferences({ briefingHour });
     hourSheet.onClose();
   }
 
@@ -62,9 +64,9 @@ export function NotificationSettings(): ReactNode {
         <ListRow
           title="Briefing time"
           value={preferences ? formatHour(preferences.briefingHour) : "Sign in to set"}
-          onPress={preferences ? pickHour : () => router.push("/sign-in")}
+          onPress={preferences ? showHourSheet : () => router.push("/sign-in")}
         />
-        {PUSHES.map(({ field, title, detail, paid }) =>
+        {PUSH_SETTINGS.map(({ field, title, detail, paid }) =>
           paid && !realtimePush ? (
             <ListRow key={field} title={title} value="With Premium" href="/paywall" />
           ) : (
@@ -74,8 +76,8 @@ export function NotificationSettings(): ReactNode {
               title={title}
               detail={detail}
               disabled={!push}
-              on={!neverAsked && !!preferences?.[field]}
-              onChange={(on) => switchPush(field, on)}
+              on={!isPermissionUndetermined && !!preferences?.[field]}
+              onChange={(on) => setPushEnabled(field, on)}
             />
           ),
         )}
@@ -90,8 +92,8 @@ export function NotificationSettings(): ReactNode {
               key={hour}
               role="radio"
               label={formatHour(hour)}
-              chosen={hour === preferences?.briefingHour}
-              onPress={() => chooseHour(hour)}
+              selected={hour === preferences?.briefingHour}
+              onPress={() => selectHour(hour)}
             />
           ))}
         </ChipRow>

@@ -6,12 +6,12 @@ import { useTheme } from "@/contexts/theme";
 import { useTabs } from "./use-tabs";
 
 export function AppTabs(): ReactNode {
-  const { colors, tint } = useTheme();
+  const { colors, getTint } = useTheme();
   return (
     <NativeTabs
       tintColor={colors.accent}
       backgroundColor={Platform.select({ android: colors.card })}
-      indicatorColor={tint("accent")}
+      indicatorColor={getTint("accent")}
       labelVisibilityMode="labeled"
       minimizeBehavior="onScrollDown"
     >

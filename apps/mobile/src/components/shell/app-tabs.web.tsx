@@ -32,7 +32,7 @@ function TabButton({
   isFocused,
   ...link
 }: TouchableProps & { tab: Tab; isFocused?: boolean }): ReactNode {
-  const { tint } = useTheme();
+  const { tintStyles } = useTheme();
   if (tab.hidden) return null;
   const color = isFocused ? "accent" : "text";
   return (
@@ -40,7 +40,7 @@ function TabButton({
       {...link}
       role="link"
       aria-current={isFocused ? "page" : undefined}
-      style={[styles.tab, isFocused && { backgroundColor: tint("accent") }]}
+      style={[styles.tab, isFocused && tintStyles.accent]}
     >
       <Icon name={tab.icon} size={22} color={color} />
       <Text color={color} numberOfLines={1} style={styles.label}>
@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     borderRadius: RADIUS.pill,
   },
-  // Like the system's tab bars, it keeps its size when text is enlarged.
+  // Fixed size, like native tab bar labels, which ignore the font scale.
   label: { fontSize: 11, lineHeight: 14, fontWeight: "500" },
 });

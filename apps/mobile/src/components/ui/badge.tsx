@@ -5,12 +5,9 @@ import { useTheme } from "@/contexts/theme";
 import { Text } from "./text";
 
 export function Badge({ label, color = "muted" }: { label: string; color?: ColorName }): ReactNode {
+  const { tintStyles } = useTheme();
   return (
-    <Text
-      variant="badge"
-      color={color}
-      style={[styles.badge, { backgroundColor: useTheme().tint(color) }]}
-    >
+    <Text variant="badge" color={color} style={[styles.badge, tintStyles[color]]}>
       {label}
     </Text>
   );

@@ -16,12 +16,9 @@ interface BannerProps {
 }
 
 export function Banner({ icon, text, color = "medium", action }: BannerProps): ReactNode {
+  const { tintStyles } = useTheme();
   return (
-    <Row
-      role="status"
-      aria-live="polite"
-      style={[styles.banner, { backgroundColor: useTheme().tint(color) }]}
-    >
+    <Row role="status" aria-live="polite" style={[styles.banner, tintStyles[color]]}>
       <Icon name={icon} size={16} color={color} />
       <Row fill wrap style={styles.lines}>
         <Text variant="caption" color={color} style={styles.text}>

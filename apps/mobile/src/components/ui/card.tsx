@@ -5,10 +5,10 @@ import { RADIUS, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme";
 
 export function Card({ style, ...props }: ViewProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, fillStyles } = useTheme();
   if (isLiquidGlassAvailable())
     return <GlassView tintColor={colors.card} {...props} style={[styles.card, style]} />;
-  return <View {...props} style={[styles.card, { backgroundColor: colors.card }, style]} />;
+  return <View {...props} style={[styles.card, fillStyles.card, style]} />;
 }
 
 const styles = StyleSheet.create({

@@ -10,24 +10,24 @@ import { Touchable, type TouchableProps } from "./touchable";
 
 interface ChipProps extends TouchableProps {
   label: string;
-  chosen?: boolean;
+  selected?: boolean;
   icon?: IconName;
 }
 
 export function Chip({
   label,
-  chosen = false,
+  selected = false,
   icon,
   role = "button",
   ...props
 }: ChipProps): ReactNode {
-  const { colors, tint } = useTheme();
-  const color = chosen ? "accent" : "text";
-  const mark = icon ?? (chosen && "check");
+  const { colors, getTint } = useTheme();
+  const color = selected ? "accent" : "text";
+  const trailingIcon = icon ?? (selected && "check");
   return (
     <Touchable
       role={role}
-      aria-checked={role === "button" ? undefined : chosen}
+      aria-checked={role === "button" ? undefined : selected}
       style={styles.target}
       {...props}
     >
@@ -35,15 +35,15 @@ export function Chip({
         gap="xs"
         style={[
           styles.chip,
-          chosen
-            ? { borderColor: colors.accent, backgroundColor: tint("accent") }
+          selected
+            ? { borderColor: colors.accent, backgroundColor: getTint("accent") }
             : { borderColor: colors.line },
         ]}
       >
         <Text variant="caption" color={color} style={styles.label}>
           {label}
         </Text>
-        {mark && <Icon name={mark} size={13} color={color} />}
+        {trailingIcon && <Icon name={trailingIcon} size={13} color={color} />}
       </Row>
     </Touchable>
   );
@@ -51,19 +51,19 @@ export function Chip({
 
 interface ChipChoicesProps<Value extends string> {
   labels: Record<Value, string>;
-  chosen: Value[];
-  onChange(chosen: Value[]): void;
+  selected: Value[];
+  onChange(selected: Value[]): void;
 }
 
-/** Any number of a fixed list of values. */
+/** Multi-select chip group. */
 export function ChipChoices<Value extends string>({
   labels,
-  chosen,
+  selected,
   onChange,
 }: ChipChoicesProps<Value>): ReactNode {
   const values = Object.keys(labels) as Value[];
-  const toggle = (tapped: Value): void =>
-    onChange(values.filter((value) => chosen.includes(value) !== (value === tapped)));
+  const toggleValue = (toggledValue: Value): void =>
+    onChange(values.filter((value) => selected.includes(value) !== (value === toggledValue)));
   return (
     <ChipRow>
       {values.map((value) => (
@@ -71,15 +71,15 @@ export function ChipChoices<Value extends string>({
           key={value}
           role="checkbox"
           label={labels[value]}
-          chosen={chosen.includes(value)}
-          onPress={() => toggle(value)}
+          selected={selected.includes(value)}
+          onPress={() => toggleValue(value)}
         />
       ))}
     </ChipRow>
   );
 }
 
-/** A chip's touch target already spaces the lines. */
+/** Has no row gap, because each chip's 44-point touch target provides the spacing. */
 export function ChipRow(props: Parameters<typeof Row>[0]): ReactNode {
   return <Row wrap {...props} style={styles.row} />;
 }

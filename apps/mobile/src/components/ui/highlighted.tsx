@@ -3,18 +3,17 @@ import { Text } from "react-native";
 import { useTheme } from "@/contexts/theme";
 import { markMatches } from "@/lib/highlight";
 
-/** Goes inside a `Text`, and marks the words that a search matched. */
+/** Highlights the words of `text` that match `query`. Must be nested in a `Text`. */
 export function Highlighted({ text, query }: { text: string; query?: string }): ReactNode {
-  const { colors, tint } = useTheme();
+  const { textStyles, tintStyles } = useTheme();
   if (!query) return text;
-  const mark = { color: colors.accent, backgroundColor: tint("accent") };
-  return markMatches(text, query).map((piece, index) =>
-    piece.matched ? (
-      <Text key={index} style={mark}>
-        {piece.text}
+  return markMatches(text, query).map((segment, index) =>
+    segment.matched ? (
+      <Text key={index} style={[textStyles.accent, tintStyles.accent]}>
+        {segment.text}
       </Text>
     ) : (
-      piece.text
+      segment.text
     ),
   );
 }

@@ -7,16 +7,17 @@ import type { IconName } from "./icon/icon-names";
 import { Column } from "./layout";
 import { Heading, Text } from "./text";
 
-/** Stands where content would: says why there is none, and what to do next. */
+/** An empty, locked or error state, with optional actions as `children`. */
 export function Notice({
   icon,
   title,
   text,
   children,
 }: PropsWithChildren<{ icon: IconName; title: string; text: string }>): ReactNode {
+  const { tintStyles } = useTheme();
   return (
     <Column gap="sm" style={styles.notice}>
-      <View style={[styles.disc, { backgroundColor: useTheme().tint("accent") }]}>
+      <View style={[styles.iconBackground, tintStyles.accent]}>
         <Icon name={icon} size={28} color="accent" />
       </View>
       <Heading variant="heading" centered>
@@ -32,7 +33,7 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { alignSelf: "center", width: "100%", maxWidth: 340, paddingVertical: SPACE.xxl },
-  disc: {
+  iconBackground: {
     alignSelf: "center",
     padding: SPACE.lg,
     marginBottom: SPACE.sm,

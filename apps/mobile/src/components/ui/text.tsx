@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { TYPE, type ColorName, type TypeName } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme";
 
@@ -16,12 +16,12 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const { colors } = useTheme();
+  const { textStyles } = useTheme();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...props}
-      style={[TYPE[variant], { color: colors[color] }, centered && { textAlign: "center" }, style]}
+      style={[styles[variant], textStyles[color], centered && styles.centered, style]}
     />
   );
 }
@@ -29,3 +29,5 @@ export function Text({
 export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 }): ReactNode {
   return <Text role="heading" aria-level={level} variant="headline" {...props} />;
 }
+
+const styles = StyleSheet.create({ ...TYPE, centered: { textAlign: "center" } });
