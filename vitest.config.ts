@@ -1,13 +1,16 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "vitest/config";
 
 export default defineConfig({
   test: {
     setupFiles: ["test/support/seed-properties.ts"],
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
     silent: "passed-only",
     // Each worker loads the server once. Tests share no data: each has its own Firestore project.
     isolate: false,
+    // Tests mostly wait for the emulators, and the default on two cores is a single worker.
+    maxWorkers: Math.min(availableParallelism() + 1, 4),
     projects: [
       {
         extends: true,
