@@ -98,6 +98,8 @@ function createTextStyle(
 }
 
 export const TYPE = {
+  // In points on the web too, because browsers ignore `maxFontSizeMultiplier`.
+  largeTitle: { ...createTextStyle(32, 38, "700", -0.6), fontSize: 32, lineHeight: 38 },
   display: createTextStyle(32, 38, "700", -0.6),
   title: createTextStyle(26, 32, "700", -0.5),
   heading: createTextStyle(20, 26, "600", -0.3),

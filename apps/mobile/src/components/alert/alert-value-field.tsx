@@ -10,7 +10,7 @@ import { useDebouncedValue } from "@/hooks/use-debounced-value";
 const FIELDS = {
   company: {
     label: "Company name",
-    placeholder: "A supplier, a customer or your own",
+    placeholder: "A supplier, or your own",
     autoCapitalize: "words",
   },
   term: { label: "Word or phrase", placeholder: "Such as supply chain", autoCapitalize: "none" },

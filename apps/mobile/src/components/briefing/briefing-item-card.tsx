@@ -15,21 +15,22 @@ import { Touchable } from "@/components/ui/touchable";
 import { SPACE } from "@/constants/theme";
 import { useContentNow } from "@/contexts/clock";
 import { useTheme } from "@/contexts/theme";
-import { formatAge, formatCount, joinMetadata } from "@/lib/format";
+import { formatAge, joinMetadata } from "@/lib/format";
 import { getLinkedPath } from "@/lib/items";
 import { openWebPage } from "@/lib/links";
 import { useAppSelector } from "@/store/hooks";
 import { selectEntitlements } from "@/store/slices/session";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 export function BriefingItemCard({ item }: { item: BriefingItem }): ReactNode {
   const { fullFeed, vulnerabilities } = useAppSelector(selectEntitlements);
   const now = useContentNow();
   const href = fullFeed || item.isBlog ? getLinkedPath(item) : "/paywall";
-  const credit = joinMetadata(
-    item.sourceName,
-    formatAge(item.publishedAt, now),
-    item.sourceCount > 1 && `+${formatCount(item.sourceCount - 1, "source")}`,
-  );
+  const otherSourceCount = item.sourceCount - 1;
+  const sources =
+    otherSourceCount > 0 ? `${item.sourceName} +${otherSourceCount}` : item.sourceName;
+  const age = formatAge(item.publishedAt, now).replaceAll(" ", NO_BREAK_SPACE);
   return (
     <Card role="article" style={styles.card}>
       {href ? (
@@ -49,7 +50,7 @@ export function BriefingItemCard({ item }: { item: BriefingItem }): ReactNode {
         >
           <Icon name="external" size={13} color="muted" />
           <Text variant="caption" color="muted" style={styles.credit}>
-            {credit}
+            {joinMetadata(sources, age)}
           </Text>
         </Touchable>
         {!!item.cveId && (

@@ -12,6 +12,7 @@ import type { ItemLinkProps } from "./use-open-item";
 
 /** An article or a CVE in any list. `reason` says why an alert matched it. */
 export function ItemCard({ item, query, reason }: ItemLinkProps & { reason?: string }): ReactNode {
+  const excerpt = isArticle(item) ? query && item.summary : item.description;
   return (
     <ItemLink item={item} query={query}>
       <Card>
@@ -20,9 +21,9 @@ export function ItemCard({ item, query, reason }: ItemLinkProps & { reason?: str
         ) : (
           <CveSummary cve={item} query={query} />
         )}
-        {!!query && (
-          <Text variant="caption" color="muted" numberOfLines={3}>
-            <Highlighted text={isArticle(item) ? item.summary : item.description} query={query} />
+        {!!excerpt && (
+          <Text variant="caption" color="muted" numberOfLines={query ? 3 : 2}>
+            <Highlighted text={excerpt} query={query} />
           </Text>
         )}
         {!!reason && (

@@ -1,9 +1,8 @@
 import type { Recommendation } from "@dawnwatch/shared/models/report";
 import { FRAMEWORK_LABELS } from "@dawnwatch/shared/vocabulary";
 import { useState, type ReactNode } from "react";
-import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
-import { ChipRow } from "@/components/ui/chip";
+import { Chip, ChipRow } from "@/components/ui/chip";
 import { Column } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
@@ -32,14 +31,15 @@ export function RecommendationCard({
       </Text>
       <ChipRow>
         {clauses.map((clause) => (
-          <Touchable
+          <Chip
             key={formatClause(clause)}
+            label={formatClause(clause)}
+            icon="info"
+            selected={clause === expandedClause}
             aria-expanded={clause === expandedClause}
             accessibilityHint="Explains the clause"
             onPress={() => setExpandedClause(clause === expandedClause ? undefined : clause)}
-          >
-            <Badge label={formatClause(clause)} color="accent" />
-          </Touchable>
+          />
         ))}
       </ChipRow>
       {expandedClause && (

@@ -15,6 +15,8 @@ import type { HeaderProps } from "../header/header-start";
 import { Heading } from "../text";
 
 const LARGE_TITLE_HEIGHT = 40;
+/** Above this font scale, "Vulnerabilities" breaks mid-word on a 320-point screen. */
+const MAX_TITLE_SCALE = 1.25;
 /** The web tab bar overlays the content; native tab bars add their own inset. */
 const TAB_BAR_CLEARANCE = Platform.OS === "web" ? 80 : 0;
 
@@ -43,7 +45,7 @@ export function ScreenFrame({ status, children, ...header }: ScreenFrameProps): 
 
   const paddingBottom = SPACE.xl + insets.bottom + (header.kind === "tab" ? TAB_BAR_CLEARANCE : 0);
   const largeTitle = Platform.OS !== "ios" && !header.ownHeading && (
-    <Heading level={1} variant="display" color="accent">
+    <Heading level={1} variant="largeTitle" color="accent" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
       {header.title}
     </Heading>
   );
