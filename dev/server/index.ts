@@ -1,5 +1,8 @@
 import { createFunctions } from "@dawnwatch/functions/create-functions";
+import { disableKeepAlive } from "./disable-keep-alive";
 import { devServices, type DevSettings } from "./services";
+
+disableKeepAlive();
 
 /** The server's dev entry, which the functions emulator loads. */
 export default createFunctions(() => {

@@ -101,3 +101,13 @@ test("a report's files download whole, for Professional alone", async () => {
   expect((await download(report.pdfUrl, tokens.premium)).status).toBe(403);
   expect((await download(report.pdfUrl)).status).toBe(401);
 });
+
+test("concurrent calls to different functions each reach their own function", async () => {
+  // Without a session or input, getAccount answers 401 and search 400.
+  const names = Array.from({ length: 400 }, (_, index) => (index % 2 ? "getAccount" : "search"));
+
+  const responses = await Promise.all(names.map((name) => postCall(name, {})));
+
+  const expectedStatuses = names.map((name) => (name === "getAccount" ? 401 : 400));
+  expect(responses.map((response) => response.status)).toEqual(expectedStatuses);
+});
