@@ -2,6 +2,7 @@ import type { ArticleFilters } from "@dawnwatch/shared/models/article-row";
 import { SEVERITY_LABELS } from "@dawnwatch/shared/severity";
 import { CATEGORY_LABELS, SECTOR_LABELS } from "@dawnwatch/shared/vocabulary";
 import type { ReactNode } from "react";
+import { SeverityFilter } from "@/components/item/severity-filter";
 import { Chip, ChipChoices, ChipRow } from "@/components/ui/chip";
 import { Section } from "@/components/ui/section";
 import { FilterSheet } from "@/components/ui/sheet/filter-sheet";
@@ -27,13 +28,7 @@ export function FeedFilterSheet({
           onChange={(categories) => onChange({ ...filters, categories })}
         />
       </Section>
-      <Section title="Severity">
-        <ChipChoices
-          labels={SEVERITY_LABELS}
-          selected={filters.severities ?? []}
-          onChange={(severities) => onChange({ ...filters, severities })}
-        />
-      </Section>
+      <SeverityFilter filters={filters} onChange={onChange} />
     </FilterSheet>
   );
 }
