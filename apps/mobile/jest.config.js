@@ -1,6 +1,4 @@
-const path = require("node:path");
-
-const TEST_DIRECTORY = path.resolve(__dirname, "../../test/app");
+const TEST_DIRECTORY = "<rootDir>/../../test/app";
 
 /** Packages that publish ES modules or untranspiled source, by name prefix. */
 const TRANSFORMED_PACKAGES = [
@@ -25,7 +23,7 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/src", TEST_DIRECTORY],
     testMatch: ["**/*.test.ts?(x)"],
-    setupFilesAfterEnv: [path.join(TEST_DIRECTORY, "support/setup.ts")],
+    setupFilesAfterEnv: [`${TEST_DIRECTORY}/support/setup.ts`],
     transform: {
       "\\.[jt]sx?$": ["babel-jest", babelOptions],
       "\\.mjs$": ["babel-jest", babelOptions],

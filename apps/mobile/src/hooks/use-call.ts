@@ -7,6 +7,8 @@ import { selectCachedResponse } from "@/store/slices/responses";
 
 export interface CallStatus {
   fetching: boolean;
+  /** True while a stored copy is being read, which is too brief for a skeleton. */
+  readingStorage?: boolean;
   failure?: Failure;
   /** When the displayed data was fetched, in epoch milliseconds. */
   fetchedAt?: number | null;

@@ -39,7 +39,8 @@ export function useDetail<Type extends ItemType>(
   return {
     ...call,
     data: (call.data ?? storedDetail ?? undefined) as DetailByType[Type] | undefined,
-    failure: stored.isFetching ? undefined : failure,
+    failure,
+    readingStorage: stored.isLoading,
     fetchedAt: call.fetchedAt ?? syncedAt,
   };
 }

@@ -36,7 +36,7 @@ test("a day alone starts at midnight UTC", () => {
 test.each([
   "",
   "yesterday",
-  "Issue 5",
+  "Volume 5",
   "25 Nov",
   "01/02/2026",
   "2026-13-01",

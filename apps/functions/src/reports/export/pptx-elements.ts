@@ -17,7 +17,7 @@ const SINGLE_SPACING = 1.2;
 
 const toInches = (points: number): number => points / 72;
 
-export function toPosition(frame: Frame): Frame {
+function toPosition(frame: Frame): Frame {
   return mapValues(frame, toInches);
 }
 

@@ -8,11 +8,12 @@ import { Skeleton } from "./skeleton";
 
 /** Renders a skeleton while loading, or the error state if the call failed. */
 export function NoData({
-  status: { failure, fetching, refetch },
+  status: { failure, fetching, readingStorage, refetch },
 }: {
   status: CallStatus;
 }): ReactNode {
   const online = useAppSelector((state) => state.view.online);
+  if (readingStorage) return null;
   if (!failure) return <Skeleton />;
   if (failure.kind === "not-found") {
     return (
