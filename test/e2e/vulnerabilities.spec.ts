@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from "@dawnwatch/shared/limits";
 import {
   expect,
   getArticleRows,
@@ -60,6 +61,15 @@ test("the KEV filter combines with the CVSS sort", async ({ page }) => {
     expect(scores).toEqual(scores.toSorted((left, right) => right - left));
     expect(rows.filter((row) => !row.includes("KEV"))).toEqual([]);
   }).toPass();
+});
+
+test("the list stays virtualized while a CVE is open above it", async ({ page }) => {
+  await openTab(page, "Vulnerabilities");
+
+  await getCveRows(page).first().click();
+
+  await expect(getButton(page, "Save")).toBeVisible();
+  expect(await page.locator('a[href^="/cve/"]').count()).toBeLessThan(PAGE_SIZE);
 });
 
 test("Newly exploited lists an old CVE that entered a catalog this week", async ({ page }) => {

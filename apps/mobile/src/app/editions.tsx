@@ -12,7 +12,7 @@ export default function EditionsRoute(): ReactNode {
     <ListScreen
       title="Editions"
       rows={usePages("listBriefings", {})}
-      keyOf={(edition) => edition.id}
+      getKey={(edition) => edition.id}
       renderRow={(edition) => (
         <LinkCard href={appPaths.briefing(edition.date)}>
           <Text variant="caption" color="muted">

@@ -9,7 +9,7 @@ export default function SavedRoute(): ReactNode {
     <ListScreen
       title="Saved"
       rows={useAppSelector((state) => state.saved.items)}
-      keyOf={(saved) => saved.itemId}
+      getKey={(saved) => saved.itemId}
       renderRow={(saved) => <ItemCard item={saved.row} />}
       empty={
         <Notice

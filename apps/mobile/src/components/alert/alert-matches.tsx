@@ -33,7 +33,7 @@ export function AlertMatches({ id }: { id: string }): ReactNode {
           ]
         }
         rows={usePages("listAlertMatches", { alertId: id })}
-        keyOf={(match) => match.itemId}
+        getKey={(match) => match.itemId}
         renderRow={(match) => <MatchCard match={match} />}
         empty={
           <Notice

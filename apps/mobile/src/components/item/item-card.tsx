@@ -10,7 +10,7 @@ import { isArticle } from "@/lib/items";
 import { ItemLink } from "./item-link";
 import type { ItemLinkProps } from "./use-open-item";
 
-/** An article or a CVE in any list. `reason` says why an alert matched it. */
+/** Renders an article or CVE row. `reason` is the alert match explanation. */
 export function ItemCard({ item, query, reason }: ItemLinkProps & { reason?: string }): ReactNode {
   const excerpt = isArticle(item) ? query && item.summary : item.description;
   return (

@@ -12,7 +12,7 @@ export function ReportList(): ReactNode {
       kind="tab"
       title="Reports"
       rows={usePages("listReports", {})}
-      keyOf={(report) => report.id}
+      getKey={(report) => report.id}
       renderRow={({ month, highlights, keyEvents, recommendations }) => (
         <LinkCard href={`/report/${month}`}>
           <Text variant="heading">{formatMonth(month)}</Text>

@@ -67,7 +67,7 @@ export function SearchView({
     <ListScreen
       title="Search"
       rows={placeholder ? [] : results}
-      keyOf={(item) => item.id}
+      getKey={(item) => item.id}
       renderRow={(item) => <ItemCard item={item} query={query} />}
       empty={
         placeholder ?? (

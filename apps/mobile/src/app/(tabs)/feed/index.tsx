@@ -37,7 +37,7 @@ export default function FeedRoute(): ReactNode {
         title="Feed"
         actions={[...READING_ACTIONS, { icon: "filter", label: "Filters", onPress: showFilters }]}
         rows={pages}
-        keyOf={(article) => article.id}
+        getKey={(article) => article.id}
         renderRow={(article) => <ItemCard item={article} />}
         empty={
           isFiltered ? (

@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { useIsFocused } from "expo-router";
+import { Activity, type ReactElement, type ReactNode } from "react";
+import { Platform, StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/theme";
 import type { Pages } from "@/hooks/use-pages";
 import type { HeaderProps } from "../header/header-start";
@@ -11,51 +12,55 @@ import { StatusBanner } from "../status-banner";
 import { ScreenFrame } from "./screen-frame";
 
 interface ListScreenProps<Item> extends HeaderProps {
-  /** Pages from the server, or rows that need no call. */
+  /** A paged query or a static array. */
   rows: Pages<Item> | Item[];
-  keyOf(item: Item): string;
+  getKey(item: Item): string;
   renderRow(item: Item): ReactElement;
   empty: ReactElement;
-  /** Scrolls with the list, above its rows. */
+  /** Rendered in the list header. */
   children?: ReactNode;
 }
 
 export function ListScreen<Item>({
   rows,
-  keyOf,
+  getKey,
   renderRow,
   empty,
   children,
   ...header
 }: ListScreenProps<Item>): ReactNode {
   const [items, pages] = Array.isArray(rows) ? [rows, undefined] : [rows.data, rows];
+  // On the web an unfocused screen has no layout. FlashList would measure 0 and mount every row.
+  const isHidden = !useIsFocused() && Platform.OS === "web";
   return (
-    <ScreenFrame {...header} status={pages}>
-      {(scrolling, largeTitle) => (
-        <FlashList
-          {...scrolling}
-          data={items}
-          keyExtractor={keyOf}
-          renderItem={({ item }) => <View style={styles.spaced}>{renderRow(item)}</View>}
-          // A new filter or sort starts at its top, not at whichever row it shares with the last.
-          maintainVisibleContentPosition={{ disabled: true }}
-          onEndReached={pages?.loadMore}
-          onEndReachedThreshold={1.5}
-          ListHeaderComponent={
-            <Column gap="md" style={styles.spaced}>
-              {largeTitle}
-              {items && pages && <StatusBanner status={pages} />}
-              {children}
-            </Column>
-          }
-          ListEmptyComponent={pages && !items ? <NoData status={pages} /> : empty}
-          ListFooterComponent={pages?.loadingMore ? <Skeleton cards={1} /> : null}
-        />
-      )}
-    </ScreenFrame>
+    <Activity mode={isHidden ? "hidden" : "visible"}>
+      <ScreenFrame {...header} status={pages}>
+        {(scrollProps, largeTitle) => (
+          <FlashList
+            {...scrollProps}
+            data={items}
+            keyExtractor={getKey}
+            renderItem={({ item }) => <View style={styles.bottomGap}>{renderRow(item)}</View>}
+            // Otherwise a new sort would scroll to a row that was visible in the previous one.
+            maintainVisibleContentPosition={{ disabled: true }}
+            onEndReached={pages?.loadMore}
+            onEndReachedThreshold={1.5}
+            ListHeaderComponent={
+              <Column gap="md" style={styles.bottomGap}>
+                {largeTitle}
+                {items && pages && <StatusBanner status={pages} />}
+                {children}
+              </Column>
+            }
+            ListEmptyComponent={pages && !items ? <NoData status={pages} /> : empty}
+            ListFooterComponent={pages?.loadingMore ? <Skeleton cards={1} /> : null}
+          />
+        )}
+      </ScreenFrame>
+    </Activity>
   );
 }
 
 const styles = StyleSheet.create({
-  spaced: { paddingBottom: SPACE.md },
+  bottomGap: { paddingBottom: SPACE.md },
 });
