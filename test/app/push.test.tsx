@@ -91,7 +91,7 @@ test("a redelivered push is not shown again", async () => {
 
   await deliverPush({ tapped: false });
 
-  expect(screen.queryByText(MESSAGE.title)).toBeNull();
+  expect(screen.queryByText(MESSAGE.title)).not.toBeOnTheScreen();
 });
 
 test("the dev Push delivers a message from the outbox on its timer", async () => {

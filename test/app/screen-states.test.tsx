@@ -4,7 +4,13 @@ import { saveItem } from "@/store/actions/saved-items";
 import { CallableError, startFakeServer } from "./support/fake-server";
 import { createBriefing, createCve } from "./support/fixtures";
 import { flushPendingWork, launchSignedInStore } from "./support/launch-store";
-import { advanceTime, pressButton, renderApp, renderSignedInApp } from "./support/render-app";
+import {
+  advanceTime,
+  pressButton,
+  renderApp,
+  renderSignedInApp,
+  setConnected,
+} from "./support/render-app";
 
 const NEW_TITLE = "A newer edition";
 
@@ -67,6 +73,17 @@ test("returning to the foreground refetches the screen", async () => {
   });
 
   expect(await screen.findByText(NEW_TITLE)).toBeOnTheScreen();
+});
+
+test("a successful call clears the offline banner although NetInfo reports no connection", async () => {
+  await renderSignedInApp("/briefing/2027-01-07");
+  await setConnected(false);
+  expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
+
+  act(() => void screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await advanceTime(100);
+
+  expect(screen.queryByText(/^Offline/)).not.toBeOnTheScreen();
 });
 
 test("an uncached screen shows a skeleton while it loads", async () => {

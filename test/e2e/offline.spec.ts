@@ -20,6 +20,14 @@ test.beforeEach(async ({ page }) => {
   await waitForSync(page);
 });
 
+/** Unlike `setOffline`, this also works on a machine that has no network interface. */
+function reportConnectivity(page, isOnline) {
+  return page.evaluate((value) => {
+    Object.defineProperty(navigator, "onLine", { value, configurable: true });
+    navigator.connection.dispatchEvent(new Event("change"));
+  }, isOnline);
+}
+
 async function restartInAirplaneMode(page) {
   await enableAirplaneMode(page);
   await page.goto("/");
@@ -95,12 +103,12 @@ test("a slow call shows the cached briefing with a banner", async ({ page }) => 
   await expect(getText(page, "Slow connection.")).toBeVisible();
 });
 
-test("reconnecting refetches the open screen", async ({ page, context }) => {
-  await context.setOffline(true);
+test("reconnecting refetches the open screen", async ({ page }) => {
+  await reportConnectivity(page, false);
   await expect(getText(page, OFFLINE_BANNER)).toBeVisible();
   const briefingResponse = page.waitForResponse(/\/getBriefing$/);
 
-  await context.setOffline(false);
+  await reportConnectivity(page, true);
 
   expect((await briefingResponse).ok()).toBe(true);
   await expect(getText(page, OFFLINE_BANNER)).toBeHidden();

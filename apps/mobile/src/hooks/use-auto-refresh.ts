@@ -23,10 +23,10 @@ export function useAutoRefresh(): void {
     NetInfo.configure({ reachabilityShouldRun: () => false });
     let wasConnected = true;
     const unsubscribeNetInfo = NetInfo.addEventListener(({ isConnected }) => {
-      if (isConnected === null || isConnected === wasConnected) return;
-      wasConnected = isConnected;
+      if (isConnected === null) return;
       dispatch(connectionChanged(isConnected));
-      if (isConnected) refreshAll();
+      if (isConnected && !wasConnected) refreshAll();
+      wasConnected = isConnected;
     });
     const appStateSubscription = AppState.addEventListener("change", (state) => {
       if (state === "active") refreshAll();

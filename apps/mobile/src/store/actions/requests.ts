@@ -3,7 +3,7 @@ import type { Backend } from "@/lib/backend/backend";
 import { TIMED_OUT, toFailure, type Failure } from "@/lib/backend/failure";
 import { responseReceived } from "../slices/responses";
 import { selectAccount, selectViewerKey, signedOut } from "../slices/session";
-import { toastShown } from "../slices/view";
+import { connectionChanged, toastShown } from "../slices/view";
 import type { Thunk } from "../thunk";
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -34,11 +34,16 @@ export function callServer<Name extends CallName>(
 ): Thunk<Promise<CallOutput<Name>>> {
   return async (dispatch, getState) => {
     const viewerKey = selectViewerKey(getState());
+    const wasOnline = getState().view.online;
     const [result] = await Promise.allSettled([
       dispatch(requestBackend((backend) => backend.call(name, input))),
     ]);
     if (selectViewerKey(getState()) !== viewerKey) throw VIEWER_CHANGED;
-    if (result.status === "fulfilled") return result.value;
+    if (result.status === "fulfilled") {
+      // NetInfo can report no connection while the server is reachable, for example over loopback.
+      if (!wasOnline) dispatch(connectionChanged(true));
+      return result.value;
+    }
 
     const failure: Failure = result.reason;
     if (failure.kind === "unauthenticated") {
