@@ -35,5 +35,7 @@ function createProject(platform) {
 module.exports = {
   // On a cold cache, the first test of a file also transforms every module that it loads lazily.
   testTimeout: 300_000,
+  // The default leaves one of two cores idle.
+  maxWorkers: 2,
   projects: ["ios", "android"].map(createProject),
 };

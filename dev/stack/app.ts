@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { createRequire } from "node:module";
+import { availableParallelism } from "node:os";
 import { join } from "node:path";
 import sirv from "sirv";
 import { LOOPBACK, PORTS } from "../addresses";
@@ -43,6 +44,8 @@ export async function exportWebApp(
 ): Promise<string> {
   const output: string[] = [];
   const args = ["export", "--platform", "web", "--output-dir", directory];
+  // Metro's default is a single worker on two cores.
+  args.push("--max-workers", String(availableParallelism()));
   const { succeeded } = startProgram(process.execPath, [...EXPO, ...args], {
     cwd: project,
     env: {
