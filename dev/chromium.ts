@@ -3,7 +3,11 @@ import type { LaunchOptions } from "@playwright/test";
 
 /** Playwright's launch options for the system's Chromium. */
 export function getChromiumOptions(): LaunchOptions {
-  return { executablePath: process.env.CHROMIUM_PATH ?? findChromium() };
+  return {
+    executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+    // Without a GPU, emulating one costs more CPU than software compositing.
+    args: ["--disable-gpu"],
+  };
 }
 
 function findChromium(): string {

@@ -45,6 +45,8 @@ test("acceptance 11: Open original source opens the source URL in the browser", 
   const article = await ingestArticle({ title: "A guide to rotating signing keys", isBlog: true });
   await page.goto(`/article/${article.id}`);
 
+  await page.context().route(article.sourceUrl, (route) => route.fulfill({ body: "Source" }));
+
   const popupPromise = page.waitForEvent("popup");
   await getButton(page, "Open original source").click();
 

@@ -3,20 +3,9 @@ import { PORTS } from "../../../dev/addresses";
 import { latestPasscode } from "../../../dev/stack/client";
 import { createAccount } from "./server";
 
-const LOCAL_HOSTNAMES = ["localhost", "127.0.0.1"];
-
 export const expect = baseExpect.configure({ timeout: 30_000 });
 
 export const test = baseTest.extend({
-  /** Answers every non-local request with a stub page. */
-  context: async ({ context }, runTest) => {
-    await context.route(
-      (url) => !LOCAL_HOSTNAMES.includes(url.hostname),
-      (route) => route.fulfill({ contentType: "text/html", body: "<title>Source</title>" }),
-    );
-    await runTest(context);
-  },
-
   /** Fails the test on any uncaught error or console warning. */
   page: async ({ page }, runTest) => {
     const problems = [];
