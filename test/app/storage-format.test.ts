@@ -37,9 +37,8 @@ const VERSION_1_SLICES = {
 
 function storeSlices(version) {
   for (const [name, slice] of Object.entries(VERSION_1_SLICES)) {
-    const fields = Object.entries({ ...slice, _persist: { version, rehydrated: true } });
-    const serializedFields = fields.map(([field, value]) => [field, JSON.stringify(value)]);
-    storedValues.set(`dawnwatch:${name}`, JSON.stringify(Object.fromEntries(serializedFields)));
+    const json = JSON.stringify({ ...slice, _persist: { version, rehydrated: true } });
+    storedValues.set(`dawnwatch:${name}`, json);
   }
 }
 

@@ -87,7 +87,7 @@ export async function waitForSync(page) {
   await page.waitForFunction(() => {
     const key = Object.keys(localStorage).find((name) => name.endsWith(":offline"));
     const { since, cves } = JSON.parse(localStorage.getItem(key) ?? "{}");
-    return since !== "null" && cves?.length > 2;
+    return since && cves.length > 0;
   });
 }
 

@@ -1,55 +1,57 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import type { Storage } from "redux-persist";
+import type { PersistState, Storage } from "redux-persist";
 
-/** Returns the format version of a serialized slice, or null if `serialized` is corrupt. */
-function parseVersion(serialized: string): number | null {
+interface StoredSlice {
+  _persist?: PersistState;
+}
+
+/** Returns null if `json` is corrupt. */
+function parseSlice(json: string): StoredSlice | null {
   try {
-    const fields: Record<string, string> = JSON.parse(serialized);
-    const slice = Object.fromEntries(
-      Object.entries(fields).map(([name, json]) => [name, JSON.parse(json)]),
-    );
-    return slice._persist.version;
+    return JSON.parse(json);
   } catch {
     return null;
   }
 }
 
 /**
- * Wraps AsyncStorage for one slice. After a failed read, redux-persist would overwrite the stored
- * value with the initial state. This blocks writes until the value is read or backed up.
+ * Stores one slice in AsyncStorage as JSON. After a failed read, redux-persist would overwrite the
+ * stored value with the initial state. This blocks writes until the value is read or backed up.
  */
 export function createGuardedStorage(currentVersion: number): Storage {
   let isWritable = false;
-  let rehydratedValue: string | null = null;
+  let rehydratedJson: string | null = null;
 
-  async function readSlice(key: string): Promise<string | null> {
-    const serialized = await AsyncStorage.getItem(key);
-    if (serialized === null) return null;
-    const version = parseVersion(serialized);
-    if (version === null) {
-      await AsyncStorage.setItem(`${key}.corrupt`, serialized);
+  async function readSlice(key: string): Promise<StoredSlice | null> {
+    rehydratedJson = await AsyncStorage.getItem(key);
+    if (rehydratedJson === null) return null;
+    const slice = parseSlice(rehydratedJson);
+    if (!slice?._persist) {
+      await AsyncStorage.setItem(`${key}.corrupt`, rehydratedJson);
       return null;
     }
+    const { version } = slice._persist;
     if (version > currentVersion)
       throw new Error(`${key} has version ${version}; expected at most ${currentVersion}`);
-    return serialized;
+    return slice;
   }
 
   return {
     async getItem(key) {
       try {
-        rehydratedValue = await readSlice(key);
+        const slice = await readSlice(key);
         isWritable = true;
-        return rehydratedValue;
+        return slice;
       } catch {
         return null;
       }
     },
-    async setItem(key, serialized) {
+    async setItem(key, slice) {
+      const json = JSON.stringify(slice);
       // redux-persist writes every slice back right after rehydration.
-      if (!isWritable || serialized === rehydratedValue) return;
-      rehydratedValue = null;
-      await AsyncStorage.setItem(key, serialized);
+      if (!isWritable || json === rehydratedJson) return;
+      rehydratedJson = null;
+      await AsyncStorage.setItem(key, json);
     },
     removeItem: (key) => AsyncStorage.removeItem(key),
   };

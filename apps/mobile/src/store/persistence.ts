@@ -28,6 +28,9 @@ export function persistSlice<State>(
     version: format.version,
     migrate: createMigrate(format.migrations[slice.name] ?? {}),
     storage: createGuardedStorage(format.version),
+    // The default encodes each field as JSON inside JSON, which doubles the parse time at launch.
+    serialize: false,
+    deserialize: false,
     // The default timeout treats a read slower than 5 s as empty.
     timeout: 0,
     writeFailHandler: onWriteFailure,
