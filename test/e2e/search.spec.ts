@@ -48,6 +48,16 @@ test("a one-character query shows a hint", async ({ page }) => {
   await expect(getText(page, "Type at least 2 characters")).toBeVisible();
 });
 
+test("the search field stays mounted when results appear", async ({ page }) => {
+  await page.goto("/search");
+  const field = await page.getByRole("searchbox").elementHandle();
+
+  await field.fill("backups");
+
+  await expect(getArticleRows(page).first()).toBeVisible();
+  expect(await field.evaluate((element) => element.isConnected)).toBe(true);
+});
+
 test("the CVE scope finds a vendor by prefix, in any case", async ({ page }) => {
   await signInWithPlan(page, "premium");
 

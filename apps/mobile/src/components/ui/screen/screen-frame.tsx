@@ -44,6 +44,8 @@ export function ScreenFrame({ status, children, ...header }: ScreenFrameProps): 
   }
 
   const paddingBottom = SPACE.xl + insets.bottom + (header.kind === "tab" ? TAB_BAR_CLEARANCE : 0);
+  // On Android and web the control wraps the scroll view, so adding it later would remount the content.
+  const hasRefreshControl = status !== undefined || Platform.OS !== "ios";
   const largeTitle = Platform.OS !== "ios" && !header.ownHeading && (
     <Heading level={1} variant="largeTitle" color="accent" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
       {header.title}
@@ -78,13 +80,14 @@ export function ScreenFrame({ status, children, ...header }: ScreenFrameProps): 
           scrollEventThrottle: 16,
           onScroll: ({ nativeEvent }) =>
             setScrolled(nativeEvent.contentOffset.y > LARGE_TITLE_HEIGHT),
-          refreshControl: status && (
+          refreshControl: hasRefreshControl ? (
             <RefreshControl
               refreshing={refreshing}
               onRefresh={handleRefresh}
               colors={[colors.accent]}
+              enabled={status !== undefined}
             />
-          ),
+          ) : undefined,
         },
         largeTitle,
       )}
