@@ -9,3 +9,12 @@ export const appPaths = {
   briefing: (date: string) => `/briefing/${date}` as const,
   alertMatches: (alertId: string) => `/alert/${encodeURIComponent(alertId)}` as const,
 } as const;
+
+/** The screen that a briefing item or a report event opens: its article, or else its CVE. */
+export function getLinkedPath(link: {
+  articleId: string | null;
+  cveId?: string | null;
+}): ReturnType<(typeof appPaths)["article" | "cve"]> | undefined {
+  if (link.articleId) return appPaths.article(link.articleId);
+  return link.cveId ? appPaths.cve(link.cveId) : undefined;
+}

@@ -6,9 +6,9 @@ import type {
   DocumentSnapshot,
   Firestore,
 } from "firebase-admin/firestore";
-import { readAll, type Collection } from "../platform/collections";
+import { readAll, VALUES_PER_QUERY, type Collection } from "../platform/collections";
 import type { Context } from "../platform/context";
-import { DOCUMENTS_PER_REQUEST, VALUES_PER_QUERY } from "./request-limits";
+import { DOCUMENTS_PER_REQUEST } from "./request-limits";
 
 // A task processes many users concurrently. These loaders merge the reads that start within a few
 // milliseconds into one request. They cache nothing, so every result is as fresh as a direct read.

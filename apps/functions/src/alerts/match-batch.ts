@@ -1,6 +1,7 @@
 import { chunk, uniq } from "es-toolkit";
 import pMap from "p-map";
 import { matchMarks, matchQueue, type MatchMark } from "../content/match-marks";
+import { VALUES_PER_QUERY } from "../platform/collections";
 import type { Context } from "../platform/context";
 import { stableId } from "../platform/hashes";
 import { findFollowedKeys, hasAnyFollower } from "./alert-index";
@@ -10,7 +11,7 @@ import { matches } from "./matches";
 import { findPassage } from "./passages";
 import { keysAmong } from "./phrases";
 import { fanOutQueue } from "./queues";
-import { PARALLEL_REQUESTS, VALUES_PER_QUERY } from "./request-limits";
+import { PARALLEL_REQUESTS } from "./request-limits";
 import { isBreaking } from "./weigh-match";
 
 /** NVD's largest page, so that a batch stays one push. */

@@ -4,7 +4,7 @@ import { chunk } from "es-toolkit";
 import { FieldPath, type Query } from "firebase-admin/firestore";
 import pMap from "p-map";
 import { users } from "../platform/callers";
-import { readByIds } from "../platform/collections";
+import { readByIds, VALUES_PER_QUERY } from "../platform/collections";
 import type { Context } from "../platform/context";
 import { stableId } from "../platform/hashes";
 import { collectMatches, createBatchMatcher } from "./collect-matches";
@@ -13,7 +13,7 @@ import { followers } from "./followers";
 import { readItems } from "./items";
 import { notifyUsers } from "./notify-users";
 import { fanOutQueue, USERS_PER_TASK } from "./queues";
-import { PARALLEL_REQUESTS, VALUES_PER_QUERY } from "./request-limits";
+import { PARALLEL_REQUESTS } from "./request-limits";
 import { isBreaking } from "./weigh-match";
 
 const PLANS_WITH_PUSH = PLANS.filter((plan) => ENTITLEMENTS[plan].realtimePush);

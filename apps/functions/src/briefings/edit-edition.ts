@@ -3,9 +3,11 @@ import { CveId, DocumentId } from "@dawnwatch/shared/models/common";
 import { pick } from "es-toolkit";
 import { z } from "zod";
 import { articles } from "../news/stored-article";
+import { readAll } from "../platform/collections";
 import type { Context } from "../platform/context";
 import { guardedWrite } from "../platform/guarded-write";
 import { refusal } from "../platform/refusals";
+import { selectFields } from "../platform/select-fields";
 import { readSettings } from "../platform/settings";
 import { cves } from "../vulnerabilities/stored-cve";
 import { getBadges, getArticleCredit, getCveCredit } from "./compose/item-text";
@@ -96,9 +98,16 @@ async function resolveItem(
   return {
     ...getArticleCredit(article),
     ...getBadges(story),
-    sourceCount: article.otherSourceCount + 1,
+    sourceCount: await readSourceCount(ctx, article.storyId),
     ...operatorFields,
   };
+}
+
+async function readSourceCount(ctx: Context, storyId: string): Promise<number> {
+  const members = await readAll(
+    selectFields(articles(ctx).where("storyId", "==", storyId), ["lead", "otherSourceCount"]),
+  );
+  return 1 + (members.find((member) => member.lead)?.otherSourceCount ?? 0);
 }
 
 export async function setEditionStatus(

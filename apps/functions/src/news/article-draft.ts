@@ -1,5 +1,5 @@
 import { findCveIds } from "@dawnwatch/shared/cve-ids";
-import { shorten } from "../content/shorten";
+import { shorten } from "@dawnwatch/shared/shorten";
 import { stableId } from "../platform/hashes";
 import type { NewsText } from "./classify/labels";
 import type { FeedSource } from "./sources/source-list";

@@ -1,8 +1,8 @@
+import { truncateArticleRow } from "@dawnwatch/shared/list-rows";
 import type { ArticleLink } from "@dawnwatch/shared/models/article";
 import { ArticleRow } from "@dawnwatch/shared/models/article-row";
 import type { SectorOrUnknown } from "@dawnwatch/shared/vocabulary";
 import { pick } from "es-toolkit";
-import { shorten } from "../content/shorten";
 import { collection } from "../platform/collections";
 import type { Labels } from "./classify/labels";
 import type { StorySignature } from "./stories/story-signature";
@@ -39,18 +39,8 @@ export const articles = collection<StoredArticle>("articles");
 /** Select these to read rows without transferring bodies. */
 export const ARTICLE_ROW_FIELDS = ArticleRow.keyof().options;
 
-const ROW_SUMMARY_LENGTH = 160;
-const ROW_LIST_LENGTH = 5;
-
-/** Keeps the start of the summary and of the tags, companies and CVE ids. */
 export function toArticleRow(article: ArticleRow): ArticleRow {
-  return {
-    ...pick(article, ARTICLE_ROW_FIELDS),
-    summary: shorten(article.summary, ROW_SUMMARY_LENGTH),
-    tags: article.tags.slice(0, ROW_LIST_LENGTH),
-    companies: article.companies.slice(0, ROW_LIST_LENGTH),
-    cveIds: article.cveIds.slice(0, ROW_LIST_LENGTH),
-  };
+  return truncateArticleRow(pick(article, ARTICLE_ROW_FIELDS));
 }
 
 export function toArticleLink(article: ArticleLink): ArticleLink {

@@ -1,11 +1,12 @@
-import { appPaths } from "@dawnwatch/shared/app-paths";
+import { appPaths, getLinkedPath } from "@dawnwatch/shared/app-paths";
+import { formatCount, formatShortDay } from "@dawnwatch/shared/format";
 import type { ArticleLink } from "@dawnwatch/shared/models/article";
 import type { BriefingItem } from "@dawnwatch/shared/models/briefing";
 import { SEVERITY_LABELS, type Severity } from "@dawnwatch/shared/severity";
 import { CATEGORY_LABELS } from "@dawnwatch/shared/vocabulary";
 import type { ReadableEdition } from "../briefings/edition-for-plan";
-import { toSingleLine } from "../notifications/single-line";
-import { formatCount, formatDay } from "../reports/format";
+import { toSingleLine } from "../content/single-line";
+import { formatDay } from "../reports/format";
 
 export interface Link {
   text: string;
@@ -45,12 +46,6 @@ export const POSTS_HEADING = "From the blogs";
 export const FOOTER_TEXT =
   "You get this mail because you subscribed to the Dawnwatch daily briefing.";
 
-const SHORT_DAY_FORMAT = new Intl.DateTimeFormat("en-GB", {
-  day: "numeric",
-  month: "short",
-  timeZone: "UTC",
-});
-
 export function composeIssue(
   edition: ReadableEdition,
   posts: ArticleLink[],
@@ -63,7 +58,9 @@ export function composeIssue(
     date,
     title: toSingleLine(edition.title),
     dateline: `${formatDay(date)} · ${isPreview ? "Free edition" : `${readMinutes} min read`}`,
-    items: edition.items.map((item) => toIssueItem(item, appUrl + getItemPath(item, date))),
+    items: edition.items.map((item) =>
+      toIssueItem(item, appUrl + (getLinkedPath(item) ?? appPaths.briefing(date))),
+    ),
     lockedNote: isPreview
       ? `${formatCount(lockedCount, "more item")} in today’s full briefing`
       : null,
@@ -80,11 +77,6 @@ export function composeIssue(
   };
 }
 
-function getItemPath({ articleId, cveId }: BriefingItem, editionDate: string): string {
-  if (articleId) return appPaths.article(articleId);
-  return cveId ? appPaths.cve(cveId) : appPaths.briefing(editionDate);
-}
-
 function toIssueItem(item: BriefingItem, itemUrl: string): IssueItem {
   const otherSources =
     item.sourceCount > 1 ? ` and ${formatCount(item.sourceCount - 1, "other")}` : "";
@@ -99,7 +91,7 @@ function toIssueItem(item: BriefingItem, itemUrl: string): IssueItem {
       text: toSingleLine(item.sourceName) + otherSources,
       url: normaliseHttpUrl(item.sourceUrl) ?? itemUrl,
     },
-    publishedOn: SHORT_DAY_FORMAT.format(new Date(item.publishedAt)),
+    publishedOn: formatShortDay(item.publishedAt),
   };
 }
 

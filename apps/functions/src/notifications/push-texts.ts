@@ -1,16 +1,16 @@
 import { appPaths } from "@dawnwatch/shared/app-paths";
+import { formatCount } from "@dawnwatch/shared/format";
 import type { BriefingRow } from "@dawnwatch/shared/models/briefing";
+import { shorten } from "@dawnwatch/shared/shorten";
 import { compact, partition, uniq } from "es-toolkit";
 import type { StoredAlert } from "../alerts/followers";
 import type { CveItem, Item } from "../alerts/items";
 import { findPassage } from "../alerts/passages";
 import { nameOf } from "../alerts/phrases";
 import { formatProductName } from "../briefings/product-name";
-import { shorten } from "../content/shorten";
+import { toSingleLine } from "../content/single-line";
 import type { PushMessage } from "../platform/services";
-import { formatCount } from "../reports/format";
 import type { PushEvent } from "./push-events";
-import { toSingleLine } from "./single-line";
 
 export type PushText = Pick<PushMessage, "title" | "body" | "url">;
 

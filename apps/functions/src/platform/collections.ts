@@ -1,6 +1,9 @@
 import type { CollectionReference, DocumentData, Query } from "firebase-admin/firestore";
 import type { Context } from "./context";
 
+/** Firestore's limit for `in` and `array-contains-any`. */
+export const VALUES_PER_QUERY = 30;
+
 export type Collection<Stored> = (ctx: Pick<Context, "db">) => CollectionReference<Stored>;
 
 /**

@@ -1,10 +1,9 @@
 import { ArticleLink } from "@dawnwatch/shared/models/article";
 import { chunk, orderBy, uniq, uniqBy } from "es-toolkit";
 import { articles, type StoredArticle } from "../news/stored-article";
-import { readAll } from "../platform/collections";
+import { readAll, VALUES_PER_QUERY } from "../platform/collections";
 import type { Context } from "../platform/context";
 
-const VALUES_PER_QUERY = 30;
 const OPERATORS = { storyId: "in", cveIds: "array-contains-any" } as const;
 const LINK_FIELDS = [...ArticleLink.keyof().options, "storyId", "cveIds", "isBlog"] as const;
 

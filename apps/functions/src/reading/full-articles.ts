@@ -24,7 +24,7 @@ export async function toFullArticles(
   const embeddedIds = ({ cveIds }: StoredArticle): string[] =>
     ENTITLEMENTS[plan].vulnerabilities ? cveIds.slice(0, MAX_EMBEDDED_CVES) : [];
   const storyIds = stored
-    .filter((article) => article.otherSourceCount > 0)
+    .filter((article) => !article.lead || article.otherSourceCount > 0)
     .map((article) => article.storyId);
   const [links, records] = await Promise.all([
     readArticleLinks(ctx, "storyId", storyIds, MAX_COVERAGE + 1),

@@ -1,23 +1,10 @@
+import { createDateFormatter, formatNumber } from "@dawnwatch/shared/format";
 import type { Period } from "./months";
 
-const LOCALE = "en-GB";
-const MONTH_FORMAT = new Intl.DateTimeFormat(LOCALE, {
-  month: "long",
-  year: "numeric",
-  timeZone: "UTC",
-});
-const DAY_FORMAT = new Intl.DateTimeFormat(LOCALE, { dateStyle: "long", timeZone: "UTC" });
-const LIST_FORMAT = new Intl.ListFormat(LOCALE);
-
-/** "July 2026". */
-export function formatMonth(month: string): string {
-  return MONTH_FORMAT.format(new Date(month));
-}
+const LIST_FORMAT = new Intl.ListFormat("en-GB");
 
 /** "14 July 2026". */
-export function formatDay(isoDate: string): string {
-  return DAY_FORMAT.format(new Date(isoDate));
-}
+export const formatDay = createDateFormatter({ dateStyle: "long", timeZone: "UTC" });
 
 /** "1 to 31 July 2026". */
 export function formatPeriod({ from, to }: Period): string {
@@ -29,15 +16,6 @@ export function formatList(items: string[]): string {
   return items.some((item) => item.includes(" and "))
     ? items.join("; ")
     : LIST_FORMAT.format(items);
-}
-
-export function formatNumber(value: number): string {
-  return value.toLocaleString(LOCALE);
-}
-
-/** "1 story", "1,204 stories". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** "up from 9". Percentages would exaggerate changes in counts this small. */

@@ -1,7 +1,7 @@
 import { findCveIds } from "@dawnwatch/shared/cve-ids";
+import { shorten } from "@dawnwatch/shared/shorten";
 import { warn } from "firebase-functions/logger";
 import { z } from "zod";
-import { shorten } from "../content/shorten";
 import { inputRefusal } from "../platform/refusals";
 import type { CveChange } from "./facts";
 

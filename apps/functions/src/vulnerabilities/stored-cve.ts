@@ -1,8 +1,7 @@
-import { stripPreamble } from "@dawnwatch/shared/cve-description";
+import { truncateCveRow } from "@dawnwatch/shared/list-rows";
 import type { Cve } from "@dawnwatch/shared/models/cve";
 import { CveRow } from "@dawnwatch/shared/models/cve-row";
 import { pick } from "es-toolkit";
-import { shorten } from "../content/shorten";
 import { collection } from "../platform/collections";
 import type { CveFacts } from "./facts";
 
@@ -25,9 +24,6 @@ export const cves = collection<StoredCve>("cves");
 /** For `select` and field masks: all that `toCveRow` needs. */
 export const CVE_ROW_FIELDS = CveRow.keyof().options;
 
-const ROW_DESCRIPTION_LENGTH = 160;
-
 export function toCveRow(cve: CveRow): CveRow {
-  const description = shorten(stripPreamble(cve.description), ROW_DESCRIPTION_LENGTH);
-  return { ...pick(cve, CVE_ROW_FIELDS), description };
+  return truncateCveRow(pick(cve, CVE_ROW_FIELDS));
 }

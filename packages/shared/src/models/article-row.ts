@@ -23,7 +23,7 @@ export const ArticleRow = z.object({
   storyId: z.string(),
   /** It stands for its story in the paid Feed. */
   lead: z.boolean(),
-  /** The "+4 sources" of a Feed row. */
+  /** The "+4 sources" of a Feed row. It is 0 unless `lead` is true. */
   otherSourceCount: z.int(),
   updatedAt: Moment,
 });

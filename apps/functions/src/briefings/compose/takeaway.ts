@@ -1,4 +1,5 @@
 import { formatEpss } from "@dawnwatch/shared/epss";
+import { getVerdict } from "@dawnwatch/shared/verdict";
 import { compact } from "es-toolkit";
 import type { StoredCve } from "../../vulnerabilities/stored-cve";
 import type { Story } from "../stories/story";
@@ -37,21 +38,33 @@ function describeCve(cve: StoredCve, story: Story, date: string): (string | null
 
 function describeUrgency(cve: StoredCve, story: Story, date: string): string {
   const label = cve.cvssScore ? `${cve.id} (CVSS ${cve.cvssScore.toFixed(1)})` : cve.id;
-  if (cve.kevDateAdded) {
-    const deadline =
-      cve.kevDueDate && cve.kevDueDate >= date
-        ? ` and gives US agencies until ${formatDay(cve.kevDueDate, date)}`
-        : "";
-    return `Patch now: CISA listed ${label} as exploited on ${formatDay(cve.kevDateAdded, date)}${deadline}.`;
+  const verdict = getVerdict(cve);
+  if (story.exploited && verdict.basis !== "exploited") return describeReportedAttacks(label);
+
+  switch (verdict.basis) {
+    case "exploited":
+      return `${verdict.title}: ${describeListing(cve, label, verdict.since, date)}.`;
+    case "likelyExploited":
+      return `${verdict.title}: EPSS puts the chance that ${label} is exploited within 30 days at ${formatEpss(verdict.epss)}.`;
+    case "critical":
+      return `${verdict.title}: ${label} is critical, though no catalog lists it as exploited.`;
+    case "none":
+      return `${verdict.title}: no catalog lists ${label} as exploited.`;
   }
-  if (cve.exploitedSince)
-    return `Patch now: ENISA listed ${label} as exploited on ${formatDay(cve.exploitedSince, date)}.`;
-  if (story.exploited) return describeReportedAttacks(label);
-  if (cve.likelyExploited && cve.epss !== null)
-    return `Patch soon: EPSS puts the chance that ${label} is exploited within 30 days at ${formatEpss(cve.epss)}.`;
-  if (cve.severity === "critical")
-    return `Patch soon: ${label} is critical, though no catalog lists it as exploited.`;
-  return `Watch: no catalog lists ${label} as exploited.`;
+}
+
+function describeListing(
+  { kevDateAdded, kevDueDate }: StoredCve,
+  cveLabel: string,
+  exploitedSince: string,
+  date: string,
+): string {
+  if (!kevDateAdded)
+    return `ENISA listed ${cveLabel} as exploited on ${formatDay(exploitedSince, date)}`;
+  const listing = `CISA listed ${cveLabel} as exploited on ${formatDay(kevDateAdded, date)}`;
+  return kevDueDate && kevDueDate >= date
+    ? `${listing} and gives US agencies until ${formatDay(kevDueDate, date)}`
+    : listing;
 }
 
 function describeReportedAttacks(cveLabel: string): string {

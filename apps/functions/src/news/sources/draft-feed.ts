@@ -1,5 +1,5 @@
+import { shorten } from "@dawnwatch/shared/shorten";
 import { groupBy, orderBy, uniqBy } from "es-toolkit";
-import { shorten } from "../../content/shorten";
 import {
   draftArticle,
   type ArticleDraft,

@@ -3,7 +3,7 @@ import { foldText } from "@dawnwatch/shared/words";
 import { chunk, groupBy, sortBy, uniq } from "es-toolkit";
 import type { WriteBatch } from "firebase-admin/firestore";
 import { putSearchRow } from "../../content/search-entries";
-import { readAll } from "../../platform/collections";
+import { readAll, VALUES_PER_QUERY } from "../../platform/collections";
 import type { Context } from "../../platform/context";
 import { selectFields } from "../../platform/select-fields";
 import { ARTICLE_ROW_FIELDS, articles, toArticleRow, type StoredArticle } from "../stored-article";
@@ -13,12 +13,7 @@ const MEMBER_FIELDS = [...ARTICLE_ROW_FIELDS, "visible"] as const;
 type Member = Pick<StoredArticle, (typeof MEMBER_FIELDS)[number]>;
 type Standing = Pick<StoredArticle, "lead" | "otherSourceCount">;
 
-const VALUES_PER_QUERY = 30;
-
-/**
- * Gives each story that the changes touch one lead and a true count of outlets. Its other articles
- * are updated too, since each of them lists the story's coverage.
- */
+/** Gives each story that `changes` touch one lead, which holds the count of the other outlets. */
 export async function settleStories(
   ctx: Context,
   batch: WriteBatch,
@@ -39,10 +34,12 @@ export async function settleStories(
     }));
 
   const stories = Object.values(groupBy([...others, ...changed], (member) => member.storyId));
-  const standings = new Map(stories.flatMap(standingsIn));
+  const standings = new Map(stories.flatMap(getStandings));
   const updatedAt = ctx.contentNow().toISOString();
   for (const member of others) {
-    const update = { ...standings.get(member.id), updatedAt };
+    const standing = standings.get(member.id);
+    if (!needsUpdate(member, standing)) continue;
+    const update = { ...standing, updatedAt };
     batch.update(articles(ctx).doc(member.id), update);
     putSearchRow(ctx, batch, "article", toArticleRow({ ...member, ...update }));
   }
@@ -52,18 +49,26 @@ export async function settleStories(
   }));
 }
 
+/**
+ * Phones store leads and blog posts with their story's coverage, and sync them again only after a
+ * write. Skipping the other members keeps the writes linear in the size of a story.
+ */
+function needsUpdate(member: Member, standing: Standing | undefined): boolean {
+  return member.isBlog || member.lead || member.otherSourceCount > 0 || standing?.lead === true;
+}
+
 function altersCoverage(change: ArticleChange): boolean {
   return alters(change, [...ArticleLink.keyof().options, "storyId", "visible", "isBlog"]);
 }
 
 /** The lead keeps its place while it is visible; after it comes the earliest report. */
-function standingsIn(story: Member[]): [string, Standing][] {
+function getStandings(story: Member[]): [string, Standing][] {
   const shown = story.filter((member) => member.visible);
   const lead = shown.find((member) => member.lead) ?? sortBy(shown, ["publishedAt", "id"])[0];
   const outlets = new Set(shown.map((member) => foldText(member.sourceName)));
   return story.map((member) => [
     member.id,
-    { lead: member === lead, otherSourceCount: member.visible ? outlets.size - 1 : 0 },
+    { lead: member === lead, otherSourceCount: member === lead ? outlets.size - 1 : 0 },
   ]);
 }
 

@@ -1,5 +1,5 @@
 import { findCveMentions } from "@dawnwatch/shared/cve-ids";
-import { shorten } from "../../content/shorten";
+import { shorten } from "@dawnwatch/shared/shorten";
 import { endsSentence, findCompleteSentences, splitSentences } from "../sentences";
 import { extractTextBlocks, toParagraphs } from "./plain-text";
 

@@ -1,4 +1,4 @@
-import { formatMonth } from "../format";
+import { formatMonth } from "@dawnwatch/shared/format";
 import type { ReportInput } from "../report-input";
 import { MAX_SECTION_ITEMS } from "../report-text";
 import type { ReportContent } from "../stored-report";

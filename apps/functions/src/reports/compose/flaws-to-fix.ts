@@ -1,9 +1,10 @@
+import { formatCount } from "@dawnwatch/shared/format";
+import { shorten } from "@dawnwatch/shared/shorten";
 import { splitWords } from "@dawnwatch/shared/words";
 import { compact, countBy, groupBy, orderBy } from "es-toolkit";
 import { formatProductName } from "../../briefings/product-name";
-import { shorten } from "../../content/shorten";
 import type { StoredCve } from "../../vulnerabilities/stored-cve";
-import { formatCount, formatDay, formatList } from "../format";
+import { formatDay, formatList } from "../format";
 import type { ReportInput } from "../report-input";
 import { MAX_LENGTH, type Flaw } from "../report-text";
 import { describeImpact } from "./flaw-impact";

@@ -1,6 +1,7 @@
+import { formatCount } from "@dawnwatch/shared/format";
 import { compact } from "es-toolkit";
 import { endsSentence } from "../../news/sentences";
-import { formatChange, formatCount, formatList } from "../format";
+import { formatChange, formatList } from "../format";
 import { getCoverageCaveat, type ReportFigures, type Tally, type Trend } from "../report-figures";
 import { MAX_SECTION_ITEMS, type Flaw } from "../report-text";
 import { isVulnerabilityEvent, type SelectedEvent } from "./key-events";

@@ -1,7 +1,7 @@
+import { formatCount } from "@dawnwatch/shared/format";
 import { SEVERITY_LABELS } from "@dawnwatch/shared/severity";
 import { compact, sortBy, uniqBy } from "es-toolkit";
 import { selectBestExcerpt } from "../../briefings/stories/best-excerpt";
-import { formatCount } from "../format";
 import {
   MAX_RELATED_ARTICLES,
   MAX_SECTION_ITEMS,

@@ -1,8 +1,9 @@
+import { formatCount } from "@dawnwatch/shared/format";
+import { shorten } from "@dawnwatch/shared/shorten";
 import { FRAMEWORKS } from "@dawnwatch/shared/vocabulary";
 import { compact, orderBy, sortBy, sumBy } from "es-toolkit";
 import { composeItemText } from "../../briefings/compose/item-text";
-import { shorten } from "../../content/shorten";
-import { formatCount, formatList } from "../format";
+import { formatList } from "../format";
 import {
   MAX_HEADLINES,
   MAX_LENGTH,

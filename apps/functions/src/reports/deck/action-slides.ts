@@ -1,9 +1,9 @@
+import { formatCount } from "@dawnwatch/shared/format";
 import { FRAMEWORK_LABELS, FRAMEWORKS } from "@dawnwatch/shared/vocabulary";
 import { compact } from "es-toolkit";
 import { formatClause, getClauseSubject, type ClauseRef } from "../clauses";
 import type { StoredRecommendation } from "../report-text";
 import type { ReportContent } from "../stored-report";
-import { formatCount } from "../format";
 import type { Paragraph, Slide } from "./elements";
 import { createCard, createParagraph, createSlide, createTable } from "./create-elements";
 import { estimateHeight } from "./fit-text";

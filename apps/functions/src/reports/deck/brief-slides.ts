@@ -1,5 +1,6 @@
+import { formatCount } from "@dawnwatch/shared/format";
 import { zip } from "es-toolkit";
-import { formatCount, formatList } from "../format";
+import { formatList } from "../format";
 import type { Tally } from "../report-figures";
 import type { Brief } from "../report-text";
 import type { ReportContent } from "../stored-report";

@@ -1,5 +1,5 @@
+import { formatMonth } from "@dawnwatch/shared/format";
 import type { ReportContent } from "../stored-report";
-import { formatMonth } from "../format";
 import { buildBoardSlide, buildExposureSlide, buildRecommendationSlides } from "./action-slides";
 import { buildClauseSlides, buildDeadlineSlide, buildMethodSlide } from "./annex-slides";
 import { buildBreachSlides, buildPolicySlides, buildRansomwareSlides } from "./brief-slides";

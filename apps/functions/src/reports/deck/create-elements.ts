@@ -1,4 +1,5 @@
 import { sumBy } from "es-toolkit";
+import { toSingleLine } from "../../content/single-line";
 import { formatDay } from "../format";
 import type { Headline } from "../report-text";
 import type { Element, Frame, Paragraph, Slide, Table, TextBox } from "./elements";
@@ -17,16 +18,8 @@ const CELL_PADDING = { min: 3.5, max: 12 };
 
 type Row = Paragraph[][];
 
-/** Control characters and lone surrogates are invalid in XML, and bidi controls reorder text. */
-function removeControlCharacters(text: string): string {
-  return text
-    .normalize()
-    .replace(/[\s\p{Cc}\p{Cs}\p{Noncharacter_Code_Point}]+/gu, " ")
-    .replace(/[\p{Bidi_Control}\u00ad]/gu, "");
-}
-
 export function createParagraph(style: keyof typeof TYPE, text: string, link?: string): Paragraph {
-  return { ...TYPE[style], text: removeControlCharacters(text), link: link && new URL(link).href };
+  return { ...TYPE[style], text: toSingleLine(text), link: link && new URL(link).href };
 }
 
 export function createSourceLink({ sourceName, sourceUrl, publishedAt }: Headline): Paragraph {

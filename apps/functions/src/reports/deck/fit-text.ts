@@ -1,5 +1,5 @@
+import { shorten } from "@dawnwatch/shared/shorten";
 import { memoize, sumBy } from "es-toolkit";
-import { shorten } from "../../content/shorten";
 import type { Frame, Paragraph } from "./elements";
 import { LINE_HEIGHT } from "./theme";
 

@@ -1,16 +1,10 @@
+import { formatCount, formatMonth, formatNumber } from "@dawnwatch/shared/format";
 import { upperFirst } from "es-toolkit";
 import { findCompleteSentences } from "../../news/sentences";
 import { getPreviousMonth } from "../months";
 import { getCoverageCaveat, getHeadlineNumbers } from "../report-figures";
 import type { ReportContent } from "../stored-report";
-import {
-  formatChange,
-  formatCount,
-  formatDay,
-  formatMonth,
-  formatNumber,
-  formatPeriod,
-} from "../format";
+import { formatChange, formatDay, formatPeriod } from "../format";
 import { createBarChart } from "./bar-chart";
 import type { Paragraph, Slide } from "./elements";
 import { MASTERS } from "./masters";

@@ -1,8 +1,8 @@
 import { withoutLegalSuffix } from "@dawnwatch/shared/company-names";
+import { shorten } from "@dawnwatch/shared/shorten";
 import { findWords, foldText } from "@dawnwatch/shared/words";
 import { decodeHTMLStrict } from "entities";
 import { upperFirst } from "es-toolkit";
-import { shorten } from "../../content/shorten";
 import spellings from "./spellings.json";
 
 const MAX_NAME_LENGTH = 1000;

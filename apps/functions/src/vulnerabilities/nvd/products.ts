@@ -1,6 +1,6 @@
 import type { AffectedProduct } from "@dawnwatch/shared/models/cve";
+import { shorten } from "@dawnwatch/shared/shorten";
 import { compact, partition, takeWhile, uniq } from "es-toolkit";
-import { shorten } from "../../content/shorten";
 import type { Products } from "../facts";
 import { sortVersions, toVersionKey } from "../fixed-versions";
 import { deduplicateNames, type ProductName } from "../names/product-names";

@@ -1,5 +1,5 @@
+import { shorten } from "@dawnwatch/shared/shorten";
 import { compact } from "es-toolkit";
-import { shorten } from "../../content/shorten";
 import { cleanName } from "../names/normalize-names";
 import type { CpeMatch, IssuerRow } from "./record-shape";
 

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { stripPreamble } from "./cve-description";
+import { stripPreamble } from "./list-rows";
 
 test.each([
   [
