@@ -6,6 +6,7 @@ import { storedValues } from "./support/async-storage";
 import { startFakeServer } from "./support/fake-server";
 import { advanceTime, pressButton, renderSignedInApp } from "./support/render-app";
 
+const REFRESH_INTERVAL_MS = 15 * 60_000;
 const MESSAGE = {
   id: "push-1",
   title: "Acme alert",
@@ -49,6 +50,25 @@ test("enabling a push requests permission and registers the token", async () => 
   await advanceTime(100);
 
   expect(server.getCalls("registerDevice")).toMatchObject([{ input: { token: "token-1" } }]);
+});
+
+test("a refresh does not register an unchanged token again", async () => {
+  await renderWithPush("/saved", "granted");
+  server.calls.length = 0;
+
+  await advanceTime(REFRESH_INTERVAL_MS);
+
+  expect(server.getCalls("getAccount")).toHaveLength(1);
+  expect(server.getCalls("registerDevice")).toEqual([]);
+});
+
+test("a refresh registers a token that has changed", async () => {
+  const { push } = await renderWithPush("/saved", "granted");
+  push.registerToken = async () => ({ token: "token-2", platform: "ios" });
+
+  await advanceTime(REFRESH_INTERVAL_MS);
+
+  expect(server.getCalls("registerDevice").at(-1).input.token).toBe("token-2");
 });
 
 test("acceptance 8: with permission denied, the link opens the system settings", async () => {

@@ -23,7 +23,8 @@ export async function flushPendingWork() {
 export async function launchStore(services = createProductionServices()) {
   await flushPendingWork();
   await terminateApp();
-  const { store } = createAppStore(services);
+  const store = createAppStore(services);
+  void store.dispatch((_dispatch, _getState, { finishRehydration }) => finishRehydration());
   await flushPendingWork();
   return store;
 }

@@ -2,6 +2,7 @@ import NetInfo from "@react-native-community/netinfo";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { AppProviders } from "@/components/shell/app-providers";
 import { createProductionServices } from "@/lib/production-services";
+import { createAppStore } from "@/store/create-store";
 import { flushPendingWork, launchSignedInStore, terminateApp } from "./launch-store";
 
 // expo-router's testing library installs Reanimated's mock, which lacks this hook.
@@ -10,9 +11,14 @@ jest.requireMock("react-native-reanimated").useReducedMotion = () => true;
 /** Restarts the app on `initialUrl`, with whatever the device has stored. */
 export async function renderApp(initialUrl, services = createProductionServices()) {
   await terminateApp();
+  const store = createAppStore(services);
   const result = renderRouter("./src/app", {
     initialUrl,
-    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+    wrapper: ({ children }) => (
+      <AppProviders services={services} store={store}>
+        {children}
+      </AppProviders>
+    ),
   });
   // The first flush rehydrates the store; the second settles the requests of the mounted screens.
   await act(flushPendingWork);

@@ -45,7 +45,13 @@ export interface Theme {
   tintStyles: Record<ColorName, { backgroundColor: string }>;
 }
 
-function createTheme(scheme: Theme["scheme"], colors: Palette, tintAlphaHex: string): Theme {
+const SCHEMES = {
+  light: { colors: light, tintAlphaHex: "1a" },
+  dark: { colors: dark, tintAlphaHex: "29" },
+};
+
+function createTheme(scheme: Theme["scheme"]): Theme {
+  const { colors, tintAlphaHex } = SCHEMES[scheme];
   const getTint = (color: ColorName): string => colors[color] + tintAlphaHex;
   function createStyles<Style extends TextStyle>(
     toStyle: (color: ColorName) => Style,
@@ -63,10 +69,12 @@ function createTheme(scheme: Theme["scheme"], colors: Palette, tintAlphaHex: str
   };
 }
 
-export const THEMES: Record<Theme["scheme"], Theme> = {
-  light: createTheme("light", light, "1a"),
-  dark: createTheme("dark", dark, "29"),
-};
+const themes: Partial<Record<Theme["scheme"], Theme>> = {};
+
+/** Creates a scheme's styles on first use, so that launch pays for only one. */
+export function getTheme(scheme: Theme["scheme"]): Theme {
+  return (themes[scheme] ??= createTheme(scheme));
+}
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADIUS = { badge: 6, field: 12, card: 16, sheet: 24, pill: 999 } as const;

@@ -2,18 +2,22 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { createContext, use, useLayoutEffect, type PropsWithChildren, type ReactNode } from "react";
 import { useColorScheme } from "react-native";
-import { THEMES, type Theme } from "@/constants/theme";
+import { getTheme, type Theme } from "@/constants/theme";
 import { applyToPlatform } from "@/lib/platform-appearance";
 import { useAppSelector } from "@/store/hooks";
 
-const ThemeContext = createContext(THEMES.light);
+const ThemeContext = createContext<Theme | null>(null);
 
-export const useTheme = (): Theme => use(ThemeContext);
+export function useTheme(): Theme {
+  const theme = use(ThemeContext);
+  if (!theme) throw new Error("useTheme must be called inside AppThemeProvider");
+  return theme;
+}
 
 export function AppThemeProvider({ children }: PropsWithChildren): ReactNode {
   const choice = useAppSelector((state) => state.device.appearance);
   const system = useColorScheme() === "dark" ? "dark" : "light";
-  const theme = THEMES[choice === "system" ? system : choice];
+  const theme = getTheme(choice === "system" ? system : choice);
   useLayoutEffect(() => applyToPlatform(theme, choice === "system"), [theme, choice]);
 
   const base = theme.scheme === "dark" ? DarkTheme : DefaultTheme;

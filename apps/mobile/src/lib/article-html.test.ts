@@ -1,7 +1,7 @@
-import { THEMES } from "@/constants/theme";
+import { getTheme } from "@/constants/theme";
 import { buildArticleHtml } from "./article-html";
 
-const OPTIONS = { theme: THEMES.light, appUrl: "https://app.example.test", fontSize: 17 };
+const OPTIONS = { theme: getTheme("light"), appUrl: "https://app.example.test", fontSize: 17 };
 
 function buildBody(bodyHtml) {
   return buildArticleHtml(bodyHtml, OPTIONS).match(/<body>(.*)<\/body>/s)[1];

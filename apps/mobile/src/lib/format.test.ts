@@ -1,4 +1,4 @@
-import { formatAge, formatCount, formatWeekday } from "./format";
+import { formatAge, formatWeekday } from "./format";
 
 const NOW = Date.parse("2027-01-07T12:00:00Z");
 
@@ -13,8 +13,4 @@ test.each([
 
 test("formatWeekday formats a calendar date", () => {
   expect(formatWeekday("2027-01-07")).toMatch(/^Thursday,? 7 January$/);
-});
-
-test("formatCount groups thousands", () => {
-  expect(formatCount(1256, "match", "matches")).toBe("1,256 matches");
 });

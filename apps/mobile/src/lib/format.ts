@@ -1,18 +1,7 @@
+import { createDateFormatter, formatCount, type Timestamp } from "@dawnwatch/shared/format";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@dawnwatch/shared/time";
 
-/** An ISO 8601 string or epoch milliseconds. */
-type Timestamp = string | number;
-
-/** Constructing `Intl.DateTimeFormat` is slow, so each instance is created lazily and reused. */
-function createDateFormatter(options: Intl.DateTimeFormatOptions): (time: Timestamp) => string {
-  let formatter: Intl.DateTimeFormat | undefined;
-  return (time) => {
-    formatter ??= new Intl.DateTimeFormat("en-GB", options);
-    return formatter.format(new Date(time));
-  };
-}
-
-// Calendar dates ("2027-01-07") and months ("2027-01") parse as UTC, so they are formatted in UTC.
+// Calendar dates ("2027-01-07")  parse as UTC, so they are formatted in UTC.
 export const formatWeekday = createDateFormatter({
   weekday: "long",
   day: "numeric",
@@ -25,12 +14,6 @@ export const formatDay = createDateFormatter({
   year: "numeric",
   timeZone: "UTC",
 });
-export const formatShortDay = createDateFormatter({
-  day: "numeric",
-  month: "short",
-  timeZone: "UTC",
-});
-export const formatMonth = createDateFormatter({ month: "long", year: "numeric", timeZone: "UTC" });
 
 export const formatLocalDate = createDateFormatter({
   day: "numeric",
@@ -56,10 +39,6 @@ export function formatTimeOrDate(time: Timestamp, now: number): string {
 
 export function formatHour(hour: number): string {
   return `${String(hour).padStart(2, "0")}:00`;
-}
-
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString("en-GB")} ${count === 1 ? singular : plural}`;
 }
 
 const ORDINAL_SUFFIXES: Record<number, string> = { 1: "st", 2: "nd", 3: "rd" };

@@ -1,5 +1,5 @@
 import { appPaths } from "@dawnwatch/shared/app-paths";
-import { stripPreamble } from "@dawnwatch/shared/cve-description";
+import { truncateArticleRow, truncateCveRow } from "@dawnwatch/shared/list-rows";
 import type { Article } from "@dawnwatch/shared/models/article";
 import type { ArticleRow } from "@dawnwatch/shared/models/article-row";
 import type { Cve } from "@dawnwatch/shared/models/cve";
@@ -18,9 +18,6 @@ export type ItemDetail = DetailByType[ItemType];
 /** The callable that returns the detail of each item type. */
 export const DETAIL_CALLS = { article: "getArticle", cve: "getCve" } as const;
 
-/** All rows share one AsyncStorage value, so their text is truncated. */
-const MAX_ROW_TEXT_LENGTH = 200;
-
 export function isArticle<Item extends ItemRow>(item: Item): item is Extract<Item, ArticleRow> {
   return "title" in item;
 }
@@ -33,17 +30,8 @@ export function getItemPath(item: ItemRow): Href {
   return appPaths[getItemType(item)](item.id);
 }
 
-/** Returns the route of a briefing item or a report event. */
-export function getLinkedPath(link: {
-  articleId: string | null;
-  cveId?: string | null;
-}): Href | undefined {
-  if (link.articleId) return appPaths.article(link.articleId);
-  return link.cveId ? appPaths.cve(link.cveId) : undefined;
-}
-
 export function toArticleRow({ bodyHtml, coverage, cves, ...row }: Article): ArticleRow {
-  return { ...row, summary: row.summary.slice(0, MAX_ROW_TEXT_LENGTH) };
+  return truncateArticleRow(row);
 }
 
 export function toCveRow({
@@ -53,7 +41,7 @@ export function toCveRow({
   kevRequiredAction,
   ...row
 }: Cve): CveRow {
-  return { ...row, description: stripPreamble(row.description).slice(0, MAX_ROW_TEXT_LENGTH) };
+  return truncateCveRow(row);
 }
 
 export function toItemRow(detail: ItemDetail): ItemRow {

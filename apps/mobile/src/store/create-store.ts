@@ -1,5 +1,5 @@
 import { configureStore, createListenerMiddleware, type Store } from "@reduxjs/toolkit";
-import { persistStore, type Persistor } from "redux-persist";
+import { persistStore } from "redux-persist";
 import type { Backend } from "@/lib/backend/backend";
 import type { Services } from "@/lib/services";
 import { openBlobStore } from "@/lib/storage/blob-store";
@@ -18,7 +18,7 @@ const WRITE_FAILURE_TOAST = {
   body: "Free some space on this device.",
 };
 
-export function createAppStore(services: Services): { store: AppStore; persistor: Persistor } {
+export function createAppStore(services: Services): AppStore {
   const viewerListener = createListenerMiddleware<AppState, AppDispatch>();
   viewerListener.startListening({
     // Only session actions count: rehydration also changes the key, and must keep the caches.
@@ -28,15 +28,27 @@ export function createAppStore(services: Services): { store: AppStore; persistor
     effect: (_action, { dispatch }) => dispatch(resetCaches()),
   });
 
+  // The offline set is by far the largest slice, so it is read only after the first render.
+  let allowOfflineRead: () => void;
+  const offlineReadAllowed = new Promise<void>((resolve) => (allowOfflineRead = resolve));
+
+  function finishRehydration(): Promise<void> {
+    allowOfflineRead();
+    return rehydrated;
+  }
+
   const store: AppStore = configureStore({
-    reducer: createRootReducer({
-      storageName: services.storageName,
-      format: STORAGE_FORMAT,
-      onWriteFailure: () => store.dispatch(toastShown(WRITE_FAILURE_TOAST)),
-    }),
+    reducer: createRootReducer(
+      {
+        storageName: services.storageName,
+        format: STORAGE_FORMAT,
+        onWriteFailure: () => store.dispatch(toastShown(WRITE_FAILURE_TOAST)),
+      },
+      offlineReadAllowed,
+    ),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
-        thunk: { extraArgument: createThunkDependencies(services) },
+        thunk: { extraArgument: createThunkDependencies(services, finishRehydration) },
         // Both checks would traverse all 700 offline rows on every action.
         serializableCheck: false,
         immutableCheck: false,
@@ -44,10 +56,14 @@ export function createAppStore(services: Services): { store: AppStore; persistor
         .prepend(viewerListener.middleware)
         .concat(api.middleware),
   });
-  return { store, persistor: persistStore(store) };
+  const rehydrated = new Promise<void>((resolve) => persistStore(store, null, resolve));
+  return store;
 }
 
-function createThunkDependencies(services: Services): ThunkDependencies {
+function createThunkDependencies(
+  services: Services,
+  finishRehydration: () => Promise<void>,
+): ThunkDependencies {
   let backendPromise: Promise<Backend> | undefined;
   let lastSync = Promise.resolve();
   return {
@@ -55,7 +71,10 @@ function createThunkDependencies(services: Services): ThunkDependencies {
     push: services.push,
     cachedDetails: openBlobStore(`${services.storageName}-cache`),
     savedDetails: openBlobStore(`${services.storageName}-saved`),
-    getBackend() {
+    finishRehydration,
+    async getBackend() {
+      // A later rehydration would overwrite what a response changes, such as a sign-out's cache reset.
+      await finishRehydration();
       backendPromise ??= services.loadBackend().catch((error) => {
         // On the web this is a network fetch of a chunk, so a failure is not memoized.
         backendPromise = undefined;

@@ -18,7 +18,7 @@ function parseSlice(json: string): StoredSlice | null {
  * Stores one slice in AsyncStorage as JSON. After a failed read, redux-persist would overwrite the
  * stored value with the initial state. This blocks writes until the value is read or backed up.
  */
-export function createGuardedStorage(currentVersion: number): Storage {
+export function createGuardedStorage(currentVersion: number, readAllowed?: Promise<void>): Storage {
   let isWritable = false;
   let rehydratedJson: string | null = null;
 
@@ -38,6 +38,7 @@ export function createGuardedStorage(currentVersion: number): Storage {
 
   return {
     async getItem(key) {
+      await readAllowed;
       try {
         const slice = await readSlice(key);
         isWritable = true;

@@ -1,5 +1,10 @@
 import type { Reducer } from "@reduxjs/toolkit";
-import { createMigrate, persistReducer, type MigrationManifest } from "redux-persist";
+import {
+  createMigrate,
+  persistReducer,
+  type MigrationManifest,
+  type PersistState,
+} from "redux-persist";
 import { createGuardedStorage } from "./guarded-storage";
 
 export interface StorageFormat {
@@ -21,13 +26,14 @@ export interface PersistenceOptions {
 export function persistSlice<State>(
   slice: { name: string; reducer: Reducer<State> },
   { storageName, format, onWriteFailure }: PersistenceOptions,
+  readAllowed?: Promise<void>,
 ): Reducer<State> {
   const config = {
     key: slice.name,
     keyPrefix: `${storageName}:`,
     version: format.version,
     migrate: createMigrate(format.migrations[slice.name] ?? {}),
-    storage: createGuardedStorage(format.version),
+    storage: createGuardedStorage(format.version, readAllowed),
     // The default encodes each field as JSON inside JSON, which doubles the parse time at launch.
     serialize: false,
     deserialize: false,
@@ -36,4 +42,8 @@ export function persistSlice<State>(
     writeFailHandler: onWriteFailure,
   };
   return persistReducer(config, slice.reducer) as unknown as Reducer<State>;
+}
+
+export function isRehydrated(sliceState: object): boolean {
+  return (sliceState as { _persist?: PersistState })._persist?.rehydrated === true;
 }

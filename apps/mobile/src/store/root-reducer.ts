@@ -1,6 +1,6 @@
 import { combineReducers, type Reducer } from "@reduxjs/toolkit";
 import { api } from "./api";
-import { persistSlice, type PersistenceOptions } from "./persistence";
+import { isRehydrated, persistSlice, type PersistenceOptions } from "./persistence";
 import { deviceSlice } from "./slices/device";
 import { offlineSlice } from "./slices/offline";
 import { responsesSlice } from "./slices/responses";
@@ -11,6 +11,7 @@ import type { AppState } from "./thunk";
 
 export function createRootReducer(
   options: PersistenceOptions,
+  offlineReadAllowed?: Promise<void>,
 ): Reducer<AppState & { api: ReturnType<typeof api.reducer> }> {
   return combineReducers({
     api: api.reducer,
@@ -18,7 +19,12 @@ export function createRootReducer(
     device: persistSlice(deviceSlice, options),
     session: persistSlice(sessionSlice, options),
     responses: persistSlice(responsesSlice, options),
-    offline: persistSlice(offlineSlice, options),
+    offline: persistSlice(offlineSlice, options, offlineReadAllowed),
     saved: persistSlice(savedSlice, options),
   });
+}
+
+/** True once every slice that the first screen needs has been read from storage. */
+export function selectHasLaunchState({ device, session, responses, saved }: AppState): boolean {
+  return [device, session, responses, saved].every(isRehydrated);
 }

@@ -19,6 +19,8 @@ export interface AppState {
 }
 
 export interface ThunkDependencies extends Pick<Services, "billing" | "push"> {
+  /** Reads the offline set from storage, once. */
+  finishRehydration(): Promise<void>;
   getBackend(): Promise<Backend>;
   /** JSON of the synced articles and CVEs, by id. Evictable. */
   cachedDetails: BlobStore;

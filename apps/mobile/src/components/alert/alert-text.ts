@@ -1,6 +1,6 @@
+import { formatCount } from "@dawnwatch/shared/format";
 import type { Alert } from "@dawnwatch/shared/models/alert";
 import { SECTOR_LABELS, type AlertType, type Sector } from "@dawnwatch/shared/vocabulary";
-import { formatCount } from "@/lib/format";
 
 export const ALERT_TYPE_LABELS: Record<AlertType, string> = {
   company: "Company",

@@ -1,3 +1,4 @@
+import { formatCount } from "@dawnwatch/shared/format";
 import type { ArticleRow } from "@dawnwatch/shared/models/article-row";
 import type { ReactNode } from "react";
 import { SavedMark } from "@/components/item/saved-mark";
@@ -5,7 +6,7 @@ import { Highlighted } from "@/components/ui/highlighted";
 import { Row } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { useContentNow } from "@/contexts/clock";
-import { formatCount, joinMetadata, formatAge } from "@/lib/format";
+import { joinMetadata, formatAge } from "@/lib/format";
 import { useAppSelector } from "@/store/hooks";
 import { selectEntitlements } from "@/store/slices/session";
 import { TopicBadges } from "./topic-badges";

@@ -1,3 +1,4 @@
+import { formatShortDay } from "@dawnwatch/shared/format";
 import type { ArticleFilters } from "@dawnwatch/shared/models/article-row";
 import { SEVERITY_LABELS } from "@dawnwatch/shared/severity";
 import { CATEGORY_LABELS, SECTOR_LABELS } from "@dawnwatch/shared/vocabulary";
@@ -7,7 +8,6 @@ import { Chip, ChipChoices, ChipRow } from "@/components/ui/chip";
 import { Section } from "@/components/ui/section";
 import { FilterSheet } from "@/components/ui/sheet/filter-sheet";
 import type { SheetControl } from "@/components/ui/sheet/sheet";
-import { formatShortDay } from "@/lib/format";
 
 interface FeedFiltersProps {
   filters: ArticleFilters;

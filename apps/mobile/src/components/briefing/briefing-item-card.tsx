@@ -1,4 +1,4 @@
-import { appPaths } from "@dawnwatch/shared/app-paths";
+import { appPaths, getLinkedPath } from "@dawnwatch/shared/app-paths";
 import type { BriefingItem } from "@dawnwatch/shared/models/briefing";
 import { SECTOR_LABELS } from "@dawnwatch/shared/vocabulary";
 import { Link } from "expo-router";
@@ -16,7 +16,6 @@ import { SPACE } from "@/constants/theme";
 import { useContentNow } from "@/contexts/clock";
 import { useTheme } from "@/contexts/theme";
 import { formatAge, joinMetadata } from "@/lib/format";
-import { getLinkedPath } from "@/lib/items";
 import { openWebPage } from "@/lib/links";
 import { useAppSelector } from "@/store/hooks";
 import { selectEntitlements } from "@/store/slices/session";

@@ -1,9 +1,10 @@
+import { formatCount } from "@dawnwatch/shared/format";
 import type { Freshness } from "@dawnwatch/shared/models/briefing";
 import type { ReactNode } from "react";
 import { Banner } from "@/components/ui/banner";
 import { Text } from "@/components/ui/text";
 import { useContentNow } from "@/contexts/clock";
-import { formatCount, joinMetadata, formatAge } from "@/lib/format";
+import { joinMetadata, formatAge } from "@/lib/format";
 
 /** Single feeds fail routinely, so the warning needs this fraction of sources to be stale. */
 const STALE_RATIO_THRESHOLD = 1 / 4;

@@ -1,3 +1,4 @@
+import { formatCount } from "@dawnwatch/shared/format";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -8,7 +9,6 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme";
-import { formatCount } from "@/lib/format";
 
 export function LockCard({ lockedCount }: { lockedCount: number }): ReactNode {
   const { colors } = useTheme();

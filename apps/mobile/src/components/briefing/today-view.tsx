@@ -33,8 +33,8 @@ export function TodayView({ briefing }: { briefing: Briefing }): ReactNode {
           <ListRow icon="info" title={GLOSSARY_TITLE} onPress={showGlossary} />
         </Group>
         <FreshnessLine freshness={briefing.freshness} />
+        <Glossary {...glossary} />
       </BriefingView>
-      <Glossary {...glossary} />
     </>
   );
 }

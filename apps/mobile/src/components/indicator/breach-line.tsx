@@ -1,3 +1,4 @@
+import { formatCount, formatShortDay } from "@dawnwatch/shared/format";
 import type { Indicator } from "@dawnwatch/shared/models/indicator";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
@@ -5,7 +6,6 @@ import Svg, { Circle, G, Line, Polyline } from "react-native-svg";
 import { Text } from "@/components/ui/text";
 import { useTheme } from "@/contexts/theme";
 import { axisTicks } from "@/lib/chart-scale";
-import { formatCount, formatShortDay } from "@/lib/format";
 import { ChartLabel } from "./chart-label";
 
 const HEIGHT = 160;

@@ -1,3 +1,4 @@
+import { formatShortDay } from "@dawnwatch/shared/format";
 import { ransomwareBarFilters } from "@dawnwatch/shared/indicator-filters";
 import type { Indicator } from "@dawnwatch/shared/models/indicator";
 import type { SectorOrUnknown } from "@dawnwatch/shared/vocabulary";
@@ -8,7 +9,6 @@ import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
 import { Row } from "@/components/ui/layout";
 import { Heading, Text } from "@/components/ui/text";
-import { formatShortDay } from "@/lib/format";
 import { useAppDispatch } from "@/store/hooks";
 import { feedFiltered } from "@/store/slices/view";
 import { BreachLine } from "./breach-line";

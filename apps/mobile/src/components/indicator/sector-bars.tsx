@@ -1,3 +1,4 @@
+import { formatCount } from "@dawnwatch/shared/format";
 import type { Indicator } from "@dawnwatch/shared/models/indicator";
 import { SECTOR_LABELS, UNKNOWN_SECTOR, type SectorOrUnknown } from "@dawnwatch/shared/vocabulary";
 import type { ReactNode } from "react";
@@ -9,7 +10,6 @@ import { Touchable } from "@/components/ui/touchable";
 import { TOUCH_TARGET } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme";
 import { axisTicks } from "@/lib/chart-scale";
-import { formatCount } from "@/lib/format";
 import { ChartLabel } from "./chart-label";
 
 const BAR_HEIGHT = 22;

@@ -1,3 +1,4 @@
+import { getLinkedPath } from "@dawnwatch/shared/app-paths";
 import type { Recommendation } from "@dawnwatch/shared/models/report";
 import { FRAMEWORK_LABELS } from "@dawnwatch/shared/vocabulary";
 import { useState, type ReactNode } from "react";
@@ -8,7 +9,6 @@ import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { joinMetadata } from "@/lib/format";
-import { getLinkedPath } from "@/lib/items";
 
 type Clause = Recommendation["clauses"][number];
 

@@ -1,10 +1,11 @@
+import { formatCount, formatMonth } from "@dawnwatch/shared/format";
 import type { ReactNode } from "react";
 import { LinkCard } from "@/components/ui/link-card";
 import { Notice } from "@/components/ui/notice";
 import { ListScreen } from "@/components/ui/screen/list-screen";
 import { Text } from "@/components/ui/text";
 import { usePages } from "@/hooks/use-pages";
-import { formatCount, joinMetadata, formatMonth } from "@/lib/format";
+import { joinMetadata } from "@/lib/format";
 
 export function ReportList(): ReactNode {
   return (

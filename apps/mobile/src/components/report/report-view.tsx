@@ -1,12 +1,12 @@
-import { appPaths } from "@dawnwatch/shared/app-paths";
+import { appPaths, getLinkedPath } from "@dawnwatch/shared/app-paths";
+import { formatMonth, formatShortDay } from "@dawnwatch/shared/format";
 import type { Report } from "@dawnwatch/shared/models/report";
 import type { ReactNode } from "react";
 import { Column } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
 import { Group, Section } from "@/components/ui/section";
 import { Heading, Text } from "@/components/ui/text";
-import { joinMetadata, formatMonth, formatShortDay } from "@/lib/format";
-import { getLinkedPath } from "@/lib/items";
+import { joinMetadata } from "@/lib/format";
 import { RecommendationCard } from "./recommendation-card";
 import { ReportDownloads } from "./report-downloads";
 

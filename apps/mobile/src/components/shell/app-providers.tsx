@@ -1,23 +1,32 @@
-import { useState, type PropsWithChildren, type ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { Provider } from "react-redux";
-import { PersistGate } from "redux-persist/integration/react";
 import { ClockProvider } from "@/contexts/clock";
+import { LaunchProvider } from "@/contexts/launch";
 import { ServicesContext } from "@/contexts/services";
 import type { Services } from "@/lib/services";
-import { createAppStore } from "@/store/create-store";
+import type { AppStore } from "@/store/create-store";
+import { useAppSelector } from "@/store/hooks";
+import { selectHasLaunchState } from "@/store/root-reducer";
 
 export function AppProviders({
   services,
+  store,
   children,
-}: PropsWithChildren<{ services: Services }>): ReactNode {
-  const [{ store, persistor }] = useState(() => createAppStore(services));
+}: PropsWithChildren<{ services: Services; store: AppStore }>): ReactNode {
   return (
     <ServicesContext value={services}>
       <Provider store={store}>
-        <PersistGate persistor={persistor}>
-          <ClockProvider>{children}</ClockProvider>
-        </PersistGate>
+        <RehydrationGate>
+          <LaunchProvider>
+            <ClockProvider>{children}</ClockProvider>
+          </LaunchProvider>
+        </RehydrationGate>
       </Provider>
     </ServicesContext>
   );
+}
+
+/** Unlike redux-persist's PersistGate, it does not wait for the offline set. */
+function RehydrationGate({ children }: PropsWithChildren): ReactNode {
+  return useAppSelector(selectHasLaunchState) ? children : null;
 }

@@ -1,5 +1,6 @@
 import { deviceChanged } from "../slices/device";
 import { selectAccount } from "../slices/session";
+import { pushRegistrationChanged } from "../slices/view";
 import type { Thunk } from "../thunk";
 import { callServer, ignoreFailure } from "./requests";
 
@@ -10,11 +11,16 @@ export function updatePushRegistration(): Thunk {
     const pushPermission = await push.getPermission();
     dispatch(deviceChanged({ pushPermission }));
     const { pushToken } = getState().device;
-    if (selectAccount(getState()) && pushPermission === "granted") {
+    const account = selectAccount(getState());
+    if (account && pushPermission === "granted") {
       const device = await push.registerToken();
+      const registration = `${account.id}:${device.token}`;
+      if (registration === getState().view.pushRegistration) return;
       dispatch(deviceChanged({ pushToken: device.token }));
       await dispatch(callServer("registerDevice", device));
+      dispatch(pushRegistrationChanged(registration));
     } else if (pushToken) {
+      dispatch(pushRegistrationChanged(null));
       await dispatch(callServer("unregisterDevice", { token: pushToken }));
       dispatch(deviceChanged({ pushToken: null }));
     }

@@ -18,7 +18,8 @@ export function refetchScreens(): Thunk<void> {
 
 /** Refreshes the state that no screen requests: the plan, the offline content and the push token. */
 export function refreshInBackground(): Thunk {
-  return async (dispatch, _getState, { push, enqueueSync }) => {
+  return async (dispatch, _getState, { push, enqueueSync, finishRehydration }) => {
+    await finishRehydration();
     await dispatch(checkAccount()).catch(ignoreFailure);
     await Promise.allSettled([
       enqueueSync(() => dispatch(syncOfflineContent())),

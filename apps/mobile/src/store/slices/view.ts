@@ -8,14 +8,21 @@ export interface Toast {
   path?: string;
 }
 
-/** UI state that is not persisted. */
+/** State that is not persisted. */
 interface ViewState {
   online: boolean;
   feedFilters: ArticleFilters;
   toast: Toast | null;
+  /** The account id and token last registered for pushes since launch. */
+  pushRegistration: string | null;
 }
 
-const initialState: ViewState = { online: true, feedFilters: {}, toast: null };
+const initialState: ViewState = {
+  online: true,
+  feedFilters: {},
+  toast: null,
+  pushRegistration: null,
+};
 
 export const viewSlice = createSlice({
   name: "view",
@@ -27,6 +34,9 @@ export const viewSlice = createSlice({
     feedFiltered(state, { payload }: PayloadAction<ArticleFilters>) {
       state.feedFilters = payload;
     },
+    pushRegistrationChanged(state, { payload }: PayloadAction<string | null>) {
+      state.pushRegistration = payload;
+    },
     toastShown(state, { payload }: PayloadAction<Toast>) {
       state.toast = payload;
     },
@@ -36,4 +46,10 @@ export const viewSlice = createSlice({
   },
 });
 
-export const { connectionChanged, feedFiltered, toastShown, toastDismissed } = viewSlice.actions;
+export const {
+  connectionChanged,
+  feedFiltered,
+  pushRegistrationChanged,
+  toastShown,
+  toastDismissed,
+} = viewSlice.actions;

@@ -1,1 +1,1 @@
-export { ScreenStack as default } from "@/components/shell/screen-stack";
+export { TabStack as default } from "@/components/shell/tab-stack";

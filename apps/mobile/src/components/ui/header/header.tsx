@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN, SPACE, TOUCH_TARGET } from "@/constants/theme";
+import { useIsLaunching } from "@/contexts/launch";
 import { Column, Row } from "../layout";
 import { Text } from "../text";
 import { HeaderButtons } from "./header-buttons";
@@ -14,6 +15,7 @@ export function Header({
   actions = [],
   scrolled,
 }: HeaderProps & { scrolled: boolean }): ReactNode {
+  const isLaunching = useIsLaunching();
   return (
     <Row gap="md" style={[styles.bar, { marginTop: useSafeAreaInsets().top }]}>
       {!(scrolled && kind === "tab") && (
@@ -28,7 +30,7 @@ export function Header({
           </Text>
         )}
       </Column>
-      <HeaderButtons actions={actions} />
+      {!isLaunching && <HeaderButtons actions={actions} />}
     </Row>
   );
 }

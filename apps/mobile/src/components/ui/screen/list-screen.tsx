@@ -9,6 +9,7 @@ import { Column } from "../layout";
 import { NoData } from "../no-data";
 import { Skeleton } from "../skeleton";
 import { StatusBanner } from "../status-banner";
+import { PLATFORM_LIST_PROPS } from "./platform-list-props";
 import { ScreenFrame } from "./screen-frame";
 
 interface ListScreenProps<Item> extends HeaderProps {
@@ -38,6 +39,7 @@ export function ListScreen<Item>({
         {(scrollProps, largeTitle) => (
           <FlashList
             {...scrollProps}
+            {...PLATFORM_LIST_PROPS}
             data={items}
             keyExtractor={getKey}
             renderItem={({ item }) => <View style={styles.bottomGap}>{renderRow(item)}</View>}
