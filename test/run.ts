@@ -1,4 +1,4 @@
-import { takeWhile } from "es-toolkit";
+import { once, takeWhile } from "es-toolkit";
 import { runCommand, startProgram } from "../dev/command";
 import { sampleContent } from "../dev/sample/sample-content";
 import { exportWebApp, serveWebApp } from "../dev/stack/app";
@@ -7,20 +7,22 @@ import { startStack } from "../dev/stack/start-stack";
 
 const run = (command: string, ...args: string[]) => startProgram(command, args).succeeded;
 
-/** Each part gets a stack of its own, so that it finds the sample data as a first start leaves it. */
-async function onStack(tests: () => Promise<boolean>) {
-  const stack = await startStack(sampleContent());
-  return tests().finally(stack.stop);
-}
+/** The first part that needs the stack starts it. It stops when the command ends. */
+const startSampleStack = once(() => startStack(sampleContent()));
 
 const PARTS: Record<string, (args: string[]) => Promise<boolean>> = {
   unit: (args) => run("vitest", "run", "--project", "unit", ...args),
-  emulators: (args) => onStack(() => run("vitest", "run", "--project", "emulators", ...args)),
+
   app: (args) => run("npm", "test", "--workspace", "apps/mobile", "--", ...args),
+  async emulators(args) {
+    await startSampleStack();
+    return run("vitest", "run", "--project", "emulators", ...args);
+  },
   async e2e(args) {
     await requireFreePorts(["app"]);
-    const site = await serveWebApp(await exportWebApp());
-    return onStack(() => run("playwright", "test", ...args)).finally(site.close);
+    const [directory] = await Promise.all([exportWebApp(), startSampleStack()]);
+    const site = await serveWebApp(directory);
+    return run("playwright", "test", ...args).finally(site.close);
   },
 };
 

@@ -103,6 +103,8 @@ function startFirebaseCli(
       npm_config_offline: "true",
       FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: "true",
       FUNCTIONS_DISCOVERY_TIMEOUT: "60",
+      // The JVM's optimising compiler takes twice the CPU of the Firestore emulator's own work.
+      JAVA_TOOL_OPTIONS: "-XX:TieredStopAtLevel=1 -XX:+UseSerialGC",
     },
     onLine(line) {
       if (line === READY_MARKER) markReady();

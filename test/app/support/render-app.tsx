@@ -5,9 +5,6 @@ import { createProductionServices } from "@/lib/production-services";
 import { createAppStore } from "@/store/create-store";
 import { flushPendingWork, launchSignedInStore, terminateApp } from "./launch-store";
 
-// expo-router's testing library installs Reanimated's mock, which lacks this hook.
-jest.requireMock("react-native-reanimated").useReducedMotion = () => true;
-
 /** Restarts the app on `initialUrl`, with whatever the device has stored. */
 export async function renderApp(initialUrl, services = createProductionServices()) {
   await terminateApp();
