@@ -1,6 +1,7 @@
 import { act, screen } from "expo-router/testing-library";
 import { AppState, RefreshControl } from "react-native";
 import { saveItem } from "@/store/actions/saved-items";
+import { asyncStorage } from "./support/async-storage";
 import { CallableError, startFakeServer } from "./support/fake-server";
 import { createBriefing, createCve } from "./support/fixtures";
 import { flushPendingWork, launchSignedInStore } from "./support/launch-store";
@@ -25,6 +26,19 @@ test("Today renders the cached briefing while every request hangs", async () => 
   globalThis.fetch = () => new Promise(() => {});
 
   await renderApp("/");
+
+  expect(screen.getByText("Headline 5")).toBeOnTheScreen();
+});
+
+test("Today renders the cached briefing before the offline set has been read", async () => {
+  await launchSignedInStore();
+  const { getItem } = asyncStorage;
+  const getItemSpy = jest
+    .spyOn(asyncStorage, "getItem")
+    .mockImplementation((key) => (key.endsWith(":offline") ? new Promise(() => {}) : getItem(key)));
+
+  await renderApp("/");
+  getItemSpy.mockRestore();
 
   expect(screen.getByText("Headline 5")).toBeOnTheScreen();
 });
@@ -103,6 +117,29 @@ test("a failed screen loads on Try again", async () => {
   await pressButton("Try again");
 
   expect(screen.getByRole("button", { name: "Healthcare: 14 incidents" })).toBeOnTheScreen();
+});
+
+test("Settings shows a banner while the account cannot be checked, until Retry succeeds", async () => {
+  await launchSignedInStore();
+  server.reachable = false;
+  await renderApp("/settings");
+  expect(screen.getByText(/^Can’t reach Dawnwatch/)).toBeOnTheScreen();
+  server.reachable = true;
+
+  await pressButton("Retry");
+
+  expect(screen.queryByText(/^Can’t reach Dawnwatch/)).not.toBeOnTheScreen();
+});
+
+test("a signed-out reader who follows a link to a paid CVE can sign in", async () => {
+  server.handlers.getCve = () => {
+    throw new CallableError("PERMISSION_DENIED", { message: "Premium only", leastPlan: "premium" });
+  };
+  const app = await renderApp("/cve/CVE-2027-90001");
+
+  await pressButton("Subscribed already? Sign in");
+
+  expect(app.getPathname()).toBe("/sign-in");
 });
 
 test("a 409 from Follow vendor shows the server's message", async () => {

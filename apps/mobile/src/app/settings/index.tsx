@@ -1,5 +1,6 @@
 import Constants from "expo-constants";
 import type { ReactNode } from "react";
+import { AccountStatusBanner } from "@/components/account/account-status-banner";
 import { NewsletterSwitch } from "@/components/newsletter/newsletter-switch";
 import { AccountSettings } from "@/components/settings/account-settings";
 import { LeaveAccount } from "@/components/settings/leave-account";
@@ -24,6 +25,7 @@ export default function SettingsRoute(): ReactNode {
   const chosenAppearance = useAppSelector((state) => state.device.appearance);
   return (
     <Screen title="Settings">
+      {account && <AccountStatusBanner />}
       <AccountSettings />
       <NotificationSettings />
       <Group title="Email">

@@ -6,6 +6,7 @@ import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen/screen";
 import { useAppSelector } from "@/store/hooks";
 import { selectAccount } from "@/store/slices/session";
+import { AccountStatusBanner } from "./account-status-banner";
 
 /** A screen about the account, which a signed-out reader can still reach by a link. */
 export function AccountScreen({
@@ -19,7 +20,10 @@ export function AccountScreen({
   return (
     <Screen title={title}>
       {account ? (
-        children(account)
+        <>
+          <AccountStatusBanner />
+          {children(account)}
+        </>
       ) : (
         <Notice icon="lock" title="You are signed out" text="Sign in to see your account.">
           <Button label="Sign in" onPress={() => router.push("/sign-in")} />

@@ -10,7 +10,7 @@ import {
   type FlingGesture,
 } from "react-native-gesture-handler";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { Button } from "@/components/ui/button";
+import { Button, BUTTON_HEIGHT } from "@/components/ui/button";
 import { Column, Row } from "@/components/ui/layout";
 import { Heading, Text } from "@/components/ui/text";
 import { COLUMN, RADIUS, SPACE } from "@/constants/theme";
@@ -114,7 +114,7 @@ export function OnboardingCards({ onContinue }: { onContinue(): void }): ReactNo
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   page: { ...COLUMN, maxWidth: 460, flexGrow: 1, padding: SPACE.lg, gap: SPACE.lg },
-  top: { justifyContent: "space-between", minHeight: 44 },
+  top: { justifyContent: "space-between", alignContent: "center", minHeight: BUTTON_HEIGHT },
   card: { flexGrow: 1, justifyContent: "center", gap: SPACE.md },
   art: { width: "100%", aspectRatio: 4 / 3, marginBottom: SPACE.md, borderRadius: RADIUS.sheet },
   dots: { justifyContent: "center", marginTop: SPACE.sm },

@@ -1,12 +1,13 @@
 import { ENTITLEMENTS, leastPlanWith, PLAN_LABELS } from "@dawnwatch/shared/plans";
-import { router } from "expo-router";
+
 import type { PropsWithChildren, ReactNode } from "react";
-import { Button } from "@/components/ui/button";
+
 import type { HeaderProps } from "@/components/ui/header/header-start";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen/screen";
+import { UpgradeButtons } from "@/components/ui/upgrade-buttons";
 import { useAppSelector } from "@/store/hooks";
-import { selectAccount, selectEntitlements } from "@/store/slices/session";
+import { selectEntitlements } from "@/store/slices/session";
 import { Benefits } from "./benefits";
 
 const PITCHES = {
@@ -55,7 +56,7 @@ export function PlanGate({
   children,
 }: PropsWithChildren<{ feature: keyof typeof PITCHES } & Pick<HeaderProps, "kind">>): ReactNode {
   const entitlements = useAppSelector(selectEntitlements);
-  const signedIn = useAppSelector((state) => selectAccount(state) !== null);
+
   if (entitlements[feature]) return children;
   const { screenTitle, icon, title, benefits } = PITCHES[feature];
   const plan = leastPlanWith(feature);
@@ -63,17 +64,7 @@ export function PlanGate({
     <Screen title={screenTitle} kind={kind}>
       <Notice icon={icon} title={title} text={`Part of ${PLAN_LABELS[plan]}`}>
         <Benefits items={benefits} />
-        <Button
-          label="See plans"
-          onPress={() => router.push({ pathname: "/paywall", params: { plan } })}
-        />
-        {!signedIn && (
-          <Button
-            label="Subscribed already? Sign in"
-            look="plain"
-            onPress={() => router.push("/sign-in")}
-          />
-        )}
+        <UpgradeButtons plan={plan} />
       </Notice>
     </Screen>
   );

@@ -2,8 +2,10 @@ import { getLinkedPath } from "@dawnwatch/shared/app-paths";
 import type { Recommendation } from "@dawnwatch/shared/models/report";
 import { FRAMEWORK_LABELS } from "@dawnwatch/shared/vocabulary";
 import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
-import { Chip, ChipRow } from "@/components/ui/chip";
+import { ChipRow } from "@/components/ui/chip";
 import { Column } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
@@ -31,15 +33,16 @@ export function RecommendationCard({
       </Text>
       <ChipRow>
         {clauses.map((clause) => (
-          <Chip
+          <Touchable
             key={formatClause(clause)}
-            label={formatClause(clause)}
-            icon="info"
-            selected={clause === expandedClause}
+
             aria-expanded={clause === expandedClause}
             accessibilityHint="Explains the clause"
             onPress={() => setExpandedClause(clause === expandedClause ? undefined : clause)}
-          />
+            style={styles.clause}
+          >
+            <Badge label={formatClause(clause)} color="accent" />
+          </Touchable>
         ))}
       </ChipRow>
       {expandedClause && (
@@ -66,3 +69,7 @@ export function RecommendationCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  clause: { maxWidth: "100%" },
+});

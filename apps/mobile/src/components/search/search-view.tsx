@@ -7,12 +7,13 @@ import { router } from "expo-router";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { ItemCard } from "@/components/item/item-card";
 import { Banner } from "@/components/ui/banner";
-import { Button } from "@/components/ui/button";
+
 import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { ListScreen } from "@/components/ui/screen/list-screen";
 import { Group } from "@/components/ui/section";
 import { SegmentedControl } from "@/components/ui/segmented-control";
+import { UpgradeButtons } from "@/components/ui/upgrade-buttons";
 import { usePages } from "@/hooks/use-pages";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -23,6 +24,13 @@ import { SearchStart } from "./search-start";
 
 const SCOPE_LABELS = { articles: "Articles", cves: "CVEs" };
 const DEBOUNCE_MS = 250;
+
+function describeNoResults(query: string, hasFullFeed: boolean): string {
+  if (!hasFullFeed) return `No result has “${query}”. The free plan searches the blog only.`;
+  return splitWords(query).length > 1
+    ? `No result has every word of “${query}”. Try fewer words.`
+    : `No result has “${query}”. Check the spelling, or try another word.`;
+}
 
 export function SearchView({
   initialScope,
@@ -45,7 +53,7 @@ export function SearchView({
           title="CVE search is part of Premium"
           text="Find any flaw by its vendor, product or id."
         >
-          <Button label="See plans" onPress={() => router.push("/paywall")} />
+          <UpgradeButtons />
         </Notice>
       );
     }
@@ -71,11 +79,7 @@ export function SearchView({
       renderRow={(item) => <ItemCard item={item} query={query} />}
       empty={
         placeholder ?? (
-          <Notice
-            icon="search"
-            title="Nothing found"
-            text={`No result has every word of “${query}”. ${fullFeed ? "Try fewer words." : "The free plan searches the blog only."}`}
-          />
+          <Notice icon="search" title="Nothing found" text={describeNoResults(query, fullFeed)} />
         )
       }
     >

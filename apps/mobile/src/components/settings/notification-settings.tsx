@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { ListRow } from "@/components/ui/list-row";
 import { Group, Section } from "@/components/ui/section";
@@ -94,6 +95,7 @@ export function NotificationSettings(): ReactNode {
               label={formatHour(hour)}
               selected={hour === preferences?.briefingHour}
               onPress={() => selectHour(hour)}
+              style={styles.hour}
             />
           ))}
         </ChipRow>
@@ -101,3 +103,8 @@ export function NotificationSettings(): ReactNode {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  // Wide enough for the check mark, so that the hours stay in columns.
+  hour: { minWidth: 84 },
+});

@@ -7,6 +7,8 @@ import type { IconName } from "./icon/icon-names";
 import { Text } from "./text";
 import { Touchable, type TouchableProps } from "./touchable";
 
+export const BUTTON_HEIGHT = 50;
+
 const LOOKS = {
   primary: { ground: "accent", ink: "background" },
   secondary: { ground: "card", ink: "accent" },
@@ -52,7 +54,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, maxWidth: "100%" },
   filled: {
-    minHeight: 50,
+    minHeight: BUTTON_HEIGHT,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.pill,

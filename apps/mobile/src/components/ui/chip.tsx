@@ -87,6 +87,8 @@ export function ChipRow(props: Parameters<typeof Row>[0]): ReactNode {
 const styles = StyleSheet.create({
   target: { maxWidth: "100%" },
   chip: {
+    justifyContent: "center",
+
     borderWidth: 1,
     borderRadius: RADIUS.pill,
     paddingHorizontal: SPACE.md,

@@ -11,13 +11,14 @@ export function FoldedGroup({
   children: rows,
 }: {
   title: string;
+  /** Rendered below the last row, so only while every row is shown. */
   note?: string;
   children: ReactNode[];
 }): ReactNode {
   const [unfolded, setUnfolded] = useState(false);
   const folded = !unfolded && rows.length > ROWS_AT_FIRST + 1;
   return (
-    <Group title={title} note={note}>
+    <Group title={title} note={folded ? undefined : note}>
       {folded ? rows.slice(0, ROWS_AT_FIRST) : rows}
       {folded && (
         <ListRow

@@ -1,10 +1,10 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import type { CallStatus } from "@/hooks/use-call";
 import { useAppSelector } from "@/store/hooks";
 import { Button } from "./button";
 import { Notice } from "./notice";
 import { Skeleton } from "./skeleton";
+import { UpgradeButtons } from "./upgrade-buttons";
 
 /** Renders a skeleton while loading, or the error state if the call failed. */
 export function NoData({
@@ -27,7 +27,7 @@ export function NoData({
   if (failure.kind === "forbidden") {
     return (
       <Notice icon="lock" title="Not in your plan" text={`${failure.message}.`}>
-        <Button label="See plans" onPress={() => router.push("/paywall")} />
+        <UpgradeButtons />
       </Notice>
     );
   }

@@ -2,7 +2,7 @@ import type { CallInput, CallName, CallOutput } from "@dawnwatch/shared/contract
 import { FUNCTIONS_REGION } from "@dawnwatch/shared/region";
 import { initializeApp, type FirebaseOptions } from "firebase/app";
 import { initializeAuth, signInWithCustomToken, type Auth, type User } from "firebase/auth";
-import { doc, getFirestore, updateDoc, type Firestore } from "firebase/firestore/lite";
+import { doc, getFirestore, setLogLevel, updateDoc, type Firestore } from "firebase/firestore/lite";
 import { getFunctions, httpsCallable, type Functions } from "firebase/functions";
 import type { Backend } from "./backend";
 import { sessionPersistence } from "./session-persistence";
@@ -22,6 +22,9 @@ export function firebaseBackend(
   const auth = initializeAuth(app, { persistence: sessionPersistence });
   const functions = getFunctions(app, FUNCTIONS_REGION);
   const db = getFirestore(app);
+  // A failed write rejects and is shown on screen. The SDK would also log it as a console error.
+  setLogLevel("silent");
+
   prepare?.({ auth, functions, db });
 
   async function currentUser(): Promise<User | null> {

@@ -1,5 +1,7 @@
 import type { Preferences } from "@dawnwatch/shared/models/account";
 import { getCalendars } from "expo-localization";
+import { toFailure } from "@/lib/backend/failure";
+
 import {
   accountChecked,
   accountCheckFailed,
@@ -26,9 +28,9 @@ export function checkAccount(): Thunk {
         (await dispatch(requestBackend((backend) => backend.hasSession())));
       if (!signedIn) return;
       await dispatch(loadAccount());
-    } catch (failure) {
-      dispatch(accountCheckFailed(Date.now()));
-      throw failure;
+    } catch (error) {
+      dispatch(accountCheckFailed({ failure: toFailure(error), now: Date.now() }));
+      throw error;
     }
     await dispatch(claimUnlinkedPurchase()).catch(ignoreFailure);
     // `briefingHour` is local time, so the stored time zone follows the device.

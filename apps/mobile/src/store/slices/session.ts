@@ -1,6 +1,7 @@
 import type { Account, Preferences } from "@dawnwatch/shared/models/account";
 import { ENTITLEMENTS, PLAN_GRACE_MS, type Entitlements, type Plan } from "@dawnwatch/shared/plans";
 import { createAction, createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import type { Failure } from "@/lib/backend/failure";
 
 interface SessionState {
   account: Account | null;
@@ -25,8 +26,8 @@ export const sessionSlice = createSlice({
       }),
       reducer: (_state, { payload }: PayloadAction<SessionState>) => payload,
     },
-    accountCheckFailed(state, { payload: now }: PayloadAction<number>) {
-      state.graceExpired = state.account !== null && now - state.checkedAt > PLAN_GRACE_MS;
+    accountCheckFailed(state, { payload }: PayloadAction<{ failure: Failure; now: number }>) {
+      state.graceExpired = state.account !== null && payload.now - state.checkedAt > PLAN_GRACE_MS;
     },
     preferencesChanged(state, { payload }: PayloadAction<Partial<Preferences> & { id: string }>) {
       if (state.account?.id === payload.id) Object.assign(state.account, payload);

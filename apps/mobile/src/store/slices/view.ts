@@ -1,5 +1,7 @@
 import type { ArticleFilters } from "@dawnwatch/shared/models/article-row";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import type { Failure } from "@/lib/backend/failure";
+import { accountChecked, accountCheckFailed } from "./session";
 
 export interface Toast {
   title: string;
@@ -11,6 +13,9 @@ export interface Toast {
 /** State that is not persisted. */
 interface ViewState {
   online: boolean;
+  /** The error of the last account check, if it failed. */
+  accountFailure?: Failure;
+
   feedFilters: ArticleFilters;
   toast: Toast | null;
   /** The account id and token last registered for pushes since launch. */
@@ -44,6 +49,14 @@ export const viewSlice = createSlice({
       state.toast = null;
     },
   },
+  extraReducers: (builder) =>
+    builder
+      .addCase(accountChecked, (state) => {
+        state.accountFailure = undefined;
+      })
+      .addCase(accountCheckFailed, (state, { payload }) => {
+        state.accountFailure = payload.failure;
+      }),
 });
 
 export const {

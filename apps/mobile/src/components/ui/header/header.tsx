@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN, SPACE, TOUCH_TARGET } from "@/constants/theme";
 import { useIsLaunching } from "@/contexts/launch";
@@ -7,6 +7,9 @@ import { Column, Row } from "../layout";
 import { Text } from "../text";
 import { HeaderButtons } from "./header-buttons";
 import { HeaderStart, type HeaderProps } from "./header-start";
+
+/** Below this width, a CVE id does not fit between the buttons at the headline size. */
+const MIN_HEADLINE_WIDTH = 360;
 
 /** Android's and the browser's bar. It takes over the title once the large one has scrolled away. */
 export function Header({
@@ -17,25 +20,30 @@ export function Header({
 }: HeaderProps & { scrolled: boolean }): ReactNode {
   const isLaunching = useIsLaunching();
   return (
-    <Row gap="md" style={[styles.bar, { marginTop: useSafeAreaInsets().top }]}>
+    <Row gap="xs" style={[styles.bar, { marginTop: useSafeAreaInsets().top }]}>
       {!(scrolled && kind === "tab") && (
         <Column style={styles.start}>
           <HeaderStart kind={kind} />
         </Column>
       )}
       <Column fill aria-hidden>
-        {scrolled && (
-          <Text variant="headline" numberOfLines={1}>
-            {title}
-          </Text>
-        )}
+        {scrolled && <BarTitle title={title} />}
       </Column>
       {!isLaunching && <HeaderButtons actions={actions} />}
     </Row>
   );
 }
 
+function BarTitle({ title }: { title: string }): ReactNode {
+  const { width } = useWindowDimensions();
+  return (
+    <Text variant={width < MIN_HEADLINE_WIDTH ? "label" : "headline"} numberOfLines={1}>
+      {title}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
   bar: { ...COLUMN, minHeight: TOUCH_TARGET + 2 * SPACE.sm, paddingHorizontal: SPACE.lg },
-  start: { flexShrink: 1 },
+  start: { flexShrink: 1, marginRight: SPACE.xs },
 });
