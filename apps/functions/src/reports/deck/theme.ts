@@ -51,3 +51,4 @@ export const BODY: Frame = { x: 48, y: 112, w: 864, h: 384 };
 export const GUTTER = 20;
 export const CARD_PADDING = 16;
 export const CELL_SPACING = 16;
+export const CHART = { labelWidth: 160, valueWidth: 40, spacing: 8, barShare: 0.62 };

@@ -2,10 +2,8 @@ import { formatNumber } from "@dawnwatch/shared/format";
 import { sum, sumBy } from "es-toolkit";
 import type { Content } from "pdfmake";
 import type { BarChart, Element, Frame, Paragraph, Table } from "../deck/elements";
-import { CELL_SPACING, COLORS, LINE_HEIGHT, TYPE } from "../deck/theme";
+import { CELL_SPACING, CHART, COLORS, LINE_HEIGHT, TYPE } from "../deck/theme";
 import { replaceMissingGlyphs, ROBOTO_LINE_HEIGHT } from "./pdf-font";
-
-const CHART = { labelWidth: 160, valueWidth: 40, spacing: 8, barShare: 0.62 };
 
 export function drawText(
   { x, y, w }: Omit<Frame, "h">,

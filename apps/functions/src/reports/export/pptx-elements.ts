@@ -9,7 +9,7 @@ import type {
   Table,
   TextStyle,
 } from "../deck/elements";
-import { CELL_SPACING, COLORS, LINE_HEIGHT, TYPE } from "../deck/theme";
+import { CELL_SPACING, CHART, COLORS, LINE_HEIGHT, TYPE } from "../deck/theme";
 
 /** Preinstalled on Windows and macOS; a PPTX does not embed its fonts. */
 export const FONT = "Arial";
@@ -76,9 +76,12 @@ function addTable(page: PptxGenJS.Slide, { frame, widths, padding, rows }: Table
 function addChart(page: PptxGenJS.Slide, { frame, name, bars }: BarChart): void {
   const labels = bars.map(({ label }) => label);
   const values = bars.map(({ count }) => count);
+  const labelShare = CHART.labelWidth / frame.w;
   page.addChart("bar", [{ name, labels, values }], {
     ...toPosition(frame),
     altText: `${name}: ${bars.map(({ label, count }) => `${label} ${count}`).join(", ")}`,
+    // With an automatic layout, LibreOffice omits every second label of a long chart.
+    layout: { x: labelShare, y: 0, w: 1 - labelShare, h: 1 },
     barDir: "bar",
     barGapWidthPct: 60,
     chartColors: bars.map(({ color }) => color.slice(1)),
