@@ -42,6 +42,29 @@ test("an article that joins a story rewrites its lead and no other report", asyn
   expect(new Set(rewritten.map(({ id }) => id))).toEqual(new Set([lead.id, joined.id]));
 });
 
+test("an instance counts the report that another instance added since its own last write", async () => {
+  const backend = await startNewsBackend();
+  const otherInstance = { ...backend, ctx: { ...backend.ctx } };
+  await addReport(backend, "Harbour Wire", 5);
+  await addReport(otherInstance, "Relay", 6);
+
+  await addReport(backend, "Late Post", 7);
+
+  expect(await backend.listFeed()).toMatchObject([{ otherSourceCount: 2 }]);
+});
+
+test("a lead keeps its corrected severity in search when another report joins", async () => {
+  const backend = await startNewsBackend();
+  const lead = await addReport(backend, "Harbour Wire", 5);
+  await correctArticle(backend.ctx, lead.id, { severity: "low" });
+
+  await addReport(backend, "Relay", 6);
+
+  const reader = await backend.addUser("premium");
+  const { items } = await backend.call("search", { query: "Vexlock", scope: "articles" }, reader);
+  expect(items.find(({ id }) => id === lead.id)).toMatchObject({ severity: "low" });
+});
+
 test("the same text 20 days later starts a new story", async () => {
   const backend = await startNewsBackend();
   await addReport(backend, "Harbour Wire", 5);

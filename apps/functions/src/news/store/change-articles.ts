@@ -9,6 +9,7 @@ import { deriveFields, type ArticleEdit } from "./derive-fields";
 import { joinStories } from "./join-stories";
 import { newsRevision } from "./revision";
 import { settleStories } from "./settle-stories";
+import { saveStoryCache, takeStoryCache, type StoryCache } from "./story-cache";
 import { needsMatching, writeChange } from "./write-change";
 
 /** Even with the longest bodies, this many stay under Firestore's 10 MiB a request. */
@@ -28,14 +29,8 @@ export async function changeArticles<Input>(
   const batchId = randomUUID();
   const committed: ArticleChange[] = [];
   for (const part of chunk(inputs, ARTICLES_PER_COMMIT)) {
-    let changes: ArticleChange[] = [];
-    await inTurn(ctx, () =>
-      guardedWrite(newsRevision(ctx), async (current, batch) => {
-        const derived = await deriveFields(ctx, await edit(part, batch));
-        changes = await settleStories(ctx, batch, await joinStories(ctx, batch, derived));
-        for (const change of changes) writeChange(ctx, batch, change, { batchId, silent });
-        return changes.length > 0 ? { revision: (current?.revision ?? 0) + 1 } : undefined;
-      }),
+    const changes = await inTurn(ctx, () =>
+      commitEdits(ctx, (batch) => edit(part, batch), { batchId, silent }),
     );
     committed.push(...changes);
   }
@@ -43,12 +38,33 @@ export async function changeArticles<Input>(
   return committed;
 }
 
+async function commitEdits(
+  ctx: Context,
+  getEdits: (batch: WriteBatch) => Promise<ArticleEdit[]>,
+  matchOptions: { batchId: string; silent: boolean },
+): Promise<ArticleChange[]> {
+  let changes: ArticleChange[] = [];
+  let cache: StoryCache | undefined;
+  const written = await guardedWrite(newsRevision(ctx), async (current, batch) => {
+    changes = await deriveFields(ctx, await getEdits(batch));
+    if (changes.length === 0) return undefined;
+    const revision = current?.revision ?? 0;
+    cache = takeStoryCache(ctx, revision);
+    changes = await joinStories(ctx, batch, changes, cache);
+    changes = await settleStories(ctx, batch, changes, cache);
+    for (const change of changes) writeChange(ctx, batch, change, matchOptions);
+    return { revision: revision + 1 };
+  });
+  if (written && cache) saveStoryCache(ctx, cache, written.revision);
+  return changes;
+}
+
 const turns = new WeakMap<Context, Mutex>();
 
 /** Writers in one server instance wait for each other, which spares them losing to each other. */
-async function inTurn(ctx: Context, write: () => Promise<unknown>): Promise<void> {
+async function inTurn<Result>(ctx: Context, write: () => Promise<Result>): Promise<Result> {
   const turn = turns.get(ctx) ?? new Mutex();
   turns.set(ctx, turn);
   await turn.acquire();
-  await write().finally(() => turn.release());
+  return write().finally(() => turn.release());
 }
