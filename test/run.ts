@@ -12,7 +12,6 @@ const startSampleStack = once(() => startStack(sampleContent()));
 
 const PARTS: Record<string, (args: string[]) => Promise<boolean>> = {
   unit: (args) => run("vitest", "run", "--project", "unit", ...args),
-
   app: (args) => run("npm", "test", "--workspace", "apps/mobile", "--", ...args),
   async emulators(args) {
     await startSampleStack();

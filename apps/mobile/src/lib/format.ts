@@ -1,7 +1,7 @@
 import { createDateFormatter, formatCount, type Timestamp } from "@dawnwatch/shared/format";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@dawnwatch/shared/time";
 
-// Calendar dates ("2027-01-07")  parse as UTC, so they are formatted in UTC.
+// Calendar dates ("2027-01-07") parse as UTC, so they are formatted in UTC.
 export const formatWeekday = createDateFormatter({
   weekday: "long",
   day: "numeric",

@@ -1,7 +1,5 @@
 import { ENTITLEMENTS, leastPlanWith, PLAN_LABELS } from "@dawnwatch/shared/plans";
-
 import type { PropsWithChildren, ReactNode } from "react";
-
 import type { HeaderProps } from "@/components/ui/header/header-start";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen/screen";
@@ -56,7 +54,6 @@ export function PlanGate({
   children,
 }: PropsWithChildren<{ feature: keyof typeof PITCHES } & Pick<HeaderProps, "kind">>): ReactNode {
   const entitlements = useAppSelector(selectEntitlements);
-
   if (entitlements[feature]) return children;
   const { screenTitle, icon, title, benefits } = PITCHES[feature];
   const plan = leastPlanWith(feature);

@@ -35,7 +35,6 @@ export function RecommendationCard({
         {clauses.map((clause) => (
           <Touchable
             key={formatClause(clause)}
-
             aria-expanded={clause === expandedClause}
             accessibilityHint="Explains the clause"
             onPress={() => setExpandedClause(clause === expandedClause ? undefined : clause)}

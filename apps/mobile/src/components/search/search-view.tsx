@@ -7,7 +7,6 @@ import { router } from "expo-router";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { ItemCard } from "@/components/item/item-card";
 import { Banner } from "@/components/ui/banner";
-
 import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { ListScreen } from "@/components/ui/screen/list-screen";

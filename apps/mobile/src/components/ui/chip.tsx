@@ -88,7 +88,6 @@ const styles = StyleSheet.create({
   target: { maxWidth: "100%" },
   chip: {
     justifyContent: "center",
-
     borderWidth: 1,
     borderRadius: RADIUS.pill,
     paddingHorizontal: SPACE.md,

@@ -1,7 +1,6 @@
 import type { Plan } from "@dawnwatch/shared/plans";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-
 import { useAppSelector } from "@/store/hooks";
 import { selectAccount } from "@/store/slices/session";
 import { Button } from "./button";

@@ -24,7 +24,6 @@ export function firebaseBackend(
   const db = getFirestore(app);
   // A failed write rejects and is shown on screen. The SDK would also log it as a console error.
   setLogLevel("silent");
-
   prepare?.({ auth, functions, db });
 
   async function currentUser(): Promise<User | null> {

@@ -1,7 +1,6 @@
 import type { Preferences } from "@dawnwatch/shared/models/account";
 import { getCalendars } from "expo-localization";
 import { toFailure } from "@/lib/backend/failure";
-
 import {
   accountChecked,
   accountCheckFailed,

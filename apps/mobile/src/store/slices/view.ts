@@ -15,7 +15,6 @@ interface ViewState {
   online: boolean;
   /** The error of the last account check, if it failed. */
   accountFailure?: Failure;
-
   feedFilters: ArticleFilters;
   toast: Toast | null;
   /** The account id and token last registered for pushes since launch. */
