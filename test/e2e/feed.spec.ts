@@ -117,3 +117,19 @@ test("a free reader who follows a link to a paid article is offered the plans", 
   await expect(getButton(page, "See plans")).toBeVisible();
   await expect(getText(page, article.title)).toBeHidden();
 });
+
+test("an article's body reloads in a new theme without raising window errors", async ({ page }) => {
+  await continueFree(page);
+  await openTab(page, "Feed");
+  await getArticleRows(page).first().click();
+  const body = page.frameLocator("iframe").locator("body");
+  await expect(body).not.toBeEmpty();
+  const lightColor = await body.evaluate((element) => getComputedStyle(element).color);
+  // Playwright does not report a ResizeObserver error, but the page fixture fails on console errors.
+  await page.evaluate(() => addEventListener("error", (event) => console.error(event.message)));
+
+  await page.emulateMedia({ colorScheme: "dark" });
+
+  await expect(body).not.toHaveCSS("color", lightColor);
+  await getButton(page, "Back").click();
+});

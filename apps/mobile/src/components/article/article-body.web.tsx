@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type SyntheticEvent } from "react";
+import { useLayoutEffect, useState, type ReactNode, type SyntheticEvent } from "react";
 import { useServices } from "@/contexts/services";
 import { useTheme } from "@/contexts/theme";
 import { interFontFaces } from "@/lib/inter-font";
@@ -13,13 +13,22 @@ export function ArticleBody({ html }: { html: string }): ReactNode {
   const [height, setHeight] = useState(0);
   const fontSize =
     (ARTICLE_FONT_SIZE / 16) * parseFloat(getComputedStyle(document.documentElement).fontSize);
+  const srcDoc = buildArticleHtml(html, { theme, appUrl, fontSize, fontFaces: interFontFaces() });
+
+  const [bodyObserver] = useState(
+    () =>
+      new ResizeObserver(([entry]) => {
+        const bodyHeight = entry?.borderBoxSize[0]?.blockSize;
+        if (bodyHeight) setHeight(Math.round(bodyHeight) + 1);
+      }),
+  );
+  // Observing the body of an unloaded document raises an error on every frame.
+  useLayoutEffect(() => () => bodyObserver.disconnect(), [bodyObserver, srcDoc]);
 
   function handleLoad({ currentTarget }: SyntheticEvent<HTMLIFrameElement>): void {
     const body = currentTarget.contentDocument?.body;
     if (!body) return;
-    new ResizeObserver(() => body.offsetHeight > 0 && setHeight(body.offsetHeight + 1)).observe(
-      body,
-    );
+    bodyObserver.observe(body);
     body.addEventListener("click", (event) => {
       const link = (event.target as Element).closest("a");
       event.preventDefault();
@@ -31,7 +40,7 @@ export function ArticleBody({ html }: { html: string }): ReactNode {
     <iframe
       title="Article text"
       sandbox="allow-same-origin"
-      srcDoc={buildArticleHtml(html, { theme, appUrl, fontSize, fontFaces: interFontFaces() })}
+      srcDoc={srcDoc}
       onLoad={handleLoad}
       style={{ height, width: "100%", border: 0 }}
     />
