@@ -20,13 +20,30 @@ test("onboarding is not shown after a restart", async ({ page }) => {
   await expect(page.getByRole("heading", { name: "Today" })).toBeVisible();
 });
 
+test("Today takes the launch preview's place without moving the briefing", async ({ page }) => {
+  await continueFree(page);
+  await expect(page.getByRole("article")).toHaveCount(2);
+  await page.addInitScript(() => {
+    new MutationObserver(() => {
+      const title = document.querySelector("[data-testid=launch-preview] h2");
+      if (title) window.previewTitleBox = title.getBoundingClientRect().toJSON();
+    }).observe(document, { childList: true, subtree: true });
+  });
+
+  await page.reload();
+
+  const { x, y, width } = await page.getByRole("heading", { level: 2 }).first().boundingBox();
+  expect(await page.evaluate(() => window.previewTitleBox)).toMatchObject({ x, y, width });
+  await expect(page.getByTestId("launch-preview")).toBeHidden();
+});
+
 test("every item of a Premium briefing opens its article or CVE", async ({ page }) => {
   await signInWithPlan(page, "premium");
   const items = page.getByRole("article");
   await expect(items.nth(4)).toBeVisible();
 
   for (const item of await items.all()) {
-    await item.getByRole("link").first().click();
+    await item.getByRole("button").first().click();
     await expect(page).toHaveURL(/\/(article|cve)\//);
     await expect(getButton(page, "Save")).toBeVisible();
     await getButton(page, "Back").click();

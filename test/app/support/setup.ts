@@ -20,15 +20,13 @@ jest.mock("expo-constants", () => {
 });
 jest.mock("expo-haptics");
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("expo-splash-screen", () => ({ hide: jest.fn() }));
 jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn() }));
 jest.mock("expo-localization", () => ({ getCalendars: () => [{ timeZone: "UTC" }] }));
 jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
 jest.mock("react-native-reanimated", () => jest.requireActual("./reanimated"));
 // expo-router's testing library replaces the mock above with this module.
 jest.mock("react-native-reanimated/mock", () => jest.requireActual("./reanimated"));
-jest.mock("react-native-worklets", () =>
-  jest.requireActual("react-native-worklets/lib/module/mock"),
-);
 jest.mock("expo-router/build/link/preview/native", () => ({
   ...jest.requireActual("expo-router/build/link/preview/native"),
   NativeLinkPreview: "View",

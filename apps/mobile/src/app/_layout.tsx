@@ -1,8 +1,9 @@
-import { SplashScreen, Stack } from "expo-router";
-import { useEffect, type ReactNode } from "react";
+import { Stack } from "expo-router";
+import type { ReactNode } from "react";
+import { NavigationThemeProvider } from "@/components/shell/navigation-theme";
 import { ScreenStack } from "@/components/shell/screen-stack";
 import { ToastHost } from "@/components/shell/toast-host";
-import { AppThemeProvider } from "@/contexts/theme";
+import { useFinishLaunch } from "@/contexts/launch";
 import { useAutoRefresh } from "@/hooks/use-auto-refresh";
 import { useReceivedPushes } from "@/hooks/use-received-pushes";
 import { useAppSelector } from "@/store/hooks";
@@ -14,10 +15,10 @@ export default function AppLayout(): ReactNode {
   const onboarded = useAppSelector((state) => state.device.onboarded);
   useAutoRefresh();
   useReceivedPushes();
-  useEffect(() => SplashScreen.hide(), []);
+  useFinishLaunch();
 
   return (
-    <AppThemeProvider>
+    <NavigationThemeProvider>
       <ScreenStack>
         <Stack.Protected guard={onboarded}>
           <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
@@ -30,6 +31,6 @@ export default function AppLayout(): ReactNode {
         ))}
       </ScreenStack>
       <ToastHost />
-    </AppThemeProvider>
+    </NavigationThemeProvider>
   );
 }

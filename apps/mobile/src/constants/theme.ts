@@ -84,6 +84,13 @@ export const FLOATING_SHADOW = "0 4px 20px rgba(0, 0, 0, 0.16)";
 /** Constrains content to a centred column on wide screens. */
 export const COLUMN = { width: "100%", maxWidth: 680, alignSelf: "center" } as const;
 
+export const HEADER_BAR = {
+  ...COLUMN,
+  minHeight: TOUCH_TARGET + 2 * SPACE.sm,
+  paddingHorizontal: SPACE.lg,
+};
+export const SCREEN_CONTENT = { ...COLUMN, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs };
+
 export const FONT_FAMILY = Platform.select({ web: "Inter, system-ui, sans-serif" });
 
 /** Native platforms apply the font scale to points; browsers apply it only to `rem`. */

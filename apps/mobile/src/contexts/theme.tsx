@@ -1,4 +1,3 @@
-import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { createContext, use, useLayoutEffect, type PropsWithChildren, type ReactNode } from "react";
 import { useColorScheme } from "react-native";
@@ -20,20 +19,10 @@ export function AppThemeProvider({ children }: PropsWithChildren): ReactNode {
   const theme = getTheme(choice === "system" ? system : choice);
   useLayoutEffect(() => applyToPlatform(theme, choice === "system"), [theme, choice]);
 
-  const base = theme.scheme === "dark" ? DarkTheme : DefaultTheme;
-  const { accent, background, line, text } = theme.colors;
-  const colors = {
-    ...base.colors,
-    primary: accent,
-    background,
-    card: background,
-    border: line,
-    text,
-  };
   return (
     <ThemeContext value={theme}>
-      <ThemeProvider value={{ ...base, colors }}>{children}</ThemeProvider>
-      <StatusBar style={base.dark ? "light" : "dark"} />
+      {children}
+      <StatusBar style={theme.scheme === "dark" ? "light" : "dark"} />
     </ThemeContext>
   );
 }

@@ -1,7 +1,7 @@
 import { appPaths, getLinkedPath } from "@dawnwatch/shared/app-paths";
 import type { BriefingItem } from "@dawnwatch/shared/models/briefing";
 import { SECTOR_LABELS } from "@dawnwatch/shared/vocabulary";
-import { Link } from "expo-router";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { TopicBadges } from "@/components/article/topic-badges";
@@ -22,9 +22,11 @@ import { selectEntitlements } from "@/store/slices/session";
 
 const NO_BREAK_SPACE = "\u00a0";
 
+/** Navigates with `router` instead of `Link`, because the launch preview renders it too. */
 export function BriefingItemCard({ item }: { item: BriefingItem }): ReactNode {
   const { fullFeed, vulnerabilities } = useAppSelector(selectEntitlements);
   const now = useContentNow();
+  const { cveId } = item;
   const href = fullFeed || item.isBlog ? getLinkedPath(item) : "/paywall";
   const otherSourceCount = item.sourceCount - 1;
   const sources =
@@ -33,11 +35,9 @@ export function BriefingItemCard({ item }: { item: BriefingItem }): ReactNode {
   return (
     <Card role="article" style={styles.card}>
       {href ? (
-        <Link href={href} push asChild>
-          <Touchable>
-            <ItemText item={item} />
-          </Touchable>
-        </Link>
+        <Touchable onPress={() => router.push(href)}>
+          <ItemText item={item} />
+        </Touchable>
       ) : (
         <ItemText item={item} />
       )}
@@ -52,15 +52,16 @@ export function BriefingItemCard({ item }: { item: BriefingItem }): ReactNode {
             {joinMetadata(sources, age)}
           </Text>
         </Touchable>
-        {!!item.cveId && (
-          <Link href={vulnerabilities ? appPaths.cve(item.cveId) : "/paywall"} push asChild>
-            <Touchable style={styles.footerLink}>
-              <Text variant="caption" color="accent">
-                {item.cveId}
-              </Text>
-              <Icon name="forward" size={14} color="accent" />
-            </Touchable>
-          </Link>
+        {!!cveId && (
+          <Touchable
+            onPress={() => router.push(vulnerabilities ? appPaths.cve(cveId) : "/paywall")}
+            style={styles.footerLink}
+          >
+            <Text variant="caption" color="accent">
+              {cveId}
+            </Text>
+            <Icon name="forward" size={14} color="accent" />
+          </Touchable>
         )}
       </Row>
     </Card>

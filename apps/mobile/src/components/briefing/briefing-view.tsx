@@ -10,7 +10,8 @@ import { LockCard } from "./lock-card";
 
 const PREPARING_TITLE = "Today's briefing is being prepared";
 
-const FIRST_RENDER_ITEM_COUNT = 2;
+/** Enough to fill a phone's screen. */
+export const FIRST_RENDER_ITEM_COUNT = 3;
 
 export function formatEditionMetadata({
   date,

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { Provider } from "react-redux";
 import { ClockProvider } from "@/contexts/clock";
-import { LaunchProvider } from "@/contexts/launch";
 import { ServicesContext } from "@/contexts/services";
+import { AppThemeProvider } from "@/contexts/theme";
 import type { Services } from "@/lib/services";
 import type { AppStore } from "@/store/create-store";
 import { useAppSelector } from "@/store/hooks";
@@ -17,9 +17,9 @@ export function AppProviders({
     <ServicesContext value={services}>
       <Provider store={store}>
         <RehydrationGate>
-          <LaunchProvider>
+          <AppThemeProvider>
             <ClockProvider>{children}</ClockProvider>
-          </LaunchProvider>
+          </AppThemeProvider>
         </RehydrationGate>
       </Provider>
     </ServicesContext>

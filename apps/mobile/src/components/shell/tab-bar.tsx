@@ -5,7 +5,6 @@ import { Icon } from "@/components/ui/icon/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable, type TouchableProps } from "@/components/ui/touchable";
 import { FLOATING_SHADOW, RADIUS, SPACE } from "@/constants/theme";
-import { useIsLaunching } from "@/contexts/launch";
 import { useTheme } from "@/contexts/theme";
 import { useTabs, type Tab } from "./use-tabs";
 
@@ -13,7 +12,6 @@ import { useTabs, type Tab } from "./use-tabs";
 export function TabBar({ focusedName }: { focusedName?: string }): ReactNode {
   const { colors } = useTheme();
   const visibleTabs = useTabs().filter((tab) => !tab.hidden);
-  if (useIsLaunching()) return null;
 
   return (
     <View

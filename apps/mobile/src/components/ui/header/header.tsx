@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { COLUMN, SPACE, TOUCH_TARGET } from "@/constants/theme";
-import { useIsLaunching } from "@/contexts/launch";
+import { HEADER_BAR, SPACE } from "@/constants/theme";
 import { Column, Row } from "../layout";
 import { Text } from "../text";
 import { HeaderButtons } from "./header-buttons";
@@ -18,7 +17,6 @@ export function Header({
   actions = [],
   scrolled,
 }: HeaderProps & { scrolled: boolean }): ReactNode {
-  const isLaunching = useIsLaunching();
   return (
     <Row gap="xs" style={[styles.bar, { marginTop: useSafeAreaInsets().top }]}>
       {!(scrolled && kind === "tab") && (
@@ -29,7 +27,7 @@ export function Header({
       <Column fill aria-hidden>
         {scrolled && <BarTitle title={title} />}
       </Column>
-      {!isLaunching && <HeaderButtons actions={actions} />}
+      <HeaderButtons actions={actions} />
     </Row>
   );
 }
@@ -44,6 +42,6 @@ function BarTitle({ title }: { title: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { ...COLUMN, minHeight: TOUCH_TARGET + 2 * SPACE.sm, paddingHorizontal: SPACE.lg },
+  bar: HEADER_BAR,
   start: { flexShrink: 1, marginRight: SPACE.xs },
 });

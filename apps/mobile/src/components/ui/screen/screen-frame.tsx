@@ -7,16 +7,14 @@ import {
   type ScrollViewProps,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { COLUMN, SPACE } from "@/constants/theme";
+import { SCREEN_CONTENT, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme";
 import type { CallStatus } from "@/hooks/use-call";
 import { Header } from "../header/header";
 import type { HeaderProps } from "../header/header-start";
-import { Heading } from "../text";
+import { LargeTitle } from "./large-title";
 
 const LARGE_TITLE_HEIGHT = 40;
-/** Above this font scale, "Vulnerabilities" breaks mid-word on a 320-point screen. */
-const MAX_TITLE_SCALE = 1.25;
 /** The web tab bar overlays the content; native tab bars add their own inset. */
 const TAB_BAR_CLEARANCE = Platform.OS === "web" ? 80 : 0;
 
@@ -47,9 +45,7 @@ export function ScreenFrame({ status, children, ...header }: ScreenFrameProps): 
   // On Android and web the control wraps the scroll view, so adding it later would remount the content.
   const hasRefreshControl = status !== undefined || Platform.OS !== "ios";
   const largeTitle = Platform.OS !== "ios" && !header.ownHeading && (
-    <Heading level={1} variant="largeTitle" color="accent" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
-      {header.title}
-    </Heading>
+    <LargeTitle title={header.title} />
   );
   return (
     <KeyboardAvoidingView
@@ -68,12 +64,7 @@ export function ScreenFrame({ status, children, ...header }: ScreenFrameProps): 
       <Header {...header} scrolled={scrolled} />
       {children(
         {
-          contentContainerStyle: {
-            ...COLUMN,
-            paddingHorizontal: SPACE.lg,
-            paddingTop: SPACE.xs,
-            paddingBottom,
-          },
+          contentContainerStyle: { ...SCREEN_CONTENT, paddingBottom },
           contentInsetAdjustmentBehavior: "automatic",
           automaticallyAdjustKeyboardInsets: true,
           keyboardShouldPersistTaps: "handled",
