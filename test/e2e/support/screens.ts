@@ -43,7 +43,12 @@ export const SIGNED_OUT_SCREENS = [
 export const SIGNED_IN_SCREENS = [
   { name: "today", url: "/", text: "For you" },
   { name: "glossary", url: "/", action: clickButton("What the terms mean"), text: "Got it" },
-  { name: "article", url: "/", action: clickFirstLink("/article/"), text: "Open original source" },
+  {
+    name: "article",
+    url: "/",
+    action: (page) => page.getByRole("article").first().getByRole("button").first().click(),
+    text: "Open original source",
+  },
   { name: "feed", url: "/feed", text: / ago/ },
   { name: "feed-filters", url: "/feed", action: clickButton("Filters"), text: "Show results" },
   { name: "vulnerabilities", url: "/vulnerabilities", text: "Newly exploited" },
