@@ -1,17 +1,19 @@
 import { notificationAsync } from "expo-haptics";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { openBrowserAsync } from "expo-web-browser";
-import { Share } from "react-native";
+import { Dimensions, Share } from "react-native";
 import { startFakeServer } from "./support/fake-server";
 import { APP_URL, createArticle } from "./support/fixtures";
 import { pressButton, renderSignedInApp } from "./support/render-app";
 
 const ARTICLE = createArticle();
+const LONG_BODY_HTML = "<p>One of many paragraphs.</p>".repeat(100);
 
 let app;
+let server;
 
 beforeEach(async () => {
-  startFakeServer();
+  server = startFakeServer();
   app = await renderSignedInApp(`/article/${ARTICLE.id}`);
 });
 
@@ -56,6 +58,45 @@ test("the WebView grows to its content height on scroll", () => {
   fireEvent.scroll(getWebView(), { nativeEvent: { contentSize: { height: 5000 } } });
 
   expect(getWebView().props.containerStyle).toMatchObject({ height: 5000 });
+});
+
+describe("a long body", () => {
+  const contentSize = { height: 8000 };
+  const window = Dimensions.get("window");
+
+  beforeEach(async () => {
+    server.articles = [createArticle({ id: "long-article", bodyHtml: LONG_BODY_HTML })];
+    await renderSignedInApp("/article/long-article");
+  });
+
+  afterEach(() => act(async () => Dimensions.set({ window })));
+
+  test("receives swipes only until it has reported its height", () => {
+    expect(getWebView().props.nestedScrollEnabled).toBe(true);
+
+    fireEvent.scroll(getWebView(), { nativeEvent: { contentSize } });
+
+    expect(getWebView().props).toMatchObject({
+      nestedScrollEnabled: false,
+      containerStyle: contentSize,
+    });
+  });
+
+  test("ignores a scroll event from before the page has loaded", () => {
+    const { containerStyle } = getWebView().props;
+
+    fireEvent.scroll(getWebView(), { nativeEvent: { contentSize: { height: 0 } } });
+
+    expect(getWebView().props).toMatchObject({ nestedScrollEnabled: true, containerStyle });
+  });
+
+  test("is measured again after the font scale changes", () => {
+    fireEvent.scroll(getWebView(), { nativeEvent: { contentSize } });
+
+    act(() => Dimensions.set({ window: { ...window, fontScale: window.fontScale / 2 } }));
+
+    expect(getWebView().props.nestedScrollEnabled).toBe(true);
+  });
 });
 
 test("acceptance 11: Open original source opens the in-app browser", async () => {

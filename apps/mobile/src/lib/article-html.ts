@@ -3,7 +3,7 @@ import { findCveMentions } from "@dawnwatch/shared/cve-ids";
 import type { Theme } from "@/constants/theme";
 
 export const ARTICLE_FONT_SIZE = 17;
-const ARTICLE_LINE_HEIGHT = 1.55;
+export const ARTICLE_LINE_HEIGHT = 1.55;
 
 interface ArticleHtmlOptions {
   theme: Theme;
@@ -40,7 +40,10 @@ export function buildArticleHtml(
   pre { padding: 12px; border-radius: 12px; background: ${colors.card}; white-space: pre-wrap; }
   pre, code, table { font-size: 0.88em; }
   table { display: block; overflow-x: auto; border-collapse: collapse; }
-  th, td { padding: 6px 10px; border: 1px solid ${colors.line}; text-align: left; vertical-align: top; }
+  /* Without a limit, one file hash takes the whole width from the other columns. */
+  th, td { max-width: 45vw; padding: 6px 10px; border: 1px solid ${colors.line}; text-align: left; vertical-align: top; }
+  td > :first-child { margin-top: 0; }
+  td > :last-child { margin-bottom: 0; }
 </style>
 <body>${linkCveIds(bodyHtml, appUrl)}</body>
 </html>`;
@@ -58,18 +61,4 @@ function linkCveIds(html: string, appUrl: string): string {
       token,
     );
   });
-}
-
-/** Deliberately high: an underestimate makes the WebView scroll internally. */
-const CHARACTER_WIDTH_EM = 0.53;
-
-/** Estimates the content height, which a WebView cannot report with JavaScript disabled. */
-export function estimateArticleHeight(bodyHtml: string, width: number, fontSize: number): number {
-  const charactersPerLine = width / (fontSize * CHARACTER_WIDTH_EM);
-  const blocks = bodyHtml
-    .split(/<\/(?:p|li|h\d|tr|pre|blockquote)>|<br ?\/?>/)
-    .map((block) => block.replace(/<[^>]*>/g, "").trim())
-    .filter(Boolean);
-  const lines = blocks.reduce((sum, block) => sum + Math.ceil(block.length / charactersPerLine), 0);
-  return Math.ceil((lines * ARTICLE_LINE_HEIGHT + blocks.length) * fontSize);
 }

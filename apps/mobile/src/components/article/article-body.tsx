@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { WebView } from "react-native-webview";
 import { COLUMN, SPACE } from "@/constants/theme";
 import { useServices } from "@/contexts/services";
 import { useTheme } from "@/contexts/theme";
-import { estimateArticleHeight, ARTICLE_FONT_SIZE, buildArticleHtml } from "@/lib/article-html";
+import { ARTICLE_FONT_SIZE, buildArticleHtml } from "@/lib/article-html";
+import { useBodyHeight } from "./use-body-height";
 import { useBodyLinks } from "./use-body-links";
 
 export function ArticleBody({ html }: { html: string }): ReactNode {
@@ -12,13 +13,9 @@ export function ArticleBody({ html }: { html: string }): ReactNode {
   const { appUrl } = useServices();
   const { width, fontScale } = useWindowDimensions();
   const openLink = useBodyLinks();
-  const [measuredHeight, setMeasuredHeight] = useState(0);
   const fontSize = ARTICLE_FONT_SIZE * fontScale;
-  const estimatedHeight = estimateArticleHeight(
-    html,
-    Math.min(width, COLUMN.maxWidth) - 2 * SPACE.lg,
-    fontSize,
-  );
+  const bodyWidth = Math.min(width, COLUMN.maxWidth) - 2 * SPACE.lg;
+  const heightProps = useBodyHeight(html, bodyWidth, fontSize);
 
   return (
     <WebView
@@ -34,10 +31,8 @@ export function ArticleBody({ html }: { html: string }): ReactNode {
       setSupportMultipleWindows={false}
       allowsLinkPreview={false}
       textZoom={100}
-      // If the estimate is too small, the first scroll event reports the content height.
       bounces={false}
-      onScroll={({ nativeEvent }) => setMeasuredHeight(nativeEvent.contentSize.height)}
-      containerStyle={{ flex: 0, height: Math.max(estimatedHeight, measuredHeight) }}
+      {...heightProps}
       style={{ backgroundColor: theme.colors.background }}
     />
   );
