@@ -1,4 +1,4 @@
-import { screen, within } from "expo-router/testing-library";
+import { act, screen, within } from "expo-router/testing-library";
 import * as SplashScreen from "expo-splash-screen";
 import { refreshInBackground } from "@/store/actions/refresh";
 import { responseReceived } from "@/store/slices/responses";
@@ -32,12 +32,21 @@ test("the cached briefing is drawn before the router mounts, without a request",
 
 test("the splash screen stays until the preview is laid out", async () => {
   await launchSignedInStore();
+
   await renderLaunch("/");
+
   expect(SplashScreen.hide).not.toHaveBeenCalled();
+});
 
-  await finishLaunch();
+test("the splash screen is hidden before the router renders", async () => {
+  await launchSignedInStore();
+  await renderLaunch("/");
 
-  expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
+  // `act` defers the render until its callback returns.
+  await act(async () => {
+    queryLaunchPreview().props.onLayout();
+    expect(SplashScreen.hide).toHaveBeenCalled();
+  });
 });
 
 test("Today replaces the preview, and its items open", async () => {
@@ -56,7 +65,7 @@ test("a launch from a link opens its screen without a preview", async () => {
 
   expect(queryLaunchPreview()).not.toBeOnTheScreen();
   expect(app.getPathname()).toBe("/saved");
-  expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
+  expect(SplashScreen.hide).toHaveBeenCalled();
 });
 
 test("unfinished onboarding opens without a preview, although a briefing is cached", async () => {

@@ -1,6 +1,6 @@
 import { getLinkingURL } from "expo-linking";
 import * as SplashScreen from "expo-splash-screen";
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
+import { useState, type PropsWithChildren, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { LaunchContext } from "@/contexts/launch";
 import { useServices } from "@/contexts/services";
@@ -23,21 +23,27 @@ export function LaunchGate({ children }: PropsWithChildren): ReactNode {
   const [isPreviewLaidOut, setIsPreviewLaidOut] = useState(false);
   const [isRouterMounted, setIsRouterMounted] = useState(false);
 
-  const hasContent = isPreviewLaidOut || isRouterMounted;
-  useEffect(() => {
-    if (hasContent) SplashScreen.hide();
-  }, [hasContent]);
+  function handlePreviewLayout(): void {
+    // Not in an effect, which would run only after the router has rendered.
+    SplashScreen.hide();
+    setIsPreviewLaidOut(true);
+  }
+
+  function finishLaunch(): void {
+    SplashScreen.hide();
+    setIsRouterMounted(true);
+  }
 
   const opensToday = isOnboarded && (!launchUrl || launchUrl === `${appUrl}/`);
   const showsPreview = opensToday && briefing !== undefined && !isRouterMounted;
   return (
-    <LaunchContext value={() => setIsRouterMounted(true)}>
+    <LaunchContext value={finishLaunch}>
       {(!showsPreview || isPreviewLaidOut) && children}
       {showsPreview && (
         <View
           testID="launch-preview"
           aria-hidden
-          onLayout={() => setIsPreviewLaidOut(true)}
+          onLayout={handlePreviewLayout}
           style={[styles.overlay, fillStyles.background]}
         >
           <CrashBoundary>
