@@ -6,7 +6,6 @@ import { startFakeServer } from "./support/fake-server";
 import { createBriefing } from "./support/fixtures";
 import { flushPendingWork, launchSignedInStore, launchStore } from "./support/launch-store";
 import {
-  finishLaunch,
   pressButton,
   queryLaunchPreview,
   renderApp,

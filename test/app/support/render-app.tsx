@@ -30,17 +30,13 @@ export function queryLaunchPreview() {
   return screen.queryByTestId("launch-preview", { includeHiddenElements: true });
 }
 
-/** Lays out the launch preview, if there is one, and settles the requests of the mounted screens. */
-export async function finishLaunch() {
-  const preview = queryLaunchPreview();
-  if (preview) fireEvent(preview, "layout");
-  await act(flushPendingWork);
-}
-
 /** Restarts the app on `initialUrl`, with whatever the device has stored. */
 export async function renderApp(initialUrl, services) {
   const result = await renderLaunch(initialUrl, services);
-  await finishLaunch();
+  const preview = queryLaunchPreview();
+  if (preview) fireEvent(preview, "layout");
+  // Settles the requests of the mounted screens.
+  await act(flushPendingWork);
   return result;
 }
 
