@@ -9,8 +9,14 @@ export function estimateArticleHeight(bodyHtml: string, width: number, fontSize:
   const lineCapacity = width / (fontSize * CHARACTER_WIDTH_EM);
   const charactersPerLine = Math.max(1, lineCapacity - CHARACTERS_LOST_PER_WRAP);
   const blocks = bodyHtml
+    .replace(/<pre>[^]*?<\/pre>/g, (codeBlock) => codeBlock.replaceAll("\n", "<br>"))
     .split(/<\/?(?:p|div|li|dt|dd|h\d|tr|pre|blockquote)>|<br ?\/?>/)
-    .map((block) => block.replace(/<[^>]*>/g, "").trim())
+    .map((block) =>
+      block
+        .replace(/<[^>]*>/g, "")
+        .replace(/\s+/g, " ")
+        .trim(),
+    )
     .filter(Boolean);
   const lines = blocks.reduce((sum, block) => sum + Math.ceil(block.length / charactersPerLine), 0);
   return Math.ceil((lines * ARTICLE_LINE_HEIGHT + blocks.length) * fontSize);
