@@ -5,6 +5,7 @@ import {
   getButton,
   getCveRows,
   getText,
+  openBriefingItem,
   openTab,
   signInWithPlan,
   test,
@@ -36,7 +37,7 @@ async function restartInAirplaneMode(page) {
 test("acceptance 9: after a restart in airplane mode, the Feed and a saved article open with a banner", async ({
   page,
 }) => {
-  await page.getByRole("article").first().getByRole("button").first().click();
+  await openBriefingItem(page);
   await getButton(page, "Save").click();
   await expect(getButton(page, "Remove from saved")).toBeVisible();
   const articleBody = page.frameLocator("iframe").locator("body");

@@ -1,4 +1,12 @@
-import { continueFree, expect, getButton, getText, signInWithPlan, test } from "./support/app";
+import {
+  continueFree,
+  expect,
+  getButton,
+  getText,
+  openBriefingItem,
+  signInWithPlan,
+  test,
+} from "./support/app";
 
 test("acceptance 1: a signed-out reader sees 2 items and a lock card that opens the Paywall", async ({
   page,
@@ -42,8 +50,8 @@ test("every item of a Premium briefing opens its article or CVE", async ({ page 
   const items = page.getByRole("article");
   await expect(items.nth(4)).toBeVisible();
 
-  for (const item of await items.all()) {
-    await item.getByRole("button").first().click();
+  for (const index of (await items.all()).keys()) {
+    await openBriefingItem(page, index);
     await expect(page).toHaveURL(/\/(article|cve)\//);
     await expect(getButton(page, "Save")).toBeVisible();
     await getButton(page, "Back").click();

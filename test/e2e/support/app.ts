@@ -51,6 +51,10 @@ export async function openTab(page, name) {
   await expect(page.getByRole("heading", { name, exact: true })).toBeVisible();
 }
 
+export function openBriefingItem(page, index = 0) {
+  return page.getByRole("article").nth(index).getByRole("button").first().click();
+}
+
 export async function continueFree(page) {
   await page.goto("/");
   await getButton(page, "Continue free").click();

@@ -1,4 +1,4 @@
-import { expect, getButton, getText } from "./app";
+import { expect, getButton, getText, openBriefingItem } from "./app";
 import { SAMPLE_CVES } from "./server";
 
 const clickButton = (name) => (page) => getButton(page, name).click();
@@ -43,12 +43,7 @@ export const SIGNED_OUT_SCREENS = [
 export const SIGNED_IN_SCREENS = [
   { name: "today", url: "/", text: "For you" },
   { name: "glossary", url: "/", action: clickButton("What the terms mean"), text: "Got it" },
-  {
-    name: "article",
-    url: "/",
-    action: (page) => page.getByRole("article").first().getByRole("button").first().click(),
-    text: "Open original source",
-  },
+  { name: "article", url: "/", action: openBriefingItem, text: "Open original source" },
   { name: "feed", url: "/feed", text: / ago/ },
   { name: "feed-filters", url: "/feed", action: clickButton("Filters"), text: "Show results" },
   { name: "vulnerabilities", url: "/vulnerabilities", text: "Newly exploited" },

@@ -6,5 +6,6 @@ export const LaunchContext = createContext<(() => void) | null>(null);
 /** Removes the splash screen or the launch preview once the calling layout has mounted. */
 export function useFinishLaunch(): void {
   const finishLaunch = use(LaunchContext);
-  useEffect(() => finishLaunch?.(), [finishLaunch]);
+  if (!finishLaunch) throw new Error("useFinishLaunch must be called inside LaunchGate");
+  useEffect(() => finishLaunch(), [finishLaunch]);
 }
